@@ -1,0 +1,23 @@
+export const COMMON_ERROR_MESSAGES = {
+  nameRequired: 'Enter a name.',
+  nameTooLong: ({ maxLength }) => `Use ${maxLength} characters or fewer.`,
+  invalidRecord: 'That value is out of range. Nothing was changed.',
+  recordNotFound: 'That item no longer exists.',
+  noOpenProject: 'Open a project first.',
+  unsavedChanges: 'The open project has changes that are not saved yet. Free some storage first.',
+  projectDamaged: 'This project’s saved data is damaged.',
+  projectNotFound: 'This project is no longer on this phone.',
+  newerSchemaVersion: 'This was saved by a newer version of Tallyrod. Update the app to open it.',
+  invalidLength: 'Enter a length such as 10\' 6", 10.5 or 3.2 m.',
+  invalidNumber: 'Enter a number such as 1,250.5.',
+  accessDenied: 'Tallyrod was not allowed to open that. Allow access, then try again.',
+  fileNotFound: 'The source file is not on this phone.',
+  unreadableFile: 'Could not read file.',
+  passwordRequired: 'This PDF needs its password.',
+  engineTimeout: 'This sheet took too long to read. Try again.',
+  engineUnavailable: 'Plans can’t be drawn right now. Free some storage, then reopen the app.',
+  engineCrashed: 'This sheet is too large for this phone to draw.',
+  webAssemblyUnavailable:
+    'Plans can’t be drawn while Lockdown Mode applies to Tallyrod. Exclude the app in the phone’s Settings.',
+  sharingUnavailable: 'Sharing is not available on this device.',
+};

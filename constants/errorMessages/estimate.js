@@ -1,0 +1,1 @@
+export const ESTIMATE_ERROR_MESSAGES = {};

@@ -1,0 +1,1 @@
+export const SCALE_ERROR_MESSAGES = {};

@@ -1,0 +1,32 @@
+import { enablePatches, produceWithPatches } from 'immer';
+import { diffProjects } from './diffProjects';
+import { projectInfoSchema } from './project/schema';
+import { parseRecord } from './records';
+
+enablePatches();
+
+/** A record that fails its schema would make the saved project unreadable. */
+function validateChanges(before, after) {
+  if (before.info !== after.info) parseRecord(projectInfoSchema, after.info);
+  for (const { collection, record } of diffProjects(before, after)) {
+    if (record) parseRecord(collection.schema, record);
+  }
+}
+
+/**
+ * Runs command(draft, input) and returns { project, result, patches, inversePatches }.
+ * result is the command's return value, which must not be a draft. A throw changes nothing.
+ */
+export function executeCommand(project, command, input) {
+  let result;
+  const [nextProject, patches, inversePatches] = produceWithPatches(project, (draft) => {
+    result = command(draft, input);
+  });
+  validateChanges(project, nextProject);
+  return { project: nextProject, result, patches, inversePatches };
+}
+
+/** Returns project after command(draft, input). */
+export function applyCommand(project, command, input) {
+  return executeCommand(project, command, input).project;
+}

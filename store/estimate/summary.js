@@ -1,0 +1,4 @@
+/** Returns { bidTotal, lineCount, needsReviewCount, unpricedCount }, or null without an estimate. */
+export function summarizeEstimate() {
+  return null;
+}

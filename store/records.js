@@ -1,0 +1,102 @@
+import { current, isDraft, original } from 'immer';
+import { AppError } from '../lib/AppError';
+import { createId } from '../lib/createId';
+import { COLLECTIONS, COLLECTIONS_BY_NAME } from './collections';
+import { memoizeByReference } from './memoizeByReference';
+import { projectInfoSchema } from './project/schema';
+
+const NO_RECORDS = Object.freeze({});
+
+/** Returns value with defaults applied. Throws invalidRecord when it does not match schema. */
+export function parseRecord(schema, value) {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues;
+  throw new AppError('invalidRecord', `field "${path.join('.')}": ${message}`);
+}
+
+export function createEmptyProject(infoFields) {
+  const now = new Date().toISOString();
+  const info = { id: createId(), createdAt: now, updatedAt: now, ...infoFields };
+  return {
+    info: parseRecord(projectInfoSchema, info),
+    ...Object.fromEntries(COLLECTIONS.map(({ name }) => [name, {}])),
+  };
+}
+
+/** Returns the immutable state of a draft, for selectors and bulk reads inside a command. */
+export function readSnapshot(draft) {
+  return isDraft(draft) ? current(draft) : draft;
+}
+
+/** Returns every record of a collection, deleted ones included. */
+export function listAllRecords(project, collectionName) {
+  const values = Object.values(project[collectionName]);
+  if (!COLLECTIONS_BY_NAME[collectionName].partitionField) return values;
+  return values.flatMap((partition) => Object.values(partition));
+}
+
+const listActive = memoizeByReference((recordsById) =>
+  Object.values(recordsById).filter((record) => !record.deletedAt),
+);
+
+/** Returns the records of one { [id]: record } object that are not deleted. */
+export function listActiveRecords(recordsById = NO_RECORDS) {
+  return listActive(recordsById);
+}
+
+function findPartition(project, collectionName, id) {
+  const records = project[collectionName];
+  if (!COLLECTIONS_BY_NAME[collectionName].partitionField) return records;
+  // Searching the original first avoids creating a draft for every partition.
+  const baseRecords = isDraft(records) ? original(records) : records;
+  const partitionKey =
+    Object.keys(baseRecords).find((key) => id in baseRecords[key]) ??
+    Object.keys(records).find((key) => id in records[key]);
+  return records[partitionKey];
+}
+
+/** Returns the record with id, deleted or not, or null. In a command the result is a draft. */
+export function findRecord(project, collectionName, id) {
+  const partition = findPartition(project, collectionName, id);
+  return partition && Object.hasOwn(partition, id) ? partition[id] : null;
+}
+
+export function getRecord(project, collectionName, id) {
+  const record = findRecord(project, collectionName, id);
+  if (!record) throw new AppError('recordNotFound', `${collectionName} has no record ${id}`);
+  return record;
+}
+
+/** Stores a parsed record under its id, in a draft or in a project under construction. */
+export function putRecord(project, collectionName, record) {
+  const { partitionField } = COLLECTIONS_BY_NAME[collectionName];
+  const records = project[collectionName];
+  if (!partitionField) {
+    records[record.id] = record;
+    return;
+  }
+  records[record[partitionField]] ??= {};
+  records[record[partitionField]][record.id] = record;
+}
+
+/** Validates fields, applies the schema's defaults and returns the new record's id. */
+export function insertRecord(draft, collectionName, fields) {
+  const record = parseRecord(COLLECTIONS_BY_NAME[collectionName].schema, {
+    id: createId(),
+    createdAt: new Date().toISOString(),
+    ...fields,
+  });
+  putRecord(draft, collectionName, record);
+  return record.id;
+}
+
+/** Moves a record to Trash. */
+export function deleteRecord(draft, collectionName, id) {
+  getRecord(draft, collectionName, id).deletedAt = new Date().toISOString();
+}
+
+/** Removes a record permanently. */
+export function removeRecord(draft, collectionName, id) {
+  delete findPartition(draft, collectionName, id)?.[id];
+}

@@ -1,0 +1,118 @@
+import GorhomBottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADIUS, SPACING } from '../constants/theme';
+import { useStyles } from '../contexts/useTheme';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Fill, Row } from './Stack';
+import { Text } from './Text';
+import { IsInBottomSheetContext } from './TextField';
+
+const MAX_HEIGHT_RATIO = 0.85;
+const NON_MODAL_MAX_HEIGHT_RATIO = 0.5;
+
+function Backdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function Background({ style }) {
+  return <View pointerEvents="none" style={[style, useStyles(createStyles).background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles(createStyles).handle} />;
+}
+
+/**
+ * The app's one bottom sheet. Render it only while open, and keep form state in a component
+ * inside it. isFlush drops the side padding, for ListRows. With isModal={false} it takes at most
+ * half the screen, and the rest stays usable. trailing is an element in the title row.
+ */
+export function BottomSheet({
+  title,
+  subtitle,
+  trailing,
+  isFlush,
+  isModal = true,
+  onClose,
+  children,
+}) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  return (
+    <Overlay onClose={onClose}>
+      <GorhomBottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={insets.top}
+        maxDynamicContentSize={height * (isModal ? MAX_HEIGHT_RATIO : NON_MODAL_MAX_HEIGHT_RATIO)}
+        backdropComponent={isModal ? Backdrop : undefined}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        style={{ marginHorizontal: Math.max(insets.left, (width - FORM_MAX_WIDTH) / 2) }}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            aria-modal={isModal}
+            role="dialog"
+            aria-label={title}
+            style={{ paddingBottom: insets.bottom + SPACING.gutter }}
+          >
+            <Row style={styles.header}>
+              <Fill>
+                <Text variant="heading" role="heading" numberOfLines={2}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && (
+                  <Text variant="caption" color="muted">
+                    {subtitle}
+                  </Text>
+                )}
+              </Fill>
+              {trailing}
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </Row>
+            <IsInBottomSheetContext value>
+              <View style={!isFlush && styles.body}>{children}</View>
+            </IsInBottomSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </GorhomBottomSheet>
+    </Overlay>
+  );
+}
+
+const createStyles = (colors) => ({
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    ...FLOATING_SHADOW,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: SPACING.sm,
+    borderRadius: 2,
+    backgroundColor: colors.inputBorder,
+  },
+  header: { paddingLeft: SPACING.gutter, paddingRight: SPACING.xs, paddingBottom: SPACING.sm },
+  body: { paddingHorizontal: SPACING.gutter, gap: SPACING.md },
+});

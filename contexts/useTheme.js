@@ -1,0 +1,24 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { darkTheme, lightTheme, WIDE_LAYOUT_MIN_WIDTH } from '../constants/theme';
+
+const stylesByFactory = new WeakMap();
+
+export function useTheme() {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+function getStyles(createStyles, theme) {
+  if (!stylesByFactory.has(createStyles)) stylesByFactory.set(createStyles, new Map());
+  const stylesByTheme = stylesByFactory.get(createStyles);
+  if (!stylesByTheme.has(theme)) stylesByTheme.set(theme, createStyles(theme.colors));
+  return stylesByTheme.get(theme);
+}
+
+/** Returns createStyles(colors) for the current theme. Declare createStyles at module level. */
+export function useStyles(createStyles) {
+  return getStyles(createStyles, useTheme());
+}
+
+export function useIsWideLayout() {
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}

@@ -1,0 +1,5 @@
+import { EstimateScreen } from './screens/EstimateScreen';
+
+export const estimateFeature = {
+  routes: [{ name: 'Estimate', getComponent: () => EstimateScreen }],
+};

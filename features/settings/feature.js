@@ -1,0 +1,5 @@
+import { SettingsScreen } from './screens/SettingsScreen';
+
+export const settingsFeature = {
+  routes: [{ name: 'Settings', getComponent: () => SettingsScreen }],
+};

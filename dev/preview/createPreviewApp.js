@@ -1,0 +1,34 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { App } from '../../App';
+import { createProjectStore } from '../../store/createProjectStore';
+import { getStore } from '../../store/getStore';
+import { createSettingsStore } from '../../store/settings/createSettingsStore';
+import { createPreviewAssistantServices } from '../assistant/createPreviewAssistantServices';
+import { createPreviewCloudServices } from '../cloud/createPreviewCloudServices';
+import { createPreviewMapServices } from '../map/createPreviewMapServices';
+import { createPreviewModelServices } from '../model3d/createPreviewModelServices';
+import { createPreviewPortableServices } from '../portable/createPreviewPortableServices';
+import { createBrowserServices } from './createBrowserServices';
+
+/** Returns the root component. The browser suites reach the app through globalThis.tallyrod. */
+export function createPreviewApp() {
+  const browserServices = createBrowserServices();
+  const services = {
+    ...browserServices,
+    ...createPreviewCloudServices(browserServices),
+    ...createPreviewMapServices(browserServices),
+    ...createPreviewPortableServices(browserServices),
+    ...createPreviewModelServices(browserServices),
+    ...createPreviewAssistantServices(browserServices),
+  };
+  const navigationRef = createNavigationContainerRef();
+  globalThis.tallyrod = {
+    services,
+    navigationRef,
+    projectStore: getStore(services, createProjectStore),
+    settingsStore: getStore(services, createSettingsStore),
+  };
+  return function PreviewApp() {
+    return <App services={services} navigationRef={navigationRef} />;
+  };
+}

@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+
+const PAGE_STYLE = 'html, body { overscroll-behavior: none; } body { user-select: none; }';
+
+async function loadCanvasKit() {
+  await new Promise((resolve, reject) => {
+    document.head.append(
+      Object.assign(document.createElement('script'), {
+        src: '/canvaskit.js',
+        onload: resolve,
+        onerror: reject,
+      }),
+    );
+  });
+  globalThis.CanvasKit = await globalThis.CanvasKitInit({ locateFile: (name) => `/${name}` });
+}
+
+/** Skia's browser build reads globalThis.CanvasKit on import, so the app loads afterwards. */
+export async function startPreview() {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLE }));
+  await loadCanvasKit();
+  const { createPreviewApp } = require('./preview/createPreviewApp');
+  registerRootComponent(createPreviewApp());
+}

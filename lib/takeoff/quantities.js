@@ -1,11 +1,13 @@
 import { computePolylineLength } from '../geometry/points';
 import { computeMultiPolygonArea, subtractCutouts } from '../geometry/polygon';
+import { flattenArcs } from './arcs';
 
 export const UNIT_BY_TYPE = { length: 'ft', pipe: 'ft', area: 'sq ft', count: 'ea' };
+export const MIN_POINT_COUNT_BY_TYPE = { length: 2, pipe: 2, area: 3, count: 1 };
 
 /** Returns the measurement's path in sheet pixels, with arcs flattened to segments. */
-export function getOutlinePoints(measurement) {
-  return measurement.points;
+export function getOutlinePoints({ type, points, arcIndexes = [] }) {
+  return flattenArcs(points, arcIndexes, type === 'area');
 }
 
 function computeSingleQuantity(measurement, scaleFtPerPx) {
@@ -22,4 +24,8 @@ export function computeQuantity(measurement, scaleFtPerPx) {
 
 export function getEffectiveQuantity(measurement) {
   return measurement.manualQty ?? measurement.computedQty;
+}
+
+export function sumEffectiveQuantities(measurements) {
+  return measurements.reduce((sum, measurement) => sum + getEffectiveQuantity(measurement), 0);
 }

@@ -1,21 +1,37 @@
 import { AppError } from '../../lib/AppError';
+import { computePolylineLength } from '../../lib/geometry/points';
 import { isSimplePolygon } from '../../lib/geometry/polygon';
 import { getScaleForShape } from '../../lib/scale/getScaleForShape';
-import { computeQuantity, getOutlinePoints, UNIT_BY_TYPE } from '../../lib/takeoff/quantities';
-import { deleteRecord, getRecord, insertRecord } from '../records';
+import { getPipe } from '../../lib/takeoff/pipe';
+import {
+  computeQuantity,
+  getOutlinePoints,
+  MIN_POINT_COUNT_BY_TYPE,
+  UNIT_BY_TYPE,
+} from '../../lib/takeoff/quantities';
+import { deleteRecord, getRecord, insertRecord, readSnapshot } from '../records';
+import { listSpanParts } from './selectors';
 
-const MIN_POINT_COUNT = { length: 2, pipe: 2, area: 3, count: 1 };
+/** The fields that all parts of a span have in common. */
+const SPAN_FIELDS = ['groupId', 'label', 'scopeCode', 'multiplier', 'stamp'];
 
 function assertValidShape(measurement) {
-  const minPointCount = MIN_POINT_COUNT[measurement.type];
-  if (measurement.points.length < minPointCount) {
-    throw new AppError('tooFewPoints', `${measurement.type} needs ${minPointCount} points`, {
-      minPointCount,
-    });
+  const { type, points, cutouts } = measurement;
+  const minPointCount = MIN_POINT_COUNT_BY_TYPE[type];
+  if (points.length < minPointCount) {
+    throw new AppError('tooFewPoints', `${type} needs ${minPointCount} points`, { minPointCount });
   }
-  if (measurement.type === 'area' && !isSimplePolygon(getOutlinePoints(measurement))) {
-    throw new AppError('polygonNotSimple', 'points do not form a simple polygon');
+  if (type === 'area' && ![getOutlinePoints(measurement), ...cutouts].every(isSimplePolygon)) {
+    throw new AppError('polygonNotSimple', 'points or cutouts do not form a simple polygon');
   }
+  if (type !== 'count' && computePolylineLength(points) === 0) {
+    throw new AppError('zeroLength', `all ${points.length} points coincide`);
+  }
+}
+
+function assertValidAmounts({ multiplier, manualQty }) {
+  if (!(multiplier > 0)) throw new AppError('invalidMultiplier', `multiplier ${multiplier} <= 0`);
+  if (manualQty < 0) throw new AppError('negativeAmount', `manualQty ${manualQty} < 0`);
 }
 
 function measureOnSheet(draft, measurement) {
@@ -24,41 +40,84 @@ function measureOnSheet(draft, measurement) {
   return computeQuantity(measurement, getScaleForShape(sheet, shape));
 }
 
+/** Validates measurement and returns the fields that follow from its others. */
+function deriveFields(draft, measurement) {
+  assertValidShape(measurement);
+  assertValidAmounts(measurement);
+  return {
+    unit: UNIT_BY_TYPE[measurement.type],
+    computedQty: measureOnSheet(draft, measurement),
+    pipe: measurement.type === 'pipe' ? getPipe(measurement) : null,
+  };
+}
+
+/** Returns snapshots of the measurements and of the other parts of their spans, once each. */
+export function listAffectedParts(draft, measurementIds) {
+  const project = readSnapshot(draft);
+  const parts = measurementIds.flatMap((id) =>
+    listSpanParts(project, getRecord(project, 'measurements', id)),
+  );
+  return [...new Set(parts)];
+}
+
 /** fields needs sheetId, type and points. Returns the measurement's id. */
 export function addMeasurement(draft, fields) {
   const measurement = { cutouts: [], multiplier: 1, ...fields };
-  assertValidShape(measurement);
   return insertRecord(draft, 'measurements', {
     ...measurement,
-    unit: UNIT_BY_TYPE[measurement.type],
-    computedQty: measureOnSheet(draft, measurement),
+    ...deriveFields(draft, measurement),
   });
 }
 
-/** Applies changes, recomputes the quantity and clears the review. */
-export function updateMeasurement(draft, { measurementId, changes }) {
-  const measurement = getRecord(draft, 'measurements', measurementId);
-  Object.assign(measurement, changes, { reviewedAt: null });
-  assertValidShape(measurement);
-  measurement.computedQty = measureOnSheet(draft, measurement);
+/** Splits a span's override between its parts in proportion to their computed quantities. */
+function distributeManualQty(draft, parts, manualQty) {
+  const total = parts.reduce((sum, part) => sum + part.computedQty, 0);
+  for (const part of parts) {
+    const share = total > 0 ? part.computedQty / total : 1 / parts.length;
+    getRecord(draft, 'measurements', part.id).manualQty =
+      manualQty === null ? null : manualQty * share;
+  }
 }
 
+/**
+ * Applies changes, recomputes the quantity and clears the review. In a span, SPAN_FIELDS change on
+ * every part, and manualQty is the override of the whole span.
+ */
+export function updateMeasurement(draft, { measurementId, changes }) {
+  const parts = listAffectedParts(draft, [measurementId]);
+  const spanChanges = Object.fromEntries(
+    Object.entries(changes).filter(([field]) => SPAN_FIELDS.includes(field)),
+  );
+  for (const part of parts) {
+    const partChanges = part.id === measurementId ? changes : spanChanges;
+    const derivedFields = deriveFields(draft, { ...part, ...partChanges });
+    Object.assign(getRecord(draft, 'measurements', part.id), partChanges, derivedFields, {
+      reviewedAt: null,
+    });
+  }
+  if (changes.manualQty !== undefined) distributeManualQty(draft, parts, changes.manualQty);
+}
+
+/** A review also settles the flag that an addendum set. */
 export function setMeasurementsReviewed(draft, { measurementIds, isReviewed }) {
-  const reviewedAt = isReviewed ? new Date().toISOString() : null;
-  for (const measurementId of measurementIds) {
-    getRecord(draft, 'measurements', measurementId).reviewedAt = reviewedAt;
+  const changes = isReviewed
+    ? { reviewedAt: new Date().toISOString(), changedByAddendumId: null }
+    : { reviewedAt: null };
+  for (const { id } of listAffectedParts(draft, measurementIds)) {
+    Object.assign(getRecord(draft, 'measurements', id), changes);
   }
 }
 
 export function deleteMeasurements(draft, { measurementIds }) {
-  for (const measurementId of measurementIds) deleteRecord(draft, 'measurements', measurementId);
+  for (const { id } of listAffectedParts(draft, measurementIds))
+    deleteRecord(draft, 'measurements', id);
 }
 
 /** Recomputes every measurement of a sheet, deleted ones too, so that a restore is current. */
 export function recomputeSheetMeasurements(draft, { sheetId }) {
-  for (const measurement of Object.values(draft.measurements[sheetId] ?? {})) {
+  for (const measurement of Object.values(readSnapshot(draft.measurements[sheetId] ?? {}))) {
     const computedQty = measureOnSheet(draft, measurement);
     if (computedQty !== measurement.computedQty)
-      Object.assign(measurement, { computedQty, reviewedAt: null });
+      Object.assign(draft.measurements[sheetId][measurement.id], { computedQty, reviewedAt: null });
   }
 }

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { getMeasurementName } from '../../lib/takeoff/getMeasurementName';
+import { DEFAULT_STAMP, STAMPS } from '../../lib/takeoff/stamps';
 import {
   defineRecordSchema,
   idSchema,
@@ -23,13 +25,18 @@ const pipeSchema = z.strictObject({
   vertices: z.array(pipeVertexSchema),
 });
 
+export const stampSchema = z.enum(STAMPS.map((stamp) => stamp.value)).default(DEFAULT_STAMP);
+
 const measurementSchema = defineRecordSchema({
   sheetId: idSchema,
   type: z.enum(['length', 'area', 'count', 'pipe']),
   points: z.array(pointSchema).min(1),
+  /** Indexes of the points that are the middle of a three-point arc. */
+  arcIndexes: z.array(z.int().positive()).default([]),
   cutouts: z.array(z.array(pointSchema).min(3)).default([]),
   multiplier: z.number().positive().default(1),
   pipe: withNullDefault(pipeSchema),
+  stamp: stampSchema,
   groupId: withNullDefault(idSchema),
   label: withNullDefault(textSchema),
   scopeCode: withNullDefault(nameSchema),
@@ -63,7 +70,7 @@ export const measurementCollections = [
     name: 'measurements',
     schema: measurementSchema,
     ...ON_SHEET,
-    trash: { label: 'Takeoff', getName: (measurement) => measurement.label ?? measurement.type },
+    trash: { label: 'Takeoff', getName: (measurement) => getMeasurementName(measurement) },
   },
   {
     name: 'callouts',

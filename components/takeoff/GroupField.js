@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { UNGROUPED_COLOR } from '../../constants/groupColors';
+import { useProject } from '../../contexts/useProject';
+import { ensureGroup } from '../../store/groups/commands';
+import { listGroups } from '../../store/groups/selectors';
+import { AutosaveTextField } from '../AutosaveFields';
+import { SelectField } from '../SelectField';
+import { useCommands } from '../useCommands';
+
+/** Returns the { value, label, color } options of the open project's groups, "No group" first. */
+export function useGroupOptions() {
+  const groups = useProject(listGroups) ?? [];
+  return [
+    { value: null, label: 'No group', color: UNGROUPED_COLOR },
+    ...groups.map(({ id, name, color }) => ({ value: id, label: name, color })),
+  ];
+}
+
+/** Picks one of the open project's groups, or names a new one. value is a group id or null. */
+export function GroupField({ value, onChange }) {
+  const options = useGroupOptions();
+  const { runCommand } = useCommands();
+  const [isNaming, setIsNaming] = useState(false);
+
+  function saveNewGroup(name) {
+    if (name.trim() !== '') onChange(runCommand(ensureGroup, { name }));
+    setIsNaming(false);
+  }
+
+  if (isNaming) {
+    return (
+      <AutosaveTextField
+        autoFocus
+        label="New group"
+        placeholder="Carpet"
+        onSave={saveNewGroup}
+        onEndEditing={() => setIsNaming(false)}
+      />
+    );
+  }
+  return (
+    <SelectField
+      label="Group"
+      placeholder="No group"
+      value={value}
+      options={options}
+      onChange={onChange}
+      createLabel="New group"
+      onCreate={() => setIsNaming(true)}
+    />
+  );
+}

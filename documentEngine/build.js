@@ -1,6 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const esbuild = require('esbuild');
+const JSZip = require('jszip');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/generated');
 const CONTENT_SECURITY_POLICY = [
@@ -9,6 +10,8 @@ const CONTENT_SECURITY_POLICY = [
   'worker-src blob:',
   'connect-src file: blob: data:',
 ].join('; ');
+/** Keeps the archive's hash the same from one build to the next. */
+const FIXED_DATE = { date: new Date('2000-01-01') };
 
 function bundleScript(entryName, define) {
   const { outputFiles } = esbuild.buildSync({
@@ -23,6 +26,27 @@ function bundleScript(entryName, define) {
   return outputFiles[0].text;
 }
 
+/** Tesseract and its English model stay out of the page, and load on the first recognizeText. */
+async function writeOcrArchive() {
+  const readPackageFile = (specifier) => fs.readFileSync(require.resolve(specifier));
+  const archive = new JSZip()
+    .file(
+      'core.js',
+      readPackageFile('tesseract.js-core/tesseract-core-simd-lstm.wasm.js'),
+      FIXED_DATE,
+    )
+    .file('worker.js', readPackageFile('tesseract.js/dist/worker.min.js'), FIXED_DATE)
+    .file(
+      'eng.traineddata.gz',
+      readPackageFile('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
+      FIXED_DATE,
+    );
+  fs.writeFileSync(
+    path.join(OUTPUT_DIRECTORY, 'ocr.zip'),
+    await archive.generateAsync({ type: 'uint8array' }),
+  );
+}
+
 const workerSource = bundleScript('worker.js', { 'import.meta.url': '"file:///"' });
 const pageSource = bundleScript('page.js', {
   'globalThis.WORKER_SOURCE': JSON.stringify(workerSource),
@@ -33,3 +57,4 @@ fs.writeFileSync(
   path.join(OUTPUT_DIRECTORY, 'documentEngine.html'),
   `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}"><script>${pageSource}</script>`,
 );
+writeOcrArchive();

@@ -1,5 +1,7 @@
 export const TILE_SIZE = 1024;
 const THUMBNAIL_SIZE = 480;
+/** Negative levels keep the memory of many small sheets in proportion to the screen. */
+const MIN_LEVEL = -4;
 /** Output pixels for each sheet pixel at the sharpest level. */
 const MAX_TILE_SCALE = { pdf: 48, image: 1 };
 
@@ -27,7 +29,7 @@ export function getOverviewTile(sheet) {
 /** Returns the lowest level with at least devicePixelsPerPx output pixels for each sheet pixel. */
 export function selectLevel(sheet, devicePixelsPerPx) {
   const scale = Math.min(devicePixelsPerPx, MAX_TILE_SCALE[sheet.kind]);
-  return Math.max(0, Math.ceil(Math.log2(scale / getFitScale(sheet, TILE_SIZE))));
+  return Math.max(MIN_LEVEL, Math.ceil(Math.log2(scale / getFitScale(sheet, TILE_SIZE))));
 }
 
 /** Returns the tiles of level that intersect box, which is in sheet pixels. */

@@ -41,9 +41,11 @@ export function createSheetDocuments({ documentEngine, fileStore, secureStore, t
     return `${getFileId(sheet.fileUri)}/${sheet.pageIndex}_${name}`;
   }
 
+  const getTileKey = (sheet, tile) => getCacheKey(sheet, `${getTileName(tile)}.png`);
+
   /** Resolves to the URI of a PNG of tile (see lib/sheets/tilePyramid). */
   async function getTileUri(sheet, tile, options) {
-    const key = getCacheKey(sheet, `${getTileName(tile)}.png`);
+    const key = getTileKey(sheet, tile);
     const cachedUri = await tileCache.getUri(key);
     if (cachedUri) return cachedUri;
     const { pngBase64 } = await request('renderTile', sheet, { tile }, options);
@@ -69,6 +71,8 @@ export function createSheetDocuments({ documentEngine, fileStore, secureStore, t
     request,
     getTileUri,
     getTextItems,
+    /** Resolves to null where getTileUri would have to render. */
+    findCachedTileUri: (sheet, tile) => tileCache.getUri(getTileKey(sheet, tile)),
     getThumbnailUri: (sheet, options) => getTileUri(sheet, getThumbnailTile(sheet), options),
 
     async setPassword(fileUri, password) {

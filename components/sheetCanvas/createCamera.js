@@ -1,0 +1,70 @@
+import { withTiming } from 'react-native-reanimated';
+import { computeContentBox, computeMaxScale } from './layers';
+import {
+  anchorViewport,
+  fitViewport,
+  getVisibleBox,
+  readViewport,
+  toWorldPoint,
+  writeViewport,
+} from './viewport';
+
+const ANIMATION = { duration: 220 };
+
+/** Moves the viewport from the JavaScript thread. A move made before layout waits for it. */
+export function createCamera(values) {
+  let bounds = { contentBox: [0, 0, 1, 1], maxScale: 1, size: null };
+  let pendingBox = null;
+  // On the phone a write reaches the UI thread later, so the target stands in until it is seen.
+  let viewport = readViewport(values.viewport);
+
+  function moveTo(nextViewport) {
+    viewport = nextViewport;
+    writeViewport(values.viewport, nextViewport);
+  }
+
+  function zoomToBox(box) {
+    if (bounds.size) moveTo(fitViewport(box, bounds.size, bounds.maxScale));
+    else pendingBox = box;
+  }
+
+  function updateBounds(changes) {
+    bounds = { ...bounds, ...changes };
+    if (bounds.size) values.bounds.set(bounds);
+  }
+
+  return {
+    zoomToBox,
+    fitContent: () => zoomToBox(bounds.contentBox),
+    setLayers: (layers) =>
+      updateBounds({ contentBox: computeContentBox(layers), maxScale: computeMaxScale(layers) }),
+
+    /** Returns { box, scale }, or null before layout. */
+    getView: () =>
+      bounds.size && { box: getVisibleBox(viewport, bounds.size), scale: viewport.scale },
+
+    observeViewport(observedViewport) {
+      viewport = observedViewport;
+    },
+
+    animateTo({ scale, x, y }) {
+      writeViewport(values.viewport, {
+        scale: withTiming(scale, ANIMATION),
+        x: withTiming(x, ANIMATION),
+        y: withTiming(y, ANIMATION),
+      });
+    },
+
+    /** A bar that changes only the height must not move the drawing under the finger. */
+    setSize(size) {
+      const previousSize = bounds.size;
+      updateBounds({ size });
+      if (!previousSize) {
+        zoomToBox(pendingBox ?? bounds.contentBox);
+      } else if (previousSize.width !== size.width) {
+        const center = toWorldPoint(viewport, [previousSize.width / 2, previousSize.height / 2]);
+        moveTo(anchorViewport(center, [size.width / 2, size.height / 2], viewport.scale));
+      }
+    },
+  };
+}

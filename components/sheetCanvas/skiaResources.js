@@ -1,0 +1,26 @@
+import { Skia } from '@shopify/react-native-skia';
+import { AppError } from '../../lib/AppError';
+
+/** The UI thread may still draw with a resource for a few frames after it is replaced. */
+const RELEASE_DELAY_MS = 1000;
+
+export function releaseResource(resource) {
+  setTimeout(() => resource.dispose(), RELEASE_DELAY_MS);
+}
+
+export async function decodeImage(uri) {
+  const data = await Skia.Data.fromURI(uri);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) throw new AppError('unreadableFile', 'cached tile is not a valid image');
+  return image;
+}
+
+export function toSvgPath(points, isClosed) {
+  return `M${points.map((point) => `${point[0]} ${point[1]}`).join('L')}${isClosed ? 'Z' : ''}`;
+}
+
+/** One SVG string costs one native call, where a path builder costs one for each point. */
+export function createPath(svgPath) {
+  return Skia.Path.MakeFromSVGString(svgPath);
+}

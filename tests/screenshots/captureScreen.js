@@ -1,0 +1,55 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const SETTLE_MS = 500;
+const LAYOUTS = {
+  small: { width: 320, height: 568 },
+  landscape: { width: 844, height: 390 },
+  tablet: { width: 1024, height: 1366 },
+};
+const AXE_RULES = [
+  'button-name',
+  'label',
+  'aria-input-field-name',
+  'aria-toggle-field-name',
+  'aria-progressbar-name',
+  'role-img-alt',
+  'color-contrast',
+  'target-size',
+];
+
+async function saveScreenshot(page, fileName) {
+  await page.waitForTimeout(SETTLE_MS);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+async function checkAccessibility(page, name) {
+  const hasDialog = (await page.locator('[aria-modal="true"]').count()) > 0;
+  const builder = new AxeBuilder({ page }).setLegacyMode().withRules(AXE_RULES).exclude('iframe');
+  const { violations } = await (
+    hasDialog ? builder.include('[aria-modal="true"]') : builder
+  ).analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
+  );
+  expect.soft(descriptions, `axe violations on ${name}`).toEqual([]);
+}
+
+/**
+ * Writes screenshots/<name>-light.png and -dark.png, and checks labels, contrast and target sizes.
+ * With isMainScreen it also captures a small phone, landscape and a tablet.
+ */
+export async function captureScreen(page, name, { isMainScreen = false } = {}) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, `${name}-${colorScheme}`);
+    await checkAccessibility(page, `${name}-${colorScheme}`);
+  }
+  if (!isMainScreen) return;
+  const phoneSize = page.viewportSize();
+  for (const [layoutName, size] of Object.entries(LAYOUTS)) {
+    await page.setViewportSize(size);
+    await saveScreenshot(page, `${name}-${layoutName}`);
+  }
+  await page.setViewportSize(phoneSize);
+}

@@ -1,0 +1,33 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions, httpsCallable } from 'firebase/functions';
+import { createAuthService } from './createAuthService';
+import { createQuoteBackend } from './createQuoteBackend';
+import { CLOUD_TIMEOUT_MS, runCloudCall } from './runCloudCall';
+
+/** The three clients share one app instance, which carries the user's token. */
+export function createFirebaseClients(config, persistence, appName) {
+  const app = initializeApp(config, appName);
+  return {
+    app,
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}
+
+export function createFirebaseServices({ auth, firestore, functions }) {
+  const cloudFunctions = {
+    /** Resolves to the callable's result. It sends the user's token when there is one. */
+    async call(name, data) {
+      const callable = httpsCallable(functions, name, { timeout: CLOUD_TIMEOUT_MS });
+      return (await runCloudCall(() => callable(data))).data;
+    },
+  };
+  return {
+    cloudFunctions,
+    auth: createAuthService(auth, cloudFunctions),
+    quoteBackend: createQuoteBackend(firestore, auth),
+  };
+}

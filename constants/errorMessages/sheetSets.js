@@ -1,1 +1,11 @@
-export const SHEET_SET_ERROR_MESSAGES = {};
+export const SHEET_SET_ERROR_MESSAGES = {
+  cropNotSimple: 'The crop needs three corners or more, and can’t cross itself.',
+  joinSpanTooShort: 'Tap two points farther apart.',
+  joinSpansDiffer: ({ percent }) =>
+    `The distance between the points differs by ${percent}% on the two sheets. Check the points and both scales.`,
+  shapeOffSheets:
+    'Part of this takeoff is off the sheets. Keep it on the drawing, or close the gap between the sheets.',
+  rollPlotSheetNotCalibrated: ({ sheetName }) => `Calibrate ${sheetName} before measuring on it.`,
+  pdfExportTooLarge: ({ maxSizeMb }) =>
+    `The PDF would be over ${maxSizeMb} MB. Export fewer sheets at a time.`,
+};

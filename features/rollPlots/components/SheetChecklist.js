@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Card';
+import { CheckRow } from '../../../components/CheckRow';
+import { SheetThumbnail } from '../../../components/SheetThumbnail';
+import { Fill, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../constants/theme';
+import { THUMBNAIL } from './thumbnailStyle';
+
+const SUMMARY = { paddingHorizontal: SPACING.gutter };
+
+/** selectedIds keeps the order in which sheets were checked. header is an element above the list. */
+export function SheetChecklist({ sheets, selectedIds, describeSheet, header, onChange }) {
+  const isAllSelected = selectedIds.length === sheets.length;
+  const renderSheet = ({ item: sheet }) => (
+    <CheckRow
+      title={sheet.name}
+      subtitle={describeSheet(sheet)}
+      trailing={<SheetThumbnail sheet={sheet} style={THUMBNAIL} />}
+      isChecked={selectedIds.includes(sheet.id)}
+      onChange={(isChecked) =>
+        onChange(
+          isChecked ? [...selectedIds, sheet.id] : selectedIds.filter((id) => id !== sheet.id),
+        )
+      }
+    />
+  );
+  return (
+    <FlashList
+      data={sheets}
+      extraData={selectedIds}
+      keyExtractor={(sheet) => sheet.id}
+      renderItem={renderSheet}
+      ItemSeparatorComponent={Divider}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <>
+          {header}
+          <Row style={SUMMARY}>
+            <Fill>
+              <Text
+                variant="captionMedium"
+                color="secondary"
+              >{`${selectedIds.length} of ${sheets.length} selected`}</Text>
+            </Fill>
+            <Button
+              variant="link"
+              label={isAllSelected ? 'Clear' : 'Select all'}
+              onPress={() => onChange(isAllSelected ? [] : sheets.map(({ id }) => id))}
+            />
+          </Row>
+          <Divider />
+        </>
+      }
+    />
+  );
+}

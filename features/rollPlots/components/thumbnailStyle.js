@@ -1,0 +1,1 @@
+export const THUMBNAIL = { width: 66, height: 44 };

@@ -1,4 +1,4 @@
-import { enablePatches, produceWithPatches } from 'immer';
+import { applyPatches, enablePatches, produceWithPatches } from 'immer';
 import { diffProjects } from './diffProjects';
 import { projectInfoSchema } from './project/schema';
 import { parseRecord } from './records';
@@ -24,6 +24,13 @@ export function executeCommand(project, command, input) {
   });
   validateChanges(project, nextProject);
   return { project: nextProject, result, patches, inversePatches };
+}
+
+/** Returns project after an undo or redo step's patches. Throws when they no longer apply. */
+export function replayPatches(project, patches) {
+  const nextProject = applyPatches(project, patches);
+  validateChanges(project, nextProject);
+  return nextProject;
 }
 
 /** Returns project after command(draft, input). */

@@ -1,15 +1,18 @@
-import { applyPatches } from 'immer';
+import { freeze } from 'immer';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../lib/AppError';
 import { parseName } from '../lib/parseName';
-import { applyCommand, executeCommand } from './applyCommand';
+import { applyCommand, executeCommand, replayPatches } from './applyCommand';
 import { createSaver } from './persistence/createSaver';
+import { createTaskQueue } from './persistence/createTaskQueue';
 import {
   listProjectSummaries,
   loadProject,
+  overwriteProject,
   saveProject,
   toProjectSummary,
 } from './persistence/projectStorage';
+import { toStorageError } from './persistence/toStorageError';
 import { createEmptyProject } from './records';
 import { EMPTY_HISTORY, moveStepToRedo, moveStepToUndo, recordStep } from './undoHistory';
 
@@ -20,7 +23,8 @@ function stampUpdatedAt(project) {
 /** Holds the summaries of all projects, and the one open project with its undo history. */
 export function createProjectStore({ keyValueStore }) {
   let savedState = null;
-  let lastOperation = Promise.resolve();
+  /** Serializes the operations that open, close or rewrite whole projects. */
+  const runExclusive = createTaskQueue();
 
   const store = createStore(() => ({
     summaries: [],
@@ -45,11 +49,16 @@ export function createProjectStore({ keyValueStore }) {
     setState({ summaries: [...others, toProjectSummary(manifest)] });
   }
 
-  /** Serializes the operations that open, close or rewrite whole projects. */
-  function runExclusive(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
+  function removeSummary(projectId) {
+    setState({ summaries: getState().summaries.filter(({ id }) => id !== projectId) });
+  }
+
+  async function saveClosedProject(storedState, project) {
+    try {
+      putSummary((await saveProject(keyValueStore, storedState, project)).manifest);
+    } catch (error) {
+      throw toStorageError(error);
+    }
   }
 
   async function replaceOpenProject(nextSavedState) {
@@ -76,21 +85,33 @@ export function createProjectStore({ keyValueStore }) {
     return result;
   }
 
+  function replayStep(patches, nextHistory) {
+    let project;
+    try {
+      project = replayPatches(getState().project, patches);
+    } catch {
+      // An edit outside the history removed a record that the remaining steps depend on.
+      setState({ history: EMPTY_HISTORY });
+      return;
+    }
+    commitProject(project, nextHistory);
+  }
+
   function undo() {
-    const { project, history } = getState();
+    const { history } = getState();
     const step = history.undoSteps.at(-1);
-    if (step) commitProject(applyPatches(project, step.inversePatches), moveStepToRedo(history));
+    if (step) replayStep(step.inversePatches, moveStepToRedo(history));
   }
 
   function redo() {
-    const { project, history } = getState();
+    const { history } = getState();
     const step = history.redoSteps.at(-1);
-    if (step) commitProject(applyPatches(project, step.patches), moveStepToUndo(history));
+    if (step) replayStep(step.patches, moveStepToUndo(history));
   }
 
   /** Stores a complete new project without opening it, and returns its id. */
   async function addProject(project) {
-    putSummary((await saveProject(keyValueStore, null, project)).manifest);
+    await saveClosedProject(null, project);
     return project.info.id;
   }
 
@@ -99,6 +120,7 @@ export function createProjectStore({ keyValueStore }) {
     undo,
     redo,
     addProject,
+    removeSummary,
     flush: saver.flush,
     clearHistory: () => setState({ history: EMPTY_HISTORY }),
     createProject: async (name) => addProject(createEmptyProject({ name: parseName(name) })),
@@ -123,8 +145,20 @@ export function createProjectStore({ keyValueStore }) {
         }
         const storedState = await loadProject(keyValueStore, projectId);
         const project = stampUpdatedAt(applyCommand(storedState.project, command, input));
-        putSummary((await saveProject(keyValueStore, storedState, project)).manifest);
+        await saveClosedProject(storedState, project);
       }),
+
+    /** Replaces the open project's records with those of an earlier state, and keeps its info. */
+    replaceRecords(earlierProject) {
+      const { project } = getState();
+      if (project?.info.id !== earlierProject.info.id)
+        throw new AppError('noOpenProject', `project ${earlierProject.info.id} is not open`);
+      commitProject(freeze({ ...earlierProject, info: project.info }, true), EMPTY_HISTORY);
+    },
+
+    /** Stores project in place of the damaged data under the same id. */
+    repairProject: (project) =>
+      runExclusive(async () => putSummary(await overwriteProject(keyValueStore, project))),
   };
 
   return { ...store, actions };

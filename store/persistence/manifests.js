@@ -1,34 +1,43 @@
 import { z } from 'zod';
 import { AppError } from '../../lib/AppError';
 import { assertSupportedVersion, SCHEMA_VERSION } from '../migrations/schemaVersion';
-import { projectInfoSchema } from '../project/schema';
 import { summarizeProject } from '../project/summary';
+import { listFileKeys } from './listFileKeys';
 import { getManifestKey, listChunkKeys } from './storageKeys';
+import { parseStoredInfo } from './storedRecords';
 
 const manifestSchema = z.object({
   schemaVersion: z.int().positive(),
   sequence: z.int().nonnegative(),
-  info: projectInfoSchema,
+  info: z.unknown(),
   summary: z.looseObject({ sheetCount: z.int() }),
-  chunks: z.array(z.tuple([z.string(), z.string(), z.int().positive()])),
+  fileKeys: z.array(z.string()),
+  chunks: z.array(z.tuple([z.string(), z.string(), z.int().positive(), z.string()])),
 });
 
-/** chunks is [{ collectionName, chunkId, partCount }]. */
+/** chunks is [{ collectionName, chunkId, partCount, signature }]. */
 export function createManifest(project, sequence, chunks) {
   return {
     schemaVersion: SCHEMA_VERSION,
     sequence,
     info: project.info,
     summary: summarizeProject(project),
-    chunks: chunks.map((chunk) => [chunk.collectionName, chunk.chunkId, chunk.partCount]),
+    fileKeys: listFileKeys(project),
+    chunks: chunks.map((chunk) => [
+      chunk.collectionName,
+      chunk.chunkId,
+      chunk.partCount,
+      chunk.signature,
+    ]),
   };
 }
 
 export function listManifestChunks(manifest) {
-  return manifest.chunks.map(([collectionName, chunkId, partCount]) => ({
+  return manifest.chunks.map(([collectionName, chunkId, partCount, signature]) => ({
     collectionName,
     chunkId,
     partCount,
+    signature,
   }));
 }
 
@@ -37,9 +46,10 @@ export function listManifestChunkKeys(manifest) {
 }
 
 function parseManifest(text) {
-  const manifest = JSON.parse(text);
-  assertSupportedVersion(manifest.schemaVersion);
-  return manifestSchema.parse(manifest);
+  const value = JSON.parse(text);
+  assertSupportedVersion(value.schemaVersion);
+  const manifest = manifestSchema.parse(value);
+  return { ...manifest, info: parseStoredInfo(manifest.info, manifest.schemaVersion) };
 }
 
 export function toDamageError(projectId, error) {
@@ -49,16 +59,14 @@ export function toDamageError(projectId, error) {
 
 /** Returns { manifests, error }: the readable manifests, newest first, and why one is not. */
 export async function readManifests(keyValueStore, projectId) {
-  const entries = await keyValueStore.multiGet(
-    [0, 1].map((slot) => getManifestKey(projectId, slot)),
-  );
   const manifests = [];
   let error = null;
-  for (const [, text] of entries) {
+  for (const slot of [0, 1]) {
     try {
+      const text = await keyValueStore.getItem(getManifestKey(projectId, slot));
       if (text !== null) manifests.push(parseManifest(text));
-    } catch (parseError) {
-      error = toDamageError(projectId, parseError);
+    } catch (readError) {
+      error = toDamageError(projectId, readError);
     }
   }
   return { manifests: manifests.sort((first, second) => second.sequence - first.sequence), error };

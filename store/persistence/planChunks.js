@@ -1,12 +1,13 @@
 import { createId } from '../../lib/createId';
 import { splitText } from '../../lib/splitText';
+import { computeChunkSignature } from './storedRecords';
 
 const TARGET_CHUNK_LENGTH = 48_000;
 /** At three UTF-8 bytes for each code unit, a stored value stays under 512 KB. */
 const MAX_PART_LENGTH = 170_000;
 
-// A chunk is { collectionName, partitionKey, chunkId, partCount, records }, where records maps
-// ids to the records that it stores. Chunks are immutable.
+// A chunk is { collectionName, partitionKey, chunkId, partCount, signature, records }, where
+// records maps ids to the records that it stores. Chunks are immutable.
 
 function getGroupKey(collectionName, partitionKey) {
   return `${collectionName}/${partitionKey}`;
@@ -29,7 +30,8 @@ function packRecords({ collectionName, partitionKey, records }, sequence) {
     batch.textLength += text.length;
   }
   return batches.map((batch) => {
-    const parts = splitText(`[${batch.texts.join(',')}]`, MAX_PART_LENGTH);
+    const text = `[${batch.texts.join(',')}]`;
+    const parts = splitText(text, MAX_PART_LENGTH);
     const chunkId = `${sequence}-${createId().slice(-12)}`;
     return {
       chunk: {
@@ -37,6 +39,7 @@ function packRecords({ collectionName, partitionKey, records }, sequence) {
         partitionKey,
         chunkId,
         partCount: parts.length,
+        signature: computeChunkSignature(collectionName, text),
         records: batch.records,
       },
       parts,
@@ -51,10 +54,14 @@ function packRecords({ collectionName, partitionKey, records }, sequence) {
  */
 export function planChunks(chunks, changes, sequence) {
   const nextChunks = [...chunks];
-  const lastIndexByGroup = new Map(
-    chunks.map((chunk, index) => [getGroupKey(chunk.collectionName, chunk.partitionKey), index]),
-  );
+  const indexesByGroup = new Map();
   const dirtyIndexes = new Set();
+
+  function getGroupIndexes(collectionName, partitionKey) {
+    const groupKey = getGroupKey(collectionName, partitionKey);
+    if (!indexesByGroup.has(groupKey)) indexesByGroup.set(groupKey, []);
+    return indexesByGroup.get(groupKey);
+  }
 
   function getMutableRecords(index) {
     if (!dirtyIndexes.has(index)) {
@@ -64,21 +71,25 @@ export function planChunks(chunks, changes, sequence) {
     return nextChunks[index].records;
   }
 
-  function getLastChunkIndex(collectionName, partitionKey) {
-    const groupKey = getGroupKey(collectionName, partitionKey);
-    if (!lastIndexByGroup.has(groupKey)) {
-      lastIndexByGroup.set(groupKey, nextChunks.length);
+  function getChunkIndex({ collection, id, record, previousRecord }) {
+    const collectionName = collection.name;
+    const partitionKey = getPartitionKey(collection, previousRecord ?? record);
+    const indexes = getGroupIndexes(collectionName, partitionKey);
+    if (previousRecord) return indexes.find((index) => nextChunks[index].records.has(id));
+    if (indexes.length === 0) {
+      indexes.push(nextChunks.length);
       nextChunks.push({ collectionName, partitionKey, records: new Map() });
     }
-    return lastIndexByGroup.get(groupKey);
+    return indexes.at(-1);
   }
 
-  for (const { collection, id, record, previousRecord } of changes) {
-    const index = previousRecord
-      ? chunks.findIndex((chunk) => chunk.records.get(id) === previousRecord)
-      : getLastChunkIndex(collection.name, getPartitionKey(collection, record));
-    if (record) getMutableRecords(index).set(id, record);
-    else getMutableRecords(index).delete(id);
+  chunks.forEach((chunk, index) =>
+    getGroupIndexes(chunk.collectionName, chunk.partitionKey).push(index),
+  );
+  for (const change of changes) {
+    const records = getMutableRecords(getChunkIndex(change));
+    if (change.record) records.set(change.id, change.record);
+    else records.delete(change.id);
   }
 
   const writes = [];

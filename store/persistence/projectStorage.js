@@ -2,7 +2,8 @@ import { freeze } from 'immer';
 import { AppError } from '../../lib/AppError';
 import { COLLECTIONS_BY_NAME } from '../collections';
 import { diffProjects } from '../diffProjects';
-import { createEmptyProject, parseRecord, putRecord } from '../records';
+import { SCHEMA_VERSION } from '../migrations/schemaVersion';
+import { createEmptyProject, putRecord } from '../records';
 import {
   createManifest,
   listManifestChunkKeys,
@@ -12,17 +13,43 @@ import {
 } from './manifests';
 import { getPartitionKey, planChunks } from './planChunks';
 import { getChunkKeyPrefix, getManifestKey, listChunkKeys, listProjectIds } from './storageKeys';
+import { computeChunkSignature, parseStoredRecords } from './storedRecords';
 
 // A saved state is { project, manifest, previousManifest, chunks }: what storage holds.
 
-const CHUNKS_PER_READ = 8;
+const CHUNKS_PER_READ = 16;
 
 async function removeUnnamedChunks(keyValueStore, candidateKeys, manifests) {
   const namedKeys = new Set(manifests.flatMap(listManifestChunkKeys));
   const unnamedKeys = candidateKeys.filter((key) => !namedKeys.has(key));
   if (unnamedKeys.length === 0) return;
-  // The save is already committed. Keys that remain are removed when the project next loads.
+  // Keys that remain after a failure are removed when the project next loads.
   await keyValueStore.multiRemove(unnamedKeys).catch(() => {});
+}
+
+async function writeChunks(keyValueStore, projectId, writes) {
+  const entries = writes.flatMap(({ chunk, parts }) =>
+    listChunkKeys(projectId, chunk).map((key, partIndex) => [key, parts[partIndex]]),
+  );
+  if (entries.length === 0) return;
+  try {
+    await keyValueStore.multiSet(entries);
+  } catch (error) {
+    // multiSet is not atomic on iOS, and each retry would leave more partial output on a full disk.
+    await removeUnnamedChunks(
+      keyValueStore,
+      entries.map(([key]) => key),
+      [],
+    );
+    throw error;
+  }
+}
+
+function writeManifest(keyValueStore, manifest) {
+  return keyValueStore.setItem(
+    getManifestKey(manifest.info.id, manifest.sequence),
+    JSON.stringify(manifest),
+  );
 }
 
 /**
@@ -30,17 +57,15 @@ async function removeUnnamedChunks(keyValueStore, candidateKeys, manifests) {
  * for a new project. Returns the next saved state.
  */
 export async function saveProject(keyValueStore, savedState, project) {
-  const projectId = project.info.id;
   const sequence = savedState ? savedState.manifest.sequence + 1 : 0;
-  const changes = diffProjects(savedState?.project ?? null, project);
-  const { chunks, writes } = planChunks(savedState?.chunks ?? [], changes, sequence);
+  // A manifest has one schemaVersion, so the first save after a migration rewrites every chunk.
+  const baseState = savedState?.manifest.schemaVersion === SCHEMA_VERSION ? savedState : null;
+  const changes = diffProjects(baseState?.project ?? null, project);
+  const { chunks, writes } = planChunks(baseState?.chunks ?? [], changes, sequence);
   const manifest = createManifest(project, sequence, chunks);
 
-  const entries = writes.flatMap(({ chunk, parts }) =>
-    listChunkKeys(projectId, chunk).map((key, partIndex) => [key, parts[partIndex]]),
-  );
-  if (entries.length > 0) await keyValueStore.multiSet(entries);
-  await keyValueStore.setItem(getManifestKey(projectId, sequence), JSON.stringify(manifest));
+  await writeChunks(keyValueStore, project.info.id, writes);
+  await writeManifest(keyValueStore, manifest);
 
   if (savedState?.previousManifest) {
     const candidateKeys = listManifestChunkKeys(savedState.previousManifest);
@@ -49,37 +74,53 @@ export async function saveProject(keyValueStore, savedState, project) {
   return { project, manifest, previousManifest: savedState?.manifest ?? null, chunks };
 }
 
-function parseChunk(projectId, chunk, textsByKey) {
+/** Stores project in place of damaged data, in both manifest slots. Returns the last manifest. */
+export async function overwriteProject(keyValueStore, project) {
+  const { manifests } = await readManifests(keyValueStore, project.info.id);
+  const sequence = (manifests[0]?.sequence ?? 0) + 1;
+  const { chunks, writes } = planChunks([], diffProjects(null, project), sequence);
+  const manifest = createManifest(project, sequence + 1, chunks);
+  await writeChunks(keyValueStore, project.info.id, writes);
+  await writeManifest(keyValueStore, { ...manifest, sequence });
+  await writeManifest(keyValueStore, manifest);
+  return manifest;
+}
+
+function parseChunk({ info, schemaVersion }, chunk, textsByKey) {
+  const { collectionName } = chunk;
+  const text = listChunkKeys(info.id, chunk)
+    .map((key) => textsByKey.get(key))
+    .join('');
+  const values = JSON.parse(text);
+  const isValidated = chunk.signature === computeChunkSignature(collectionName, text);
+  const records = isValidated ? values : parseStoredRecords(values, collectionName, schemaVersion);
+  const recordsById = new Map();
+  for (const record of records) recordsById.set(record.id, Object.freeze(record));
+  const partitionKey = getPartitionKey(COLLECTIONS_BY_NAME[collectionName], records[0]);
+  return { ...chunk, partitionKey, records: recordsById };
+}
+
+async function readChunks(keyValueStore, manifest, chunks) {
   try {
-    const collection = COLLECTIONS_BY_NAME[chunk.collectionName];
-    const parts = listChunkKeys(projectId, chunk).map((key) => textsByKey.get(key));
-    const records = JSON.parse(parts.join('')).map((value) =>
-      parseRecord(collection.schema, value),
-    );
-    return {
-      ...chunk,
-      partitionKey: getPartitionKey(collection, records[0]),
-      records: new Map(records.map((record) => [record.id, freeze(record)])),
-    };
+    const keys = chunks.flatMap((chunk) => listChunkKeys(manifest.info.id, chunk));
+    const textsByKey = new Map(await keyValueStore.multiGet(keys));
+    return chunks.map((chunk) => parseChunk(manifest, chunk, textsByKey));
   } catch (error) {
-    throw toDamageError(projectId, error);
+    throw toDamageError(manifest.info.id, error);
   }
 }
 
 /** Returns { project, chunks } as manifest names them. Writes nothing. */
 export async function readManifestProject(keyValueStore, manifest) {
-  const projectId = manifest.info.id;
   const project = createEmptyProject(manifest.info);
   const namedChunks = listManifestChunks(manifest);
   const chunks = [];
   for (let start = 0; start < namedChunks.length; start += CHUNKS_PER_READ) {
     const batch = namedChunks.slice(start, start + CHUNKS_PER_READ);
-    const keys = batch.flatMap((chunk) => listChunkKeys(projectId, chunk));
-    const textsByKey = new Map(await keyValueStore.multiGet(keys));
-    chunks.push(...batch.map((chunk) => parseChunk(projectId, chunk, textsByKey)));
-  }
-  for (const { collectionName, records } of chunks) {
-    for (const record of records.values()) putRecord(project, collectionName, record);
+    for (const chunk of await readChunks(keyValueStore, manifest, batch)) {
+      chunks.push(chunk);
+      for (const record of chunk.records.values()) putRecord(project, chunk.collectionName, record);
+    }
   }
   return { project: freeze(project, true), chunks };
 }

@@ -1,4 +1,5 @@
 const MANIFEST_KEY = /^project\/([^/]+)\/manifest\/[01]$/;
+const CLEANUP_KEY_PREFIX = 'cleanup/';
 
 export function getProjectKeyPrefix(projectId) {
   return `project/${projectId}/`;
@@ -21,6 +22,19 @@ export function listChunkKeys(projectId, { chunkId, partCount }) {
   );
 }
 
+export function getCleanupKey(id) {
+  return CLEANUP_KEY_PREFIX + id;
+}
+
+export function listCleanupIds(storageKeys) {
+  return storageKeys
+    .filter((key) => key.startsWith(CLEANUP_KEY_PREFIX))
+    .map((key) => key.slice(CLEANUP_KEY_PREFIX.length));
+}
+
+/** A project with a cleanup entry is partly imported or partly purged, and counts as absent. */
 export function listProjectIds(storageKeys) {
-  return [...new Set(storageKeys.map((key) => key.match(MANIFEST_KEY)?.[1]).filter(Boolean))];
+  const cleanupIds = listCleanupIds(storageKeys);
+  const projectIds = new Set(storageKeys.map((key) => key.match(MANIFEST_KEY)?.[1]));
+  return [...projectIds].filter((id) => id && !cleanupIds.includes(id));
 }

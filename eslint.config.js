@@ -92,7 +92,7 @@ module.exports = defineConfig([
   {
     files: [
       '*.config.js',
-      '{dev,tests,benchmarks,plugins,companion,functions}/**/*.js',
+      '{dev,tests,benchmarks,plugins,scripts,companion,functions}/**/*.js',
       ...TEST_FILES,
     ],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

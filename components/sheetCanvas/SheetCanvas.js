@@ -27,7 +27,7 @@ function createShapePaths(shapes) {
   );
 }
 
-const CanvasSurface = memo(function CanvasSurface({ controller, font, backgroundColor, label }) {
+const CanvasSurface = memo(function CanvasSurface({ controller, backgroundColor, label }) {
   const { values, handleViewportChange } = controller;
   const [markerShapes] = useState(() => createShapePaths(MARKER_SHAPES));
   const [snapShapes] = useState(() => createShapePaths(SNAP_SHAPES));
@@ -39,7 +39,7 @@ const CanvasSurface = memo(function CanvasSurface({ controller, font, background
       layers: values.layers.get(),
       scenes: [values.scene.get(), values.activeScene.get()],
       pointer: values.pointer.get(),
-      font,
+      font: values.font.get(),
       backgroundColor,
       markerShapes,
       snapShapes,
@@ -65,7 +65,7 @@ const CanvasSurface = memo(function CanvasSurface({ controller, font, background
         style={styles.fill}
         onLayout={({ nativeEvent }) => controller.setSize(nativeEvent.layout)}
       >
-        <Canvas style={styles.fill} pointerEvents="none">
+        <Canvas style={styles.fill} colorSpace="srgb" pointerEvents="none">
           <Picture picture={picture} />
         </Canvas>
       </View>
@@ -105,12 +105,7 @@ export function SheetCanvas({ ref, label = 'Drawing', ...props }) {
 
   return (
     <View style={[styles.container, { backgroundColor: colors.canvas }]}>
-      <CanvasSurface
-        controller={controller}
-        font={font}
-        backgroundColor={colors.canvas}
-        label={label}
-      />
+      <CanvasSurface controller={controller} backgroundColor={colors.canvas} label={label} />
       {isLoading && !error && (
         <View pointerEvents="none" style={styles.loading}>
           <Spinner label="Drawing the sheet" />

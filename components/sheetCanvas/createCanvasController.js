@@ -22,6 +22,7 @@ function createSharedValues() {
     layers: makeMutable([]),
     scene: makeMutable(EMPTY_SCENE),
     activeScene: makeMutable(EMPTY_SCENE),
+    font: makeMutable(null),
     pointer: makeMutable(null),
     handles: makeMutable([]),
     isPlacing: makeMutable(false),
@@ -184,6 +185,7 @@ export function createCanvasController({ sheetDocuments, haptics }, onStatusChan
       const previous = props;
       props = nextProps;
       if (props.layers !== previous.layers) applyLayers(previous.layers);
+      if (props.font !== previous.font) values.font.set(props.font);
       if (props.isPlacing !== previous.isPlacing) values.isPlacing.set(Boolean(props.isPlacing));
       if (props.handles !== previous.handles)
         values.handles.set(

@@ -30,6 +30,8 @@ export async function zoomCanvasTo(page, box) {
 
 export async function toPagePoint(page, [x, y]) {
   const { box, scale } = await readCanvasView(page);
+  if (x < box[0] || y < box[1] || x > box[2] || y > box[3])
+    throw new Error(`point ${x}, ${y} is outside the visible box ${box}`);
   const frame = await getCanvas(page).boundingBox();
   return [frame.x + (x - box[0]) * scale, frame.y + (y - box[1]) * scale];
 }

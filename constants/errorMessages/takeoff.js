@@ -4,6 +4,7 @@ export const TAKEOFF_ERROR_MESSAGES = {
     `This shape needs at least ${minPointCount} ${minPointCount === 1 ? 'point' : 'points'}.`,
   polygonNotSimple: 'An area can’t cross itself.',
   zeroLength: 'Place the points apart from each other.',
+  flatRectangle: 'Tap the opposite corner of the rectangle.',
   pointOutsideSheet: 'That is off the sheet.',
   cutoutOutsideArea: 'Draw the cutout inside its area.',
   invalidMultiplier: 'Enter a number above 0.',

@@ -1,12 +1,9 @@
 import { BYTES_PER_MB } from '../../constants/limits';
+import { sumSizes } from '../../lib/portable/formatSize';
 
 const MAX_CACHE_BYTES = 400 * BYTES_PER_MB;
 /** Listing the cache is slow, so its size is checked only at this interval. */
 const PUTS_PER_TRIM = 200;
-
-function sumSizes(files) {
-  return files.reduce((total, file) => total + file.size, 0);
-}
 
 /** A size-capped cache over a FileStore. It evicts the oldest files first. */
 export function createTileCache(cacheStore, maxBytes = MAX_CACHE_BYTES) {

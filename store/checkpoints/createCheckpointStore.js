@@ -1,12 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../lib/AppError';
-import { assertNotCancelled } from '../../lib/cancellation';
 import { createProjectStore } from '../createProjectStore';
 import { getStore } from '../getStore';
 import { createTaskQueue } from '../persistence/createTaskQueue';
-import { listFileKeys } from '../persistence/listFileKeys';
 import { toStorageError } from '../persistence/toStorageError';
-import { addProjectCopy, isJsonKey } from '../portable/addProjectCopy';
+import { addProjectCopy } from '../portable/addProjectCopy';
 import { releaseFiles } from '../trash/cleanup';
 import {
   deleteCheckpoint,
@@ -101,16 +99,7 @@ export function createCheckpointStore(services) {
   }
 
   async function copyCheckpoint(checkpoint, signal) {
-    const project = await readCheckpoint(fileStore, checkpoint);
-    assertNotCancelled(signal);
-    return addProjectCopy(services, project, {
-      signal,
-      fileKeys: listFileKeys(project).filter(isJsonKey),
-      async copyFile(fileKey, newFileKey) {
-        const sourceUri = await fileStore.getUri(fileKey);
-        if (sourceUri) await fileStore.put(newFileKey, { sourceUri });
-      },
-    });
+    return addProjectCopy(services, await readCheckpoint(fileStore, checkpoint), { signal });
   }
 
   function handleProjectChange({ project }, previousState) {

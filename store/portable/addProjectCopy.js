@@ -1,18 +1,12 @@
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { assertNotCancelled } from '../../lib/cancellation';
 import { createId } from '../../lib/createId';
-import { decodeJson, encodeJson } from '../../lib/portable/jsonBytes';
 import { createProjectStore } from '../createProjectStore';
 import { getStore } from '../getStore';
 import { saveProject } from '../persistence/projectStorage';
 import { toStorageError } from '../persistence/toStorageError';
 import { cancelCleanup, runCleanup, scheduleCleanup } from '../trash/cleanup';
-import { remapProject, remapValue } from './remapIds';
-
-/** A JSON file, such as an estimate snapshot, holds ids, so a copy never shares one. */
-export function isJsonKey(fileKey) {
-  return fileKey.endsWith('.json');
-}
+import { remapProject } from './remapIds';
 
 function createFileKey(fileKey) {
   return `${fileKey.split('/')[0]}/${createId()}.${fileKey.split('.').at(-1)}`;
@@ -30,21 +24,14 @@ function getUnusedName(name, summaries) {
   return unusedName;
 }
 
-async function remapJsonFile(fileStore, fileKey, newIds) {
-  const bytes = await fileStore.get(fileKey);
-  if (bytes)
-    await fileStore.put(fileKey, { bytes: encodeJson(remapValue(decodeJson(bytes), newIds)) });
-}
-
 /**
  * Stores project as a separate copy, whole or not at all, and resolves to the copy. Each of
  * fileKeys gets a new key, which copyFile(fileKey, newFileKey) fills; other files are shared.
  */
-export async function addProjectCopy(services, project, { fileKeys, copyFile, signal }) {
-  const { keyValueStore, fileStore } = services;
+export async function addProjectCopy(services, project, { fileKeys = [], copyFile, signal }) {
   const projectStore = getStore(services, createProjectStore);
   const newFileKeys = new Map(fileKeys.map((fileKey) => [fileKey, createFileKey(fileKey)]));
-  const { copy, newIds } = await remapProject(project, newFileKeys);
+  const copy = await remapProject(project, newFileKeys);
   copy.info.name = getUnusedName(copy.info.name, projectStore.getState().summaries);
 
   try {
@@ -52,10 +39,9 @@ export async function addProjectCopy(services, project, { fileKeys, copyFile, si
     for (const [fileKey, newFileKey] of newFileKeys) {
       assertNotCancelled(signal);
       await copyFile(fileKey, newFileKey);
-      if (isJsonKey(newFileKey)) await remapJsonFile(fileStore, newFileKey, newIds);
     }
     assertNotCancelled(signal);
-    await saveProject(keyValueStore, null, copy);
+    await saveProject(services.keyValueStore, null, copy);
     await cancelCleanup(services, copy.info.id);
   } catch (error) {
     await runCleanup(services, copy.info.id);

@@ -1,5 +1,6 @@
 import { AppError } from '../../lib/AppError';
 import { assertNotCancelled } from '../../lib/cancellation';
+import { isRecordPath } from '../../lib/portable/archiveManifest';
 import { decodeJson, encodeJson } from '../../lib/portable/jsonBytes';
 import { yieldToEventLoop } from '../../lib/yieldToEventLoop';
 import { COLLECTIONS, COLLECTIONS_BY_NAME } from '../collections';
@@ -8,25 +9,37 @@ import { createEmptyProject, listAllRecords, putRecord } from '../records';
 
 // Checkpoints and portable folders store a project as the same JSON files.
 
-const RECORDS_PER_FILE = 200;
+const TARGET_FILE_LENGTH = 100_000;
 const INFO_PATH = 'records/info.json';
 const COLLECTION_PATH = /^records\/(\w+)-\d+\.json$/;
 
-export function isRecordPath(path) {
-  return path.startsWith('records/');
+/** Yields JSON arrays of records, each about TARGET_FILE_LENGTH long. */
+function* serializeInBatches(records) {
+  let texts = [];
+  let textLength = 0;
+  for (const [index, record] of records.entries()) {
+    texts.push(JSON.stringify(record));
+    textLength += texts.at(-1).length;
+    if (textLength >= TARGET_FILE_LENGTH || index === records.length - 1) {
+      yield `[${texts.join(',')}]`;
+      texts = [];
+      textLength = 0;
+    }
+  }
 }
 
 /** Resolves to [{ path, bytes }]. */
 export async function encodeRecordFiles(project, signal) {
   const files = [{ path: INFO_PATH, bytes: encodeJson(project.info) }];
   for (const { name } of COLLECTIONS) {
-    const records = listAllRecords(project, name);
-    for (let start = 0; start < records.length; start += RECORDS_PER_FILE) {
-      // The first file of each collection shares a task, so that a small project never waits.
-      if (start > 0) await yieldToEventLoop();
+    let fileIndex = 0;
+    for (const text of serializeInBatches(listAllRecords(project, name))) {
+      files.push({
+        path: `records/${name}-${fileIndex++}.json`,
+        bytes: new TextEncoder().encode(text),
+      });
+      if (text.length >= TARGET_FILE_LENGTH) await yieldToEventLoop();
       assertNotCancelled(signal);
-      const path = `records/${name}-${start / RECORDS_PER_FILE}.json`;
-      files.push({ path, bytes: encodeJson(records.slice(start, start + RECORDS_PER_FILE)) });
     }
   }
   return files;
@@ -53,13 +66,14 @@ export async function decodeRecordFiles({ paths, readFile, schemaVersion }) {
   for (const path of collectionPaths) {
     const name = getCollectionName(path);
     const { partitionField = 'id' } = COLLECTIONS_BY_NAME[name];
-    const records = parseStoredRecords(decodeJson(await readFile(path)), name, schemaVersion);
+    const bytes = await readFile(path);
+    const records = parseStoredRecords(decodeJson(bytes), name, schemaVersion);
     for (const record of records) {
       assertUsableKey(record.id);
       assertUsableKey(record[partitionField]);
       putRecord(project, name, record);
     }
-    if (records.length >= RECORDS_PER_FILE) await yieldToEventLoop();
+    if (bytes.length >= TARGET_FILE_LENGTH) await yieldToEventLoop();
   }
   return project;
 }

@@ -16,7 +16,7 @@ function listDefinedIds(record) {
 }
 
 /** Returns a copy of a JSON value with each id replaced by its entry in newIds (a Map). */
-export function remapValue(value, newIds, fieldName = '') {
+function remapValue(value, newIds, fieldName = '') {
   if (typeof value === 'string')
     return newIds.has(value) && (ID_FIELD.test(fieldName) || isUuid(value))
       ? newIds.get(value)
@@ -39,7 +39,7 @@ async function visitRecords(project, visit) {
 }
 
 /**
- * Resolves to { copy, newIds }: project with a new id for every record. newFileKeys maps the file
+ * Resolves to a copy of project with a new id for every record. newFileKeys maps the file
  * keys that change. An id defined outside the project, such as a codebook rate's, is kept.
  */
 export async function remapProject(project, newFileKeys) {
@@ -62,5 +62,5 @@ export async function remapProject(project, newFileKeys) {
       newRecord[fileKeyField] = newFileKeys.get(record[fileKeyField]);
     putRecord(copy, name, newRecord);
   });
-  return { copy, newIds };
+  return copy;
 }

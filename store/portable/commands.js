@@ -1,0 +1,27 @@
+import { AppError } from '../../lib/AppError';
+
+const SIZE_TOLERANCE_PX = 0.5;
+
+export function markProjectExported(draft) {
+  draft.info.lastExportedAt = new Date().toISOString();
+}
+
+function isSameSize(page, sheet) {
+  return ['widthPx', 'heightPx'].every(
+    (field) => Math.abs(page[field] - sheet[field]) <= SIZE_TOLERANCE_PX,
+  );
+}
+
+/** Moves the sheets of previousFileUri to the stored file fileUri, whose pages must match them. */
+export function reattachSourceFile(draft, { previousFileUri, fileUri, kind, pages }) {
+  for (const sheet of Object.values(draft.sheets)) {
+    if (sheet.fileUri !== previousFileUri) continue;
+    const page = pages[sheet.pageIndex];
+    if (kind !== sheet.kind || !page || !isSameSize(page, sheet))
+      throw new AppError(
+        'reattachMismatch',
+        `page ${sheet.pageIndex} of ${fileUri} does not match sheet ${sheet.id}`,
+      );
+    sheet.fileUri = fileUri;
+  }
+}

@@ -6,9 +6,9 @@ const INTERVAL_MS = 15 * 60_000;
 
 /**
  * Checkpoints the open project when it has been edited and its latest checkpoint is INTERVAL_MS
- * old. Returns a function that stops it.
+ * old. After onError(error), the next interval retries. Returns a function that stops it.
  */
-export function startAutomaticCheckpoints(services) {
+export function startAutomaticCheckpoints(services, onError) {
   const projectStore = getStore(services, createProjectStore);
   const checkpointStore = getStore(services, createCheckpointStore);
   let timer = null;
@@ -22,8 +22,7 @@ export function startAutomaticCheckpoints(services) {
   function saveCheckpoint(project) {
     stopTimer();
     lastAttemptTime = Date.now();
-    // The checkpoint store keeps a failure in its state, and the next interval retries.
-    checkpointStore.actions.createCheckpoint('Automatic', { project }).catch(() => {});
+    checkpointStore.actions.createCheckpoint('Automatic', { project }).catch(onError);
   }
 
   function getDelayMs(project) {

@@ -18,7 +18,9 @@ export function restoreTrashItem(draft, { collection, records }) {
 function collectPurgedRecords(project, items) {
   const purgedById = new Map(
     items.flatMap(({ collection, records }) =>
-      records.map((record) => [record.id, { collection, record }]),
+      records
+        .filter(({ id }) => findRecord(project, collection.name, id)?.deletedAt)
+        .map((record) => [record.id, { collection, record }]),
     ),
   );
   let previousSize;

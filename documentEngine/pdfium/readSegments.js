@@ -5,6 +5,7 @@ import { readFloats, withHeapBuffer } from './runtime';
 const OBJECT_TYPES = { path: 2, form: 5 };
 const SEGMENT_TYPES = { line: 0, bezier: 1, move: 2 };
 const CURVE_STEP_COUNT = 6;
+const WHITE_LEVEL = 254;
 
 function evaluateBezier(controlPoints, fraction) {
   const rest = 1 - fraction;
@@ -43,13 +44,32 @@ function readPath(pdfium, path, matrix, pointer, addSegment) {
   }
 }
 
+/** readColor is FPDFPageObj_GetFillColor or FPDFPageObj_GetStrokeColor. */
+function isInkColor(pdfium, readColor, path, pointer) {
+  // A pattern has no single color.
+  if (!readColor(path, pointer, pointer + 4, pointer + 8, pointer + 12)) return true;
+  const [red, green, blue, alpha] = pdfium.pdfium.HEAPU32.subarray(pointer / 4, pointer / 4 + 4);
+  return alpha > 0 && Math.min(red, green, blue) < WHITE_LEVEL;
+}
+
+/** CAD programs put a white rectangle behind text. Its edges are not part of the drawing. */
+function isPathVisible(pdfium, path, pointer) {
+  pdfium.FPDFPath_GetDrawMode(path, pointer, pointer + 4);
+  const [fillMode, isStroked] = pdfium.pdfium.HEAPU32.subarray(pointer / 4, pointer / 4 + 2);
+  return (
+    (isStroked !== 0 && isInkColor(pdfium, pdfium.FPDFPageObj_GetStrokeColor, path, pointer)) ||
+    (fillMode !== 0 && isInkColor(pdfium, pdfium.FPDFPageObj_GetFillColor, path, pointer))
+  );
+}
+
 function readObject(pdfium, object, parentMatrix, pointer, addSegment) {
   const type = pdfium.FPDFPageObj_GetType(object);
   if (type !== OBJECT_TYPES.path && type !== OBJECT_TYPES.form) return;
   pdfium.FPDFPageObj_GetMatrix(object, pointer);
   const matrix = multiplyMatrices(parentMatrix, readFloats(pdfium, pointer, 6));
   if (type === OBJECT_TYPES.path) {
-    readPath(pdfium, object, matrix, pointer, addSegment);
+    if (isPathVisible(pdfium, object, pointer))
+      readPath(pdfium, object, matrix, pointer, addSegment);
     return;
   }
   const childCount = pdfium.FPDFFormObj_CountObjects(object);
@@ -59,7 +79,7 @@ function readObject(pdfium, object, parentMatrix, pointer, addSegment) {
 }
 
 /**
- * Returns the page's vector drawing in sheet pixels. coordinates has startX, startY, endX, endY
+ * Returns the page's visible vector drawing in sheet pixels. coordinates has startX, startY, endX, endY
  * for each segment, and curveFlags has 1 for each segment that is a chord of a curve.
  */
 export function readSegments(pdfium, page) {

@@ -18,11 +18,10 @@ const PAPER_INCHES_PER_FOOT = [
   ['1 1/2', 1.5],
   ['3', 3],
   ['6', 6],
+  ['12', 12],
 ];
 const FEET_PER_PAPER_INCH = [5, 10, 20, 30, 40, 50, 60, 80, 100, 200, 400, 500];
-const METRIC_RATIOS = [
-  1, 2, 5, 10, 20, 25, 50, 75, 100, 125, 200, 250, 500, 1000, 1250, 2000, 2500,
-];
+const METRIC_RATIOS = [2, 5, 10, 20, 25, 50, 75, 100, 125, 200, 250, 500, 1000, 1250, 2000, 2500];
 
 /** Each is { system, label, shortLabel, scaleFtPerPx }, on a PDF printed at full size. */
 export const STANDARD_SCALES = [
@@ -51,11 +50,11 @@ export function computeRelativeDifference(value, reference) {
   return Math.abs(value - reference) / reference;
 }
 
-/** Returns the standard scale within 0.1% of scaleFtPerPx, or null. */
-export function findStandardScale(scaleFtPerPx) {
+/** Returns the standard scale within tolerance (a fraction) of scaleFtPerPx, or null. */
+export function findStandardScale(scaleFtPerPx, tolerance = 0.001) {
   return (
     STANDARD_SCALES.find(
-      (scale) => computeRelativeDifference(scaleFtPerPx, scale.scaleFtPerPx) <= 0.001,
+      (scale) => computeRelativeDifference(scaleFtPerPx, scale.scaleFtPerPx) <= tolerance,
     ) ?? null
   );
 }

@@ -10,7 +10,7 @@ const MAX_SEGMENT_COUNTS = [12, 6];
 const PENALTIES = { junction: 0, endpoint: 0.7, midpoint: 0.8, line: 1.8 };
 /** Geometry under this length, in tolerances, is too small to be aimed at. */
 const MIN_LEGIBLE_LENGTH = 0.25;
-const ILLEGIBLE_PENALTY = 0.8;
+const ILLEGIBLE_PENALTY = 0.4;
 /** Segments that meet at under 10 degrees continue one line. */
 const MIN_JUNCTION_SINE = 0.17;
 /** PDF writers round coordinates, so segments that meet can miss each other by this much. */

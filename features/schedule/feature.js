@@ -1,1 +1,5 @@
-export const scheduleFeature = { routes: [] };
+import { ScheduleImportScreen } from './screens/ScheduleImportScreen';
+
+export const scheduleFeature = {
+  routes: [{ name: 'ScheduleImport', getComponent: () => ScheduleImportScreen, needsProject: true, isFullScreen: true }],
+};

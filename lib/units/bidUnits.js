@@ -61,9 +61,7 @@ export const BID_UNITS = UNIT_TABLE.map(([unit]) => unit);
 
 function getSpellingKey(text) {
   return text
-    .toLowerCase()
-    .replace(/²/g, '2')
-    .replace(/³/g, '3')
+    .normalize('NFKC').toLowerCase()
     .replace(/[\s.^_-]/g, '');
 }
 

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
 import { navigateToTab } from '../../../components/navigateToTab';
-import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { ColumnMapping } from '../../../components/tableImport/ColumnMapping';
-import { SkippedRowList } from '../../../components/tableImport/SkippedRowList';
+import { TablePreviewScreen } from '../../../components/tableImport/TablePreviewScreen';
 import { TableSummary } from '../../../components/tableImport/TableSummary';
-import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { useCommands } from '../../../components/useCommands';
 import { useAppStore } from '../../../contexts/useAppStore';
 import { assertNotCancelled } from '../../../lib/cancellation';
-import { formatCount, formatNumber } from '../../../lib/units/formatNumber';
+import { formatCount } from '../../../lib/units/formatNumber';
 import { yieldToEventLoop } from '../../../lib/yieldToEventLoop';
 import { createCheckpointStore } from '../../../store/checkpoints/createCheckpointStore';
 import { importSchedule, reviseSchedule } from '../../../store/schedule/commands';
@@ -30,13 +26,18 @@ export function SchedulePreview({ tableImport }) {
   const navigation = useNavigation();
   const { tryCommand } = useCommands();
   const { createCheckpoint } = useAppStore(createCheckpointStore).actions;
-  const { file, content } = tableImport.table;
-  const { items, skippedRows, warnings } = content;
-  const { canRevise, mode, setMode, revision, questions, answers, answerQuestion } = useScheduleRevision(items);
+  const { content } = tableImport.table;
+  const { items } = content;
+  const { canRevise, mode, setMode, revision, questions, answers, answerQuestion } =
+    useScheduleRevision(items);
   const [tab, setTab] = useState('items');
   const [alternateChoices, setAlternateChoices] = useState(new Map());
   const sections = useMemo(
-    () => content.sections.map((section) => ({ ...section, isAlternate: alternateChoices.get(section.name) ?? section.isAlternate })),
+    () =>
+      content.sections.map((section) => ({
+        ...section,
+        isAlternate: alternateChoices.get(section.name) ?? section.isAlternate,
+      })),
     [content, alternateChoices],
   );
   const isRevising = mode === 'revise';
@@ -59,36 +60,45 @@ export function SchedulePreview({ tableImport }) {
     return { label: `${formatCount(revision.unansweredCount, 'item')} to match`, isDisabled: true };
   }
 
-  const tabs = [
-    { value: 'items', label: `Items ${formatNumber(items.length)}` },
-    isRevising && { value: 'changes', label: 'Changes' },
-    { value: 'columns', label: 'Columns' },
-    { value: 'skipped', label: `Skipped ${formatNumber(skippedRows.length)}` },
-  ].filter(Boolean);
-
   return (
-    <Screen
+    <TablePreviewScreen
       title="Owner schedule"
-      subtitle={file.name}
-      actions={<IconButton icon="folder-open-outline" label="Choose another file" onPress={tableImport.pickFile} />}
-      headerContent={<UnderlineTabs options={tabs} value={tab} onChange={setTab} />}
+      tableImport={tableImport}
+      fieldLabels={FIELD_LABELS}
+      tab={tab}
+      extraTab={isRevising && { value: 'changes', label: 'Changes' }}
+      onChangeTab={setTab}
       footer={<Button isDisabled={items.length === 0} {...getMainAction()} />}
     >
       {tab === 'items' && (
         <ScheduleItemList
           items={items}
           sections={sections}
-          onChangeAlternate={(name, isAlternate) => setAlternateChoices(new Map(alternateChoices).set(name, isAlternate))}
+          onChangeAlternate={(name, isAlternate) =>
+            setAlternateChoices(new Map(alternateChoices).set(name, isAlternate))
+          }
           header={
             <TableSummary tableImport={tableImport} fieldLabels={FIELD_LABELS} onShowTab={setTab}>
-              {canRevise && <SegmentedControl label="This file" options={MODES} value={mode} onChange={setMode} />}
+              {canRevise && (
+                <SegmentedControl
+                  label="This file"
+                  options={MODES}
+                  value={mode}
+                  onChange={setMode}
+                />
+              )}
             </TableSummary>
           }
         />
       )}
-      {tab === 'changes' && <RevisionList revision={revision} questions={questions} answers={answers} onAnswer={answerQuestion} />}
-      {tab === 'columns' && <ColumnMapping tableImport={tableImport} fieldLabels={FIELD_LABELS} />}
-      {tab === 'skipped' && <SkippedRowList skippedRows={skippedRows} warnings={warnings} />}
-    </Screen>
+      {tab === 'changes' && (
+        <RevisionList
+          revision={revision}
+          questions={questions}
+          answers={answers}
+          onAnswer={answerQuestion}
+        />
+      )}
+    </TablePreviewScreen>
   );
 }

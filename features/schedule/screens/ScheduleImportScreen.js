@@ -1,6 +1,5 @@
 import { ProgressDialog } from '../../../components/Progress';
-import { Screen } from '../../../components/Screen';
-import { ChooseTableState } from '../../../components/tableImport/ChooseTableState';
+import { ChooseTableScreen } from '../../../components/tableImport/ChooseTableScreen';
 import { useTableImport } from '../../../components/tableImport/useTableImport';
 import { extractSchedule } from '../../../lib/schedule/extractSchedule';
 import { chooseScheduleWorksheet } from '../../../lib/schedule/parseSchedule';
@@ -8,20 +7,18 @@ import { SchedulePreview } from '../components/SchedulePreview';
 
 export function ScheduleImportScreen() {
   const tableImport = useTableImport(chooseScheduleWorksheet, extractSchedule);
-  const { table, error, progress, pickFile } = tableImport;
+  const { table, progress } = tableImport;
   return (
     <>
       {table ? (
         <SchedulePreview key={table.file.uri} tableImport={tableImport} />
       ) : (
-        <Screen title="Owner schedule">
-          <ChooseTableState
-            title="Import the owner’s bid items"
-            message="Choose the CSV or Excel file just as it was published. You see every item before it is added. A revised schedule keeps your prices."
-            error={error}
-            onPickFile={pickFile}
-          />
-        </Screen>
+        <ChooseTableScreen
+          title="Owner schedule"
+          heading="Import the owner’s bid items"
+          message="Choose the CSV or Excel file just as it was published. You see every item before it is added. A revised schedule keeps your prices."
+          tableImport={tableImport}
+        />
       )}
       {progress && <ProgressDialog {...progress} />}
     </>

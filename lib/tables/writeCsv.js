@@ -1,0 +1,18 @@
+import Papa from 'papaparse';
+
+/** Excel needs the byte order mark to read UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const FORMULA_START = /^[=+\-@\t\r]/;
+/** Digits and separators that a spreadsheet would turn into a number or a date: 0010, 2123.610, 1-2. */
+const NUMBER_LIKE = /^(?![1-9]\d{0,9}$)[\d.][\d.,:/ eE-]*$/;
+
+function toCsvValue(value) {
+  if (typeof value !== 'string') return value;
+  if (FORMULA_START.test(value)) return `'${value}`;
+  return NUMBER_LIKE.test(value) ? `="${value}"` : value;
+}
+
+/** Returns CSV text for rows of strings, numbers and nulls. A string stays text in a spreadsheet. */
+export function writeCsv(rows) {
+  return BYTE_ORDER_MARK + Papa.unparse(rows.map((row) => row.map(toCsvValue)));
+}

@@ -1,0 +1,78 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../lib/AppError';
+import { createSaver } from '../persistence/createSaver';
+import { deleteUnusedChunks, loadCodebook, saveCodebook } from './codebookStorage';
+
+/**
+ * Holds the company codebook. State: { records, isLoaded, loadError, saveError, isDamaged }, where
+ * records is an immutable Map of rate items and assemblies by id.
+ */
+export function createCodebookStore({ keyValueStore }) {
+  let savedState = null;
+  let savedRecords = new Map();
+
+  const store = createStore(() => ({
+    records: savedRecords,
+    isLoaded: false,
+    loadError: null,
+    saveError: null,
+    isDamaged: false,
+  }));
+  const { getState, setState } = store;
+
+  const saver = createSaver({
+    hasChanges: () => getState().records !== savedRecords,
+    async save() {
+      const { records } = getState();
+      savedState = await saveCodebook(keyValueStore, savedState, records);
+      savedRecords = records;
+      await deleteUnusedChunks(keyValueStore, savedState);
+    },
+    onSettled: (saveError) => setState({ saveError }),
+  });
+
+  async function load() {
+    setState({ loadError: null });
+    try {
+      savedState = await loadCodebook(keyValueStore);
+      savedRecords = new Map(
+        savedState.chunks
+          .flatMap(({ records }) => records ?? [])
+          .map((record) => [record.id, record]),
+      );
+      setState({
+        records: savedRecords,
+        isLoaded: true,
+        isDamaged: savedState.chunks.some(({ records }) => records === null),
+      });
+    } catch (loadError) {
+      setState({ loadError });
+    }
+  }
+
+  function commitRecords(records) {
+    setState({ records });
+    saver.flush();
+  }
+
+  /**
+   * Runs edit(records, input) on a copy of the records; a throw changes nothing. Returns
+   * { result, undo }. undo() returns false, and does nothing, after a later edit.
+   */
+  function applyEdit(edit, input) {
+    const { records: previousRecords, isLoaded } = getState();
+    if (!isLoaded)
+      throw new AppError('codebookNotLoaded', `${edit.name} ran before the codebook loaded`);
+    const records = new Map(previousRecords);
+    const result = edit(records, input);
+    commitRecords(records);
+    function undo() {
+      const isLatestEdit = getState().records === records;
+      if (isLatestEdit) commitRecords(previousRecords);
+      return isLatestEdit;
+    }
+    return { result, undo };
+  }
+
+  return { ...store, whenLoaded: load(), actions: { applyEdit, load, flush: saver.flush } };
+}

@@ -4,15 +4,17 @@ export const ESTIMATE_ERROR_MESSAGES = {
   invalidProduction: 'Enter a rate above zero, or leave it blank.',
   negativePercentage: 'Enter zero or more.',
   invalidHoursPerDay: 'Enter more than 0 and at most 24 hours.',
-  tooManyLines: ({ maxLineCount }) =>
-    `An estimate holds up to ${maxLineCount.toLocaleString('en-US')} lines.`,
+  tooManyLines: ({ maxLineCount }) => `An estimate holds up to ${maxLineCount} lines.`,
   scopeNameTaken: 'Another scope has this name.',
   incompatibleQuantitySource: ({ sourceName, sourceDimension, unit }) =>
     `“${sourceName}” measures ${sourceDimension}, so it can’t feed a line in ${unit || 'no unit'}. Change the unit or add a formula.`,
   incompatibleFormulaUnit: ({ resultDimension, unit }) =>
     `This formula gives ${resultDimension}, so it can’t feed a line in ${unit || 'no unit'}. Change the unit.`,
-  formulaInputMissing: ({ inputName }) =>
-    `This formula needs ${inputName}, and the chosen takeoffs have none.`,
+  formulaInputMissing: ({ inputName, sourceName }) =>
+    `This formula needs ${inputName}, and “${sourceName}” has none.`,
+  formulaIgnoresTakeoffs: 'Use a measured value in the formula, such as length or area.',
+  lumpSumHasOwnerQuantity:
+    'The owner lists a quantity for this item. Clear it before making the line a lump sum.',
   formulaParameterMissing: ({ label }) => `Enter the ${label.toLowerCase()}.`,
   invalidDepthRange: 'The “to” depth must be greater than the “from” depth.',
   pipeDepthsMissing: ({ pipeName }) =>

@@ -1,3 +1,5 @@
+import { formatNumber } from '../units/formatNumber';
+
 /** Returns the owner's item number, or the line's own sequence number, such as "07". */
 export function getLineNumber(line) {
   return line.itemNumber || String(line.order).padStart(2, '0');
@@ -5,4 +7,13 @@ export function getLineNumber(line) {
 
 export function getScopeName(scope) {
   return scope?.name ?? 'No scope';
+}
+
+export function getLineTitle(line) {
+  return `${getLineNumber(line)} · ${line.description}`;
+}
+
+/** "1,100 LF", or a dash for a blank quantity. */
+export function formatLineQuantity(quantity, unit = '') {
+  return quantity === null ? '—' : `${formatNumber(quantity, { maxDecimals: 5 })} ${unit}`.trim();
 }

@@ -52,16 +52,19 @@ function normalizeLineFields(fields) {
   return normalized;
 }
 
-function getQuantityDefaults({
-  unit = '',
-  ownerQty = null,
-  takeoffQty = null,
-  quantitySources = [],
-}) {
-  const quantityBasis = ownerQty !== null && takeoffQty === null ? 'owner' : 'takeoff';
-  if (quantitySources.length > 0) return { quantityBasis, quantityMode: 'takeoff' };
-  if (getUnitDimension(unit) !== 'lumpSum') return { quantityBasis };
-  return { quantityBasis, quantityMode: 'lumpSum', takeoffQty: ownerQty === null ? 1 : null };
+function inferQuantityMode({ unit = '', quantitySources = [] }) {
+  if (quantitySources.length > 0) return 'takeoff';
+  return getUnitDimension(unit) === 'lumpSum' ? 'lumpSum' : 'typed';
+}
+
+function inferQuantityFields(fields) {
+  const { ownerQty = null, takeoffQty = null, quantityMode = inferQuantityMode(fields) } = fields;
+  const isOwnerOnly = ownerQty !== null && takeoffQty === null;
+  return {
+    quantityMode,
+    quantityBasis: fields.quantityBasis ?? (isOwnerOnly ? 'owner' : 'takeoff'),
+    takeoffQty: quantityMode === 'lumpSum' && !isOwnerOnly ? (takeoffQty ?? 1) : takeoffQty,
+  };
 }
 
 /**
@@ -82,8 +85,8 @@ export function addLineItems(draft, { lines, source }) {
     const line = {
       estimateId,
       order: lastOrder + index + 1,
-      ...getQuantityDefaults(fields),
       ...normalizeLineFields(fields),
+      ...inferQuantityFields(fields),
     };
     return insertRecord(draft, 'lineItems', Object.assign(line, priceLine(line)));
   });
@@ -106,6 +109,8 @@ function updateLaborConfirmation(line, changes) {
 export function updateLineItem(draft, { lineItemId, changes }) {
   const line = getRecord(draft, 'lineItems', lineItemId);
   updateLaborConfirmation(line, changes);
+  if (typeof changes.ownerQty === 'number' && line.takeoffQty === null)
+    line.quantityBasis = 'owner';
   // The rates were typed for the previous unit.
   if ('unit' in changes && changes.unit !== line.unit && hasRates(line)) line.needsReview = true;
   Object.assign(line, normalizeLineFields(changes));

@@ -2,7 +2,7 @@ export const ESTIMATE_ERROR_MESSAGES = {
   descriptionRequired: 'Enter a description.',
   unitRequired: 'Enter a unit, such as LF, SY or EA.',
   invalidProduction: 'Enter a rate above zero, or leave it blank.',
-  negativePercentage: 'Enter zero or more.',
+  negativeValue: 'Enter zero or more.',
   invalidHoursPerDay: 'Enter more than 0 and at most 24 hours.',
   tooManyLines: ({ maxLineCount }) => `An estimate holds up to ${maxLineCount} lines.`,
   scopeNameTaken: 'Another scope has this name.',

@@ -17,3 +17,10 @@ export function getLineTitle(line) {
 export function formatLineQuantity(quantity, unit = '') {
   return quantity === null ? '—' : `${formatNumber(quantity, { maxDecimals: 5 })} ${unit}`.trim();
 }
+
+/** Returns the scope's name, marked when it is an alternate and does not say so itself. */
+export function getScopeTitle(scope) {
+  return scope?.isAlternate && !/\balt/i.test(scope.name)
+    ? `Alternate · ${scope.name}`
+    : getScopeName(scope);
+}

@@ -150,7 +150,7 @@ function createFormulaRule({ formula }) {
  */
 export function getQuantityRule(line) {
   if (line.formulaPreset) return createPresetRule(line);
-  return line.formula ? createFormulaRule(line) : createDirectRule(line);
+  return typeof line.formula === 'string' ? createFormulaRule(line) : createDirectRule(line);
 }
 
 /** Rounds half up to two decimals, ignoring binary rounding error. */

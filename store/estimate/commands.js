@@ -22,7 +22,7 @@ export function editEstimate(draft, source = 'takeoff') {
 
 function assertValidPercentages(fields) {
   const field = PERCENT_FIELDS.find((name) => fields[name] < 0);
-  if (field) throw new AppError('negativePercentage', `${field} ${fields[field]} < 0`);
+  if (field) throw new AppError('negativeValue', `${field} ${fields[field]} < 0`);
 }
 
 /** changes holds fields of the estimate, such as indirectPct or inclusions. */

@@ -60,7 +60,7 @@ test('a new labor rate confirms its meaning', () => {
 test.each([
   [{ productionPerHour: 0 }, 'invalidProduction'],
   [{ description: ' ' }, 'descriptionRequired'],
-  [{ wastePct: -1 }, 'negativePercentage'],
+  [{ wastePct: -1 }, 'negativeValue'],
   [{ takeoffQty: 1e15 }, 'invalidRecord'],
 ])('%j is rejected with %s', (changes, code) => {
   expect(() => updatePipe(buildEstimate(PIPE), changes)).toThrow(expect.objectContaining({ code }));

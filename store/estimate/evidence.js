@@ -56,18 +56,9 @@ const measureLine = memoizeByReference((line, sourceIndex) => {
   }
 });
 
-/** Returns the evidence that a line's quantity is computed from now. It is empty unless linked. */
-export function listCountedEvidence(project, line) {
-  return line.quantityMode === 'takeoff'
-    ? measureLine(line, getSourceIndex(project)).countedEvidence
-    : NO_EVIDENCE;
-}
-
-/** Returns all evidence in a line's sources, each with isCounted and its joined locationName. */
-export function listLineEvidence(project, line) {
-  return line.quantityMode === 'takeoff'
-    ? describeLineEvidence(measureLine(line, getSourceIndex(project)))
-    : NO_EVIDENCE;
+/** Returns the current { evidence, countedEvidence, quantity, error } of a linked line, else null. */
+export function getLineMeasurement(project, line) {
+  return line.quantityMode === 'takeoff' ? measureLine(line, getSourceIndex(project)) : null;
 }
 
 const describeLineEvidence = memoizeByReference(({ evidence, countedEvidence }) => {
@@ -78,6 +69,12 @@ const describeLineEvidence = memoizeByReference(({ evidence, countedEvidence }) 
     isCounted: counted.has(item),
   }));
 });
+
+/** Returns all evidence in a line's sources, each with isCounted and its joined locationName. */
+export function listLineEvidence(project, line) {
+  const measurement = getLineMeasurement(project, line);
+  return measurement ? describeLineEvidence(measurement) : NO_EVIDENCE;
+}
 
 const measureLinkedLines = memoizeByReference((lines, sourceIndex) => {
   const quantityChanges = [];

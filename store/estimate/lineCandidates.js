@@ -1,4 +1,4 @@
-import { groupBy } from '../../lib/estimate/groupBy';
+import { groupByKey } from '../../lib/groupByKey';
 import { getMainDimension } from '../../lib/estimate/lineQuantity';
 import { memoizeByReference } from '../memoizeByReference';
 import { getSourceIndex, getTakeoffStatus } from './evidence';
@@ -33,7 +33,7 @@ function createCandidate(key, evidenceList, sourceIndex) {
 }
 
 const listCandidates = memoizeByReference((unusedEvidence, sourceIndex) =>
-  [...groupBy(unusedEvidence, getCandidateKey)].map(([key, evidenceList]) =>
+  [...groupByKey(unusedEvidence, getCandidateKey)].map(([key, evidenceList]) =>
     createCandidate(key, evidenceList, sourceIndex),
   ),
 );

@@ -13,6 +13,13 @@ export const DEFAULT_LINE_UNITS = {
   metric: { length: 'm', area: 'm²', volume: 'm³', count: 'EA', weight: 'tonne' },
 };
 
+/** Returns the canonical spelling of a typed unit. Throws when text is blank. */
+export function parseUnit(text) {
+  const unit = normalizeUnit(text);
+  if (unit === '') throw new AppError('unitRequired', 'unit is blank');
+  return unit;
+}
+
 /**
  * Feeds a line from takeoffs. link holds any of unit, quantitySources, formula and formulaPreset.
  * Throws the reason when they are incompatible.
@@ -42,8 +49,7 @@ export function setLumpSum(draft, { lineItemId }) {
 
 /** A linked quantity is converted to unit, and a typed one keeps its number. */
 export function setLineUnit(draft, { lineItemId, unit: unitText }) {
-  const unit = normalizeUnit(unitText);
-  if (unit === '') throw new AppError('unitRequired', 'unit is blank');
+  const unit = parseUnit(unitText);
   const { quantityMode } = getRecord(draft, 'lineItems', lineItemId);
   if (getUnitDimension(unit) === 'lumpSum') setLumpSum(draft, { lineItemId });
   else if (quantityMode === 'takeoff') linkLineToTakeoffs(draft, { lineItemId, link: { unit } });

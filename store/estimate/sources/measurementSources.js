@@ -1,4 +1,4 @@
-import { groupBy } from '../../../lib/estimate/groupBy';
+import { groupByKey } from '../../../lib/groupByKey';
 import { sumVariables } from '../../../lib/estimate/lineQuantity';
 import { listDepthSegments } from '../../../lib/estimate/trench';
 import { getMeasurementName } from '../../../lib/takeoff/getMeasurementName';
@@ -45,7 +45,7 @@ function createEvidence(parts, sheetsById, groupsById) {
 }
 
 const listEvidence = memoizeByReference((measurements, sheetsById, groupsById) =>
-  [...groupBy(measurements, ({ id, spanId }) => spanId ?? id).values()].map((parts) =>
+  [...groupByKey(measurements, ({ id, spanId }) => spanId ?? id).values()].map((parts) =>
     createEvidence(parts, sheetsById, groupsById),
   ),
 );
@@ -64,12 +64,12 @@ const listSingleSources = memoizeByReference((evidenceList) =>
 );
 
 const listGroupSources = memoizeByReference((groups, evidenceList) => {
-  const evidenceByGroup = groupBy(evidenceList, (evidence) => evidence.groupId);
+  const evidenceByGroup = groupByKey(evidenceList, (evidence) => evidence.groupId);
   return groups.map(({ id, name }) => ({ id, name, evidence: evidenceByGroup.get(id) ?? [] }));
 });
 
 const listScopeSources = memoizeByReference((scopes, evidenceList) => {
-  const evidenceByScope = groupBy(evidenceList, (evidence) => evidence.scopeCode);
+  const evidenceByScope = groupByKey(evidenceList, (evidence) => evidence.scopeCode);
   return scopes.map(({ id, code, name }) => ({
     id,
     name,

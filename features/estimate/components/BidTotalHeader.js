@@ -1,0 +1,79 @@
+import { useWindowDimensions, View } from 'react-native';
+import { ColorSwatch } from '../../../components/ColorSwatch';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../constants/theme';
+import { useMoney } from '../hooks/useMoney';
+
+/** Below this window height the cost bar would leave too little room for the lines. */
+const MIN_HEIGHT_FOR_COST_BAR = 640;
+const HEADER = { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs };
+const BAR = { flexDirection: 'row', gap: 2 };
+const LEGEND = { flexWrap: 'wrap', columnGap: SPACING.gutter, rowGap: 0 };
+
+function listCostParts({ costs, directCost, bidTotal }) {
+  return [
+    { label: 'Labor', color: '#2563EB', amount: Number(costs.labor) },
+    { label: 'Material', color: '#0D9488', amount: Number(costs.material) },
+    { label: 'Equipment', color: '#7C3AED', amount: Number(costs.equipment) },
+    { label: 'Subs', color: '#DB2777', amount: Number(costs.subcontract) },
+    { label: 'Markups', color: '#94A3B8', amount: Number(bidTotal) - Number(directCost) },
+  ].filter(({ amount }) => amount > 0);
+}
+
+function CostBar({ parts }) {
+  const { formatAmount } = useMoney();
+  const sum = parts.reduce((total, { amount }) => total + amount, 0);
+  return (
+    <Stack
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={parts.map(({ label, amount }) => `${label} ${formatAmount(amount)}`).join(', ')}
+    >
+      <View style={BAR}>
+        {parts.map(({ label, color, amount }) => (
+          <View
+            key={label}
+            style={{
+              flexGrow: (100 * amount) / sum,
+              minWidth: 4,
+              height: 8,
+              borderRadius: 2,
+              backgroundColor: color,
+            }}
+          />
+        ))}
+      </View>
+      <Row style={LEGEND}>
+        {parts.map(({ label, color }) => (
+          <Row key={label} gap="xs">
+            <ColorSwatch color={color} size={9} />
+            <Text variant="small" color="muted">
+              {label}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+export function BidTotalHeader({ totals }) {
+  const { formatAmount } = useMoney();
+  const hasRoomForBar = useWindowDimensions().height >= MIN_HEIGHT_FOR_COST_BAR;
+  const parts = listCostParts(totals);
+  return (
+    <Stack gap="sm" style={HEADER}>
+      <View>
+        <Text variant="caption" color="muted">
+          {totals.alternates.length > 0 ? 'Base bid total' : 'Bid total'}
+        </Text>
+        <Text testID="bid-total" variant="figure" isNumeric numberOfLines={1} adjustsFontSizeToFit>
+          {formatAmount(totals.bidTotal)}
+        </Text>
+      </View>
+      {hasRoomForBar && parts.length > 0 && <CostBar parts={parts} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,11 @@
+import { Text } from '../../../components/Text';
+import { getLineNumber } from '../../../lib/estimate/lineLabels';
+
+export function LineTitle({ line }) {
+  return (
+    <Text numberOfLines={2}>
+      <Text variant="caption" color="muted" isNumeric>{`${getLineNumber(line)}  `}</Text>
+      {line.description}
+    </Text>
+  );
+}

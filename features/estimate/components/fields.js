@@ -1,0 +1,84 @@
+import { Children, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { NumberField } from '../../../components/AutosaveFields';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Calculator } from '../../../components/calculator/Calculator';
+import { IconButton } from '../../../components/IconButton';
+import { Fill, Row } from '../../../components/Stack';
+import { commitPendingFields } from '../../../components/useAutosaveText';
+import { useToast } from '../../../components/useToast';
+import { roundQuantity } from '../../../lib/estimate/lineQuantity';
+import { useMoney } from '../hooks/useMoney';
+
+export const UNIT_KEYBOARD = { autoCapitalize: 'characters', autoCorrect: false };
+
+/** Lays its children out as columns of equal width. */
+export function Columns({ children }) {
+  return (
+    <Row align="flex-start">
+      {Children.toArray(children).map((child) => (
+        <Fill key={child.key}>{child}</Fill>
+      ))}
+    </Row>
+  );
+}
+
+/** A field's trailing button. onUseResult(quantity) may throw an AppError to reject the result. */
+export function CalculatorButton({ label, onUseResult }) {
+  const { showError } = useToast();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openCalculator() {
+    commitPendingFields();
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function applyResult(result) {
+    try {
+      onUseResult(roundQuantity(result));
+      setIsOpen(false);
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="calculator-outline"
+        label={`Calculate ${label.toLowerCase()}`}
+        onPress={openCalculator}
+      />
+      {isOpen && (
+        <BottomSheet title={label} onClose={() => setIsOpen(false)}>
+          <Calculator onUseResult={applyResult} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+export function QuantityField(props) {
+  return (
+    <NumberField
+      placeholder="Not set"
+      trailing={<CalculatorButton label={props.label} onUseResult={props.onSave} />}
+      {...props}
+    />
+  );
+}
+
+/** Shows zero as blank, and saves blank as zero. */
+function ZeroAsBlankField({ value, onSave, ...props }) {
+  return <NumberField value={value || null} onSave={(number) => onSave(number ?? 0)} {...props} />;
+}
+
+export function RateField(props) {
+  const { formatUnitRate } = useMoney();
+  return <ZeroAsBlankField format={formatUnitRate} placeholder={formatUnitRate(0)} {...props} />;
+}
+
+export function PercentField(props) {
+  return <ZeroAsBlankField placeholder="0" suffix="%" {...props} />;
+}

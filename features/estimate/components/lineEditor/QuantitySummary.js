@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '../../../../components/Banner';
+import { RowCard } from '../../../../components/Card';
+import { ListRow } from '../../../../components/ListRow';
+import { Stack } from '../../../../components/Stack';
+import { useCommands } from '../../../../components/useCommands';
+import { useProject } from '../../../../contexts/useProject';
+import {
+  compareOwnerQuantity,
+  formatOwnerDifference,
+} from '../../../../lib/estimate/compareOwnerQuantity';
+import { describeEvidence } from '../../../../lib/estimate/formatEvidence';
+import { FORMULA_PRESETS } from '../../../../lib/estimate/formulaPresets';
+import { formatLineQuantity } from '../../../../lib/estimate/lineLabels';
+import { getErrorMessage } from '../../../../lib/getErrorMessage';
+import { updateLineItem } from '../../../../store/estimate/commands';
+import { getLineMeasurement } from '../../../../store/estimate/evidence';
+import { FigureStrip } from '../FigureStrip';
+
+function CostBasisBanner({ line }) {
+  const { tryCommand } = useCommands();
+  const isOwnerCosted = line.quantityBasis === 'owner';
+  return (
+    <Banner
+      isInset
+      tone="neutral"
+      message={isOwnerCosted ? 'Costed on the owner’s quantity' : 'Costed on your takeoff'}
+      actionLabel={isOwnerCosted ? 'Use my takeoff' : 'Use the owner’s'}
+      onAction={() =>
+        tryCommand(updateLineItem, {
+          lineItemId: line.id,
+          changes: { quantityBasis: isOwnerCosted ? 'takeoff' : 'owner' },
+        })
+      }
+    />
+  );
+}
+
+function EvidenceSummary({ line, measurement: { countedEvidence, quantity, error } }) {
+  const navigation = useNavigation();
+  const openRoute = (name) => () => navigation.navigate(name, { lineItemId: line.id });
+  return (
+    <>
+      {error && (
+        <Banner
+          isInset
+          tone="danger"
+          message={getErrorMessage(error)}
+          actionLabel="Fix"
+          onAction={openRoute('LineTakeoffs')}
+        />
+      )}
+      {quantity !== line.takeoffQty && (
+        <Banner
+          isInset
+          message={`The takeoffs now give ${formatLineQuantity(quantity, line.unit)}`}
+          actionLabel="Refresh"
+          onAction={() => navigation.navigate('RefreshQuantities')}
+        />
+      )}
+      {countedEvidence.some((evidence) => evidence.isChangedByAddendum) && (
+        <Banner
+          isInset
+          tone="warning"
+          message="An addendum changed the drawing under this line’s measurements"
+          actionLabel="Review"
+          onAction={openRoute('LineEvidence')}
+        />
+      )}
+      <RowCard>
+        <ListRow
+          icon="analytics-outline"
+          title={describeEvidence(countedEvidence)}
+          subtitle={line.formula ?? FORMULA_PRESETS[line.formulaPreset?.name]?.label}
+          hasChevron
+          onPress={openRoute('LineEvidence')}
+        />
+      </RowCard>
+    </>
+  );
+}
+
+export function QuantitySummary({ line }) {
+  const measurement = useProject((project) => getLineMeasurement(project, line));
+  const comparison = compareOwnerQuantity(line);
+  const previousText =
+    line.previousQty === null ? null : formatLineQuantity(line.previousQty, line.unit);
+  return (
+    <Stack gap="sm">
+      {line.needsReview && (
+        <Banner
+          isInset
+          tone="warning"
+          message={
+            previousText
+              ? `Needs review: the takeoff was ${previousText}. Check that the rates still hold.`
+              : 'Needs review: check that the rates fit the quantity and the unit.'
+          }
+        />
+      )}
+      <FigureStrip
+        figures={[
+          { label: 'Takeoff', value: formatLineQuantity(line.takeoffQty, line.unit) },
+          { label: 'Owner', value: formatLineQuantity(line.ownerQty, line.unit) },
+          {
+            label: 'Difference',
+            value: comparison ? formatOwnerDifference(comparison) : '—',
+            color: comparison?.isFlagged ? 'warning' : 'text',
+          },
+        ]}
+      />
+      {comparison && comparison.difference !== 0 && <CostBasisBanner line={line} />}
+      {measurement && <EvidenceSummary line={line} measurement={measurement} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../../../components/Badge';
+import { IconButton } from '../../../../components/IconButton';
+import { Fill, Row, Stack } from '../../../../components/Stack';
+import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
+import { SPACING } from '../../../../constants/theme';
+import { useIsWideLayout, useStyles } from '../../../../contexts/useTheme';
+import {
+  compareOwnerQuantity,
+  formatOwnerDifference,
+} from '../../../../lib/estimate/compareOwnerQuantity';
+import { formatLineQuantity } from '../../../../lib/estimate/lineLabels';
+import { isLineAwaitingReview, isLineUnpriced } from '../../../../store/estimate/selectors';
+import { useMoney } from '../../hooks/useMoney';
+import { LineQuantityFields } from '../LineQuantityFields';
+import { LineTitle } from '../LineTitle';
+import { CostCells, TOTAL_COLUMN } from './CostColumns';
+
+function describeQuantities({ quantityMode, takeoffQty, ownerQty, unit }) {
+  if (quantityMode === 'lumpSum' && (ownerQty ?? takeoffQty) === 1) return 'Lump sum';
+  if (takeoffQty === null)
+    return ownerQty === null ? 'No quantity' : `Owner ${formatLineQuantity(ownerQty, unit)}`;
+  const takeoffText = `${quantityMode === 'takeoff' ? 'Takeoff' : 'Typed'} ${formatLineQuantity(takeoffQty, unit)}`;
+  return ownerQty === null ? takeoffText : `${takeoffText} · Owner ${formatLineQuantity(ownerQty)}`;
+}
+
+function getDifferenceTone({ difference, isFlagged }) {
+  if (isFlagged) return 'warning';
+  return difference === 0 ? 'success' : 'neutral';
+}
+
+function LineBadges({ line, isChangedByAddendum }) {
+  const comparison = line.quantityMode === 'lumpSum' ? null : compareOwnerQuantity(line);
+  return (
+    <>
+      {isChangedByAddendum && <Badge tone="warning" label="Changed by addendum" />}
+      {isLineAwaitingReview(line) && <Badge tone="warning" label="Needs review" />}
+      {isLineUnpriced(line) && <Badge label="Unpriced" />}
+      {comparison && (
+        <Badge tone={getDifferenceTone(comparison)} label={formatOwnerDifference(comparison)} />
+      )}
+    </>
+  );
+}
+
+/** One line of the estimate. While isEditing, its quantity fields show below it. */
+export const LineRow = memo(function LineRow({
+  line,
+  isChangedByAddendum,
+  isEditing,
+  onToggleEditing,
+  onOpenMenu,
+}) {
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const isWide = useIsWideLayout();
+  const { formatAmount } = useMoney();
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <Touchable
+          style={styles.content}
+          onPress={() => navigation.navigate('LineEditor', { lineItemId: line.id })}
+          onLongPress={() => onOpenMenu(line)}
+        >
+          <Row align="flex-start">
+            <Fill>
+              <LineTitle line={line} />
+            </Fill>
+            {isWide && <CostCells line={line} />}
+            <Text variant="bodyMedium" align="right" isNumeric style={isWide && TOTAL_COLUMN}>
+              {formatAmount(line.total)}
+            </Text>
+          </Row>
+          <Row gap="xs" style={styles.details}>
+            <Text variant="caption" color="muted" style={styles.quantities}>
+              {describeQuantities(line)}
+            </Text>
+            <LineBadges line={line} isChangedByAddendum={isChangedByAddendum} />
+          </Row>
+        </Touchable>
+        <IconButton
+          icon={isEditing ? 'checkmark' : 'create-outline'}
+          color={isEditing ? 'accent' : 'muted'}
+          label={isEditing ? 'Done editing quantity' : `Edit quantity of ${line.description}`}
+          onPress={() => onToggleEditing(line.id)}
+        />
+      </View>
+      {isEditing && (
+        <Stack style={styles.editor}>
+          <LineQuantityFields key={line.id} line={line} autoFocus />
+        </Stack>
+      )}
+    </View>
+  );
+});
+
+const createStyles = (colors) => ({
+  row: { backgroundColor: colors.surface },
+  summary: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.gutter, paddingVertical: 10 },
+  details: { flexWrap: 'wrap', minHeight: 20 },
+  quantities: { flexGrow: 1, flexShrink: 1 },
+  editor: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,96 @@
+import { saveIndirectCost } from '../../store/estimate/bidCommands';
+import { saveEstimateSnapshot } from '../../store/estimate/snapshotCommands';
+import { updateMeasurement } from '../../store/measurements/commands';
+import { setProjectDueAt } from '../../store/project/commands';
+import {
+  fillField,
+  launchApp,
+  openRoute,
+  seedProject,
+  tapButton,
+  tapTab,
+  test,
+} from '../e2e/support/app';
+import { buildSampleProject } from '../support/buildProject';
+import {
+  addSewerTakeoffs,
+  buildRunPoints,
+  buildSewerEstimate,
+} from '../support/buildSewerEstimate';
+import { captureScreen } from './captureScreen';
+
+async function openSewerEstimate(page) {
+  await launchApp(page);
+  await seedProject(
+    page,
+    buildSewerEstimate((draft) => {
+      saveEstimateSnapshot(draft, { reason: 'named', name: 'First pass' });
+      saveIndirectCost(draft, { name: 'Supervision', amount: 8400 });
+      setProjectDueAt(draft, { dueAt: '2027-01-12T14:00:00.000Z' });
+      updateMeasurement(draft, {
+        measurementId: 'curb',
+        changes: { points: buildRunPoints(400, 800) },
+      });
+    }),
+  );
+  await tapTab(page, 'Estimate');
+}
+
+test('estimate tabs', async ({ page }) => {
+  await openSewerEstimate(page);
+  await captureScreen(page, 'estimate', { isMainScreen: true });
+  await tapButton(page, 'Edit quantity of 48" manhole');
+  await captureScreen(page, 'estimate-inline-quantity');
+  await tapTab(page, 'Markups');
+  await captureScreen(page, 'estimate-markups', { isMainScreen: true });
+  await tapTab(page, 'Checks');
+  await captureScreen(page, 'estimate-checks');
+  await tapTab(page, 'Bid form');
+  await captureScreen(page, 'estimate-bid-form');
+  await page.getByRole('button', { name: /sewer main/ }).tap();
+  await captureScreen(page, 'estimate-unit-price');
+});
+
+test('line editor', async ({ page }) => {
+  await openSewerEstimate(page);
+  await page.getByRole('button', { name: /^01/ }).tap();
+  await captureScreen(page, 'line-editor', { isMainScreen: true });
+  await page.getByRole('textbox', { name: 'Item code' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'line-editor-details');
+  await page.getByRole('button', { name: /3 measurements/ }).tap();
+  await captureScreen(page, 'line-evidence');
+  await tapButton(page, 'Change takeoffs or formula');
+  await captureScreen(page, 'line-takeoffs');
+  await tapTab(page, 'Formula and unit');
+  await tapButton(page, 'Formula: None');
+  await page.getByRole('radio', { name: 'Trench excavation' }).tap();
+  await fillField(page, 'Bottom width', '3');
+  await captureScreen(page, 'line-formula');
+});
+
+test('estimate reviews and history', async ({ page }) => {
+  await openSewerEstimate(page);
+  await tapButton(page, 'Refresh');
+  await captureScreen(page, 'estimate-refresh');
+  await tapButton(page, 'Refresh quantities');
+  await tapButton(page, 'History');
+  await captureScreen(page, 'estimate-history');
+  await page.getByRole('button', { name: /^First pass/ }).tap();
+  await captureScreen(page, 'estimate-compare');
+  await openRoute(page, 'ProductionReview');
+  await captureScreen(page, 'estimate-production');
+  await openRoute(page, 'ExternalDocuments');
+  await captureScreen(page, 'estimate-external-documents');
+});
+
+test('starting an estimate', async ({ page }) => {
+  await launchApp(page);
+  await tapTab(page, 'Estimate');
+  await captureScreen(page, 'estimate-no-project');
+  await seedProject(page, buildSampleProject(addSewerTakeoffs));
+  await captureScreen(page, 'estimate-empty');
+  await page.getByRole('button', { name: /From takeoffs/ }).tap();
+  await captureScreen(page, 'estimate-add-takeoffs');
+  await openRoute(page, 'NewLine', { isOwnerItem: true });
+  await captureScreen(page, 'estimate-owner-item');
+});

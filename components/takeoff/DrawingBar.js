@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useStyles } from '../../contexts/useTheme';
+import { useIsWideLayout, useStyles } from '../../contexts/useTheme';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Fill, Row } from '../Stack';
@@ -8,7 +8,7 @@ import { Text } from '../Text';
 
 /**
  * The bar below a canvas while drawing: the live quantity, Undo and Done. Redo shows when onRedo
- * is given. caption is text above the quantity, and children are a row of options above both.
+ * is given. caption is text above the quantity, and children are a row of options.
  */
 export function DrawingBar({
   caption,
@@ -22,9 +22,10 @@ export function DrawingBar({
   children,
 }) {
   const styles = useStyles(createStyles);
+  const isWide = useIsWideLayout();
   return (
     <View style={styles.bar}>
-      {children}
+      {!isWide && children}
       <Row style={styles.mainRow}>
         <Fill>
           {Boolean(caption) && (
@@ -45,6 +46,7 @@ export function DrawingBar({
             </Text>
           )}
         </Fill>
+        {isWide && children && <View style={styles.inlineOptions}>{children}</View>}
         <IconButton
           isOutlined
           icon="arrow-undo-outline"
@@ -71,5 +73,6 @@ export function DrawingBar({
 const createStyles = (colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   mainRow: { minHeight: 68, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+  inlineOptions: { width: 380 },
   doneButton: { minWidth: 80 },
 });

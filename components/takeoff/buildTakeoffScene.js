@@ -15,9 +15,10 @@ const getMeasurementScene = memoizeByReference(buildMeasurementScene);
  */
 export function buildTakeoffScene({ measurements, callouts = [], groups, units, overlapIds }) {
   return mergeScenes([
+    // Where labels collide the canvas keeps the earlier one, so notes come first.
+    ...callouts.map((callout) => buildCalloutScene(callout)),
     ...listVisibleMeasurements(measurements, groups).map(({ measurement, color }) =>
       getMeasurementScene(measurement, color, units, overlapIds?.has(measurement.id)),
     ),
-    ...callouts.map((callout) => buildCalloutScene(callout)),
   ]);
 }

@@ -1,1 +1,12 @@
-export const takeoffFeature = { routes: [] };
+import { SheetViewerScreen } from './screens/SheetViewerScreen';
+
+export const takeoffFeature = {
+  routes: [
+    {
+      name: 'SheetViewer',
+      getComponent: () => SheetViewerScreen,
+      needsProject: true,
+      isFullScreen: true,
+    },
+  ],
+};

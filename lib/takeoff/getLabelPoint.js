@@ -5,21 +5,23 @@ import {
   interpolatePoint,
 } from '../geometry/points';
 
-function findPolylineMidpoint(points) {
+/** Room names are printed at the center of a room, so an area's label sits below it. */
+const AREA_LABEL_HEIGHT_RATIO = 0.72;
+
+/** Returns the middle of the segment that is halfway along points, which is clear of vertices. */
+function findMiddleSegmentCenter(points) {
   let remainingLength = computePolylineLength(points) / 2;
   for (let index = 1; index < points.length; index += 1) {
-    const length = computeDistance(points[index - 1], points[index]);
-    if (length > remainingLength)
-      return interpolatePoint(points[index - 1], points[index], remainingLength / length);
-    remainingLength -= length;
+    remainingLength -= computeDistance(points[index - 1], points[index]);
+    if (remainingLength <= 0) return interpolatePoint(points[index - 1], points[index], 0.5);
   }
   return points[0];
 }
 
-/** Returns the middle of the widest interior span at half height. A centroid can lie outside. */
+/** Returns the middle of the widest interior span at the label's height. A centroid can lie outside. */
 function findInteriorPoint(rings) {
   const [, minY, , maxY] = computeBoundingBox(rings[0]);
-  const y = (minY + maxY) / 2;
+  const y = minY + (maxY - minY) * AREA_LABEL_HEIGHT_RATIO;
   const crossingXs = rings
     .flatMap((ring) =>
       ring.flatMap(([startX, startY], index) => {
@@ -41,5 +43,5 @@ function findInteriorPoint(rings) {
 /** Returns where the label of a shape goes. rings is [outline, ...holes]. */
 export function getLabelPoint(type, rings) {
   if (type === 'count') return rings[0][0];
-  return type === 'area' ? findInteriorPoint(rings) : findPolylineMidpoint(rings[0]);
+  return type === 'area' ? findInteriorPoint(rings) : findMiddleSegmentCenter(rings[0]);
 }

@@ -6,9 +6,9 @@ import { getEffectiveQuantity, getOutlinePoints } from './quantities';
 /** Returns the length of an area's outer edge in feet, multiplier included. */
 export function computePerimeterFt(measurement, sheet) {
   const scaleFtPerPx = getScaleAtPoint(sheet, measurement.points[0]);
-  return (
-    computePolygonPerimeter(getOutlinePoints(measurement)) * scaleFtPerPx * measurement.multiplier
-  );
+  const { joinLengthPx = 0, multiplier } = measurement;
+  const perimeterPx = computePolygonPerimeter(getOutlinePoints(measurement)) - joinLengthPx;
+  return Math.max(0, perimeterPx) * scaleFtPerPx * multiplier;
 }
 
 /**
@@ -28,4 +28,17 @@ export function getMeasurementVariables(measurement, sheet) {
     structures: getStructureCount(measurement),
     ...(diameter && { diameter }),
   };
+}
+
+/** Returns the variables of the parts of one span added up. A diameter is shared, not summed. */
+export function getSpanVariables(parts, sheetsById) {
+  const totals = {};
+  for (const part of parts) {
+    for (const [name, value] of Object.entries(
+      getMeasurementVariables(part, sheetsById[part.sheetId]),
+    )) {
+      totals[name] = name === 'diameter' ? value : (totals[name] ?? 0) + value;
+    }
+  }
+  return totals;
 }

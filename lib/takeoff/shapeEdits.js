@@ -84,16 +84,23 @@ export function translateShape({ points, cutouts }, [offsetX, offsetY]) {
   return { points: translateRing(points), cutouts: cutouts.map(translateRing) };
 }
 
+export function getVertexHandleId({ cutoutIndex, index }) {
+  return `vertex:${cutoutIndex}:${index}`;
+}
+
 function listRingHandles(measurement, cutoutIndex) {
   const ring = getRing(measurement, cutoutIndex);
   const arcIndexes = cutoutIndex === null ? measurement.arcIndexes : [];
-  const createHandle = (role, index, point) => ({
-    id: `${role}:${cutoutIndex}:${index}`,
-    role,
-    cutoutIndex,
-    index,
-    point,
-  });
+  const createHandle = (role, index, point) => {
+    const vertexId = getVertexHandleId({ cutoutIndex, index });
+    return {
+      id: role === 'vertex' ? vertexId : `before:${vertexId}`,
+      role,
+      cutoutIndex,
+      index,
+      point,
+    };
+  };
   return ring.flatMap((point, index) => {
     const nextPoint = ring[measurement.type === 'area' ? (index + 1) % ring.length : index + 1];
     const isOnArc = arcIndexes.includes(index) || arcIndexes.includes(index + 1);

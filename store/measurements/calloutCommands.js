@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { AppError } from '../../lib/AppError';
+import { assertPointOnSheet } from '../../lib/takeoff/drawing';
 import { deleteRecord, getRecord, insertRecord } from '../records';
 
 function parseCalloutText(text) {
@@ -28,6 +29,9 @@ export function addCallout(draft, { sheetId, point, leaderPoint = null, text }) 
 export function updateCallout(draft, { calloutId, changes }) {
   const callout = getRecord(draft, 'callouts', calloutId);
   Object.assign(callout, changes, { text: parseCalloutText(changes.text ?? callout.text) });
+  const sheet = getRecord(draft, 'sheets', callout.sheetId);
+  for (const point of [changes.point, changes.leaderPoint].filter(Boolean))
+    assertPointOnSheet(point, sheet);
 }
 
 export function deleteCallout(draft, { calloutId }) {

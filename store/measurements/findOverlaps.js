@@ -1,8 +1,9 @@
 import Flatbush from 'flatbush';
 import { describeNetArea, doAreasOverlap } from '../../lib/takeoff/overlaps';
 import { memoizeByReference } from '../memoizeByReference';
-import { listActiveRecords } from '../records';
+import { findCrossSheetOverlaps } from '../rollPlots/selectors';
 import { listCurrentSheets } from '../sheets/selectors';
+import { listSheetMeasurements } from './selectors';
 
 const getNetArea = memoizeByReference(describeNetArea);
 
@@ -26,17 +27,16 @@ const findInSheet = memoizeByReference((measurements) => {
   return new Set(areas.filter(hasOverlap).map((area) => area.id));
 });
 
-/** Returns the Set of ids of a sheet's areas that overlap another area of the same group. */
-export function findSheetOverlaps(project, sheetId) {
-  return findInSheet(listActiveRecords(project.measurements[sheetId]));
-}
-
-const findInSheets = memoizeByReference(
-  (measurements, sheets) =>
-    new Set(sheets.flatMap((sheet) => [...findInSheet(listActiveRecords(measurements[sheet.id]))])),
+/**
+ * Returns the possible double counts, as a Set of measurement ids: areas of one group that overlap
+ * on a current sheet, and takeoffs that cover the same ground on two sheets of a roll plot.
+ */
+export const findOverlaps = memoizeByReference(
+  (project) =>
+    new Set([
+      ...listCurrentSheets(project).flatMap((sheet) => [
+        ...findInSheet(listSheetMeasurements(project, sheet.id)),
+      ]),
+      ...findCrossSheetOverlaps(project),
+    ]),
 );
-
-/** Returns the possible double counts of all current sheets, as a Set of measurement ids. */
-export function findOverlaps(project) {
-  return findInSheets(project.measurements, listCurrentSheets(project));
-}

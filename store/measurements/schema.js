@@ -47,6 +47,8 @@ const measurementSchema = defineRecordSchema({
   reviewedAt: withNullDefault(instantSchema),
   /** Shared by the parts of one measurement drawn across a roll plot's join. */
   spanId: withNullDefault(idSchema),
+  /** Length of the edges where a split area was cut at a join. They are not perimeter. */
+  joinLengthPx: z.number().nonnegative().default(0),
   /** Set when an addendum changed the ink under this measurement. */
   changedByAddendumId: withNullDefault(idSchema),
 });

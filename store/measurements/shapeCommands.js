@@ -2,7 +2,7 @@ import { AppError } from '../../lib/AppError';
 import { computeBoundingBox } from '../../lib/geometry/points';
 import { assertPointOnSheet, getDrawingShape } from '../../lib/takeoff/drawing';
 import { getOutlinePoints } from '../../lib/takeoff/quantities';
-import { translateShape } from '../../lib/takeoff/shapeEdits';
+import { deleteVertex, translateShape } from '../../lib/takeoff/shapeEdits';
 import { findGroup } from '../groups/selectors';
 import { getRecord, readSnapshot } from '../records';
 import { addMeasurement, updateMeasurement } from './commands';
@@ -40,6 +40,11 @@ export function reshapeMeasurement(draft, { measurementId, changes }) {
   const sheet = getRecord(draft, 'sheets', getRecord(draft, 'measurements', measurementId).sheetId);
   for (const point of changes.points ?? []) assertPointOnSheet(point, sheet);
   updateMeasurement(draft, { measurementId, changes });
+}
+
+export function deleteMeasurementVertex(draft, { measurementId, vertex }) {
+  const measurement = readSnapshot(getRecord(draft, 'measurements', measurementId));
+  updateMeasurement(draft, { measurementId, changes: deleteVertex(measurement, vertex) });
 }
 
 /** Adds an unreviewed copy, moved by offsetPx on each axis. Returns its id. */

@@ -1,0 +1,61 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Dropdown } from '../../../components/Dropdown';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { SPACING, TOUCH_TARGET } from '../../../constants/theme';
+
+const SHRINK = { flexShrink: 1 };
+const TRIGGER = {
+  minHeight: TOUCH_TARGET,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACING.xs + 2,
+};
+
+/** A frameless select for the drawing bar. options is [{ value, label, leading }]. */
+export function OptionPicker({ label, options, value, onChange, createLabel, onCreate }) {
+  const anchorRef = useRef(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  const closeThen = (action) => () => {
+    setIsOpen(false);
+    action();
+  };
+  return (
+    <View ref={anchorRef} collapsable={false} style={SHRINK}>
+      <Touchable
+        aria-label={`${label}: ${selectedOption.label}`}
+        aria-expanded={isOpen}
+        style={TRIGGER}
+        onPress={() => setIsOpen(true)}
+      >
+        {selectedOption.leading}
+        <Text variant="captionMedium" color="secondary" numberOfLines={1} style={SHRINK}>
+          {selectedOption.label}
+        </Text>
+        <Icon name="chevron-down" size={14} color="muted" />
+      </Touchable>
+      {isOpen && (
+        <Dropdown anchorRef={anchorRef} onClose={() => setIsOpen(false)}>
+          {options.map((option) => (
+            <ListRow
+              key={String(option.value)}
+              role="radio"
+              aria-checked={option === selectedOption}
+              leading={option.leading}
+              title={option.label}
+              trailing={option === selectedOption && <Icon name="checkmark" color="accent" />}
+              onPress={closeThen(() => onChange(option.value))}
+            />
+          ))}
+          {createLabel && (
+            <ListRow icon="add" color="accent" title={createLabel} onPress={closeThen(onCreate)} />
+          )}
+        </Dropdown>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { computeBoundingBox } from '../geometry/points';
+import { getOutlinePoints } from './quantities';
+
+const MIN_FRAME_SIZE_PX = 160;
+const MARGIN_RATIO = 1.3;
+/** In screen points: the approximate size of a canvas label, for hit testing. */
+const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_HIT_MARGIN = 22;
+
+/** Returns the bounding box of a measurement or a callout. */
+export function getRecordBox(record) {
+  return computeBoundingBox(
+    record.points ? getOutlinePoints(record) : [record.point, record.leaderPoint ?? record.point],
+  );
+}
+
+/** Returns the box to zoom to so that box shows with a margin, in the upper half when asked. */
+export function frameBox([minX, minY, maxX, maxY], isUpperHalf) {
+  const width = Math.max(MIN_FRAME_SIZE_PX, (maxX - minX) * MARGIN_RATIO);
+  const height = Math.max(MIN_FRAME_SIZE_PX, (maxY - minY) * MARGIN_RATIO);
+  const [left, top] = [(minX + maxX - width) / 2, (minY + maxY - height) / 2];
+  return [left, top, left + width, top + height * (isUpperHalf ? 2 : 1)];
+}
+
+/** Returns how far viewBox must move down for the tapped part of box to be in its upper half. */
+export function computeRevealOffset(box, tappedPoint, viewBox) {
+  const visibleHeight = (viewBox[3] - viewBox[1]) / 2;
+  const [top, bottom] =
+    (box[3] - box[1]) * MARGIN_RATIO < visibleHeight
+      ? [box[1], box[3]]
+      : [tappedPoint[1], tappedPoint[1]];
+  if (bottom < viewBox[1] + visibleHeight * 0.9) return 0;
+  return (top + bottom) / 2 - (viewBox[1] + visibleHeight / 2);
+}
+
+/** Returns the callouts whose text or leader end is under point, at scale screen points per px. */
+export function listTappedCallouts(callouts, point, scale) {
+  const isWithin = (center, halfWidth) =>
+    Math.abs(point[0] - center[0]) * scale <= halfWidth &&
+    Math.abs(point[1] - center[1]) * scale <= LABEL_HIT_MARGIN;
+  return callouts.filter(
+    ({ point: textPoint, leaderPoint, text }) =>
+      isWithin(textPoint, Math.max(LABEL_HIT_MARGIN, (text.length * LABEL_CHARACTER_WIDTH) / 2)) ||
+      (leaderPoint && isWithin(leaderPoint, LABEL_HIT_MARGIN)),
+  );
+}

@@ -82,7 +82,8 @@ export async function pickImportDirectory() {
     async findFile(path) {
       const { fileName, directoryName } = splitPath(path);
       const directory = directoryName ? findEntry(rootDirectory, directoryName) : rootDirectory;
-      const file = directory instanceof Directory ? findEntry(directory, fileName) : null;
+      if (!directory || directory instanceof File) return null;
+      const file = findEntry(directory, fileName);
       return file instanceof File ? { uri: file.uri, size: file.size } : null;
     },
   };

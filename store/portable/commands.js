@@ -14,8 +14,10 @@ function isSameSize(page, sheet) {
 
 /** Moves the sheets of previousFileUri to the stored file fileUri, whose pages must match them. */
 export function reattachSourceFile(draft, { previousFileUri, fileUri, kind, pages }) {
-  for (const sheet of Object.values(draft.sheets)) {
-    if (sheet.fileUri !== previousFileUri) continue;
+  const sheets = Object.values(draft.sheets).filter((sheet) => sheet.fileUri === previousFileUri);
+  if (sheets.length === 0)
+    throw new AppError('reattachMismatch', `no sheet uses ${previousFileUri}`);
+  for (const sheet of sheets) {
     const page = pages[sheet.pageIndex];
     if (kind !== sheet.kind || !page || !isSameSize(page, sheet))
       throw new AppError(

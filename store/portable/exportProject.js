@@ -20,10 +20,11 @@ import { encodeRecordFiles } from './recordFiles';
 
 const MAX_BASE_NAME_LENGTH = 60;
 
+/** Returns a name such as "Warehouse-A-2027-01-10-143000", which any file system accepts. */
 function getExportName(project) {
-  const characters = Array.from(project.info.name.replace(/[\\/:*?"<>|#%[\]{}^`.\s]+/g, ' '));
-  const baseName = characters.slice(0, MAX_BASE_NAME_LENGTH).join('').trim() || 'Project';
-  return `${baseName} ${format(new Date(), 'yyyy-MM-dd HHmmss')}`;
+  const words = project.info.name.match(/[^\\/:*?"<>|#%[\]{}^`.\s-]+/g) ?? ['Project'];
+  const baseName = Array.from(words.join('-')).slice(0, MAX_BASE_NAME_LENGTH).join('');
+  return `${baseName}-${format(new Date(), 'yyyy-MM-dd-HHmmss')}`;
 }
 
 /** Resolves to the { recordFiles, storedFiles } to write. */

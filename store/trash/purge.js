@@ -7,6 +7,18 @@ import { toStorageError } from '../persistence/toStorageError';
 import { releaseFiles, runCleanup, scheduleCleanup } from './cleanup';
 import { purgeTrashItems } from './commands';
 
+/** A purge is how the user frees a full disk, so the tile cache makes room for its one write. */
+async function schedulePurge(services, projectId, fileKeys) {
+  try {
+    await scheduleCleanup(services, projectId, fileKeys);
+  } catch {
+    await services.tileCache.clear();
+    await scheduleCleanup(services, projectId, fileKeys).catch((error) => {
+      throw toStorageError(error);
+    });
+  }
+}
+
 /** Deletes a project with its checkpoints, and the files and tiles that only it refers to. */
 export async function purgeProject(services, projectId) {
   const projectStore = getStore(services, createProjectStore);
@@ -17,9 +29,7 @@ export async function purgeProject(services, projectId) {
     const { manifests } = await readManifests(services.keyValueStore, projectId);
     const checkpoints = await listCheckpoints(services.fileStore, projectId);
     const fileKeys = new Set([...manifests, ...checkpoints].flatMap((owner) => owner.fileKeys));
-    await scheduleCleanup(services, projectId, [...fileKeys]).catch((error) => {
-      throw toStorageError(error);
-    });
+    await schedulePurge(services, projectId, [...fileKeys]);
     projectStore.actions.removeSummary(projectId);
     await runCleanup(services, projectId);
   });

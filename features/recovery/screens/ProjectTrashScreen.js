@@ -56,7 +56,7 @@ export function ProjectTrashScreen() {
   const { tryCommand } = useCommands();
   const describeItem = (item) => describeTrashItem(item, project, units);
   return (
-    <Screen title="Project Trash" subtitle={project.info.name}>
+    <Screen title="Deleted items" subtitle={project.info.name}>
       <TrashList
         items={listTrashItems(project)}
         describeItem={describeItem}

@@ -1,4 +1,4 @@
-import polygonClipping from 'polygon-clipping';
+import { intersectPolygons } from '../geometry/clipPolygons';
 import { computeBoundingBox } from '../geometry/points';
 import { computeMultiPolygonArea, subtractCutouts } from '../geometry/polygon';
 import { getOutlinePoints } from './quantities';
@@ -21,8 +21,5 @@ export function doAreasOverlap(first, second) {
     Math.min(first.box[3], second.box[3]) - Math.max(first.box[1], second.box[1]);
   if (minOverlap === 0 || sharedWidth <= 0 || sharedWidth * sharedHeight <= minOverlap)
     return false;
-  return (
-    computeMultiPolygonArea(polygonClipping.intersection(first.polygons, second.polygons)) >
-    minOverlap
-  );
+  return computeMultiPolygonArea(intersectPolygons(first.polygons, second.polygons)) > minOverlap;
 }

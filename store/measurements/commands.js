@@ -51,13 +51,16 @@ function deriveFields(draft, measurement) {
   };
 }
 
-/** Returns snapshots of the measurements and of the other parts of their spans, once each. */
+/** Returns snapshots of the measurements and of the other parts of their spans. */
 export function listAffectedParts(draft, measurementIds) {
-  const project = readSnapshot(draft);
-  const parts = measurementIds.flatMap((id) =>
-    listSpanParts(project, getRecord(project, 'measurements', id)),
+  const measurements = measurementIds.map((id) =>
+    readSnapshot(getRecord(draft, 'measurements', id)),
   );
-  return [...new Set(parts)];
+  // A snapshot of the project copies all that the command has changed, which a bulk edit repeats.
+  if (measurements.every(({ spanId }) => spanId === null)) return measurements;
+  const project = readSnapshot(draft);
+  const parts = measurements.flatMap((measurement) => listSpanParts(project, measurement));
+  return [...new Map(parts.map((part) => [part.id, part])).values()];
 }
 
 /** fields needs sheetId, type and points. Returns the measurement's id. */
@@ -85,6 +88,9 @@ function distributeManualQty(draft, parts, manualQty) {
  */
 export function updateMeasurement(draft, { measurementId, changes }) {
   const parts = listAffectedParts(draft, [measurementId]);
+  const isUnchanged = (part) =>
+    Object.entries(changes).every(([field, value]) => part[field] === value);
+  if (parts.length === 1 && isUnchanged(parts[0])) return;
   const spanChanges = Object.fromEntries(
     Object.entries(changes).filter(([field]) => SPAN_FIELDS.includes(field)),
   );

@@ -256,6 +256,16 @@ describe('review', () => {
     expect(getFirst(project).reviewedAt).toBeNull();
   });
 
+  test('saving the same value keeps it', () => {
+    const project = editFirst(
+      buildTakeoffs({ ...LINE, reviewedAt: REVIEWED_AT }),
+      updateMeasurement,
+      { changes: { groupId: null } },
+    );
+
+    expect(getFirst(project).reviewedAt).toBe(REVIEWED_AT);
+  });
+
   test('it clears the addendum flag', () => {
     const project = applyCommand(
       buildTakeoffs({ ...LINE, changedByAddendumId: 'addendum' }),

@@ -32,11 +32,7 @@ function Glyph({ path, color, isFilled }) {
 
 /** The strip of options above the live quantity. */
 export function OptionRow({ children }) {
-  return (
-    <Row gap="xs" style={useStyles(createStyles).row}>
-      {children}
-    </Row>
-  );
+  return <Row style={useStyles(createStyles).row}>{children}</Row>;
 }
 
 /** glyph is a key of GLYPHS. label names the option, and text is its short visible form. */
@@ -113,7 +109,7 @@ export function StampChoices({ value, onChange }) {
 }
 
 const createStyles = (colors) => ({
-  row: { paddingLeft: SPACING.gutter, paddingRight: SPACING.sm, paddingTop: SPACING.xs },
+  row: { gap: 2, paddingLeft: SPACING.gutter, paddingRight: SPACING.xs, paddingTop: SPACING.xs },
   toggle: {
     minWidth: TOUCH_TARGET,
     height: TOUCH_TARGET,

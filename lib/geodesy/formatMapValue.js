@@ -44,3 +44,11 @@ export function formatMapValue({ kind, valueFt }, units) {
 export function formatCoordinate([lng, lat]) {
   return `${Number(lat.toFixed(7))}, ${Number(lng.toFixed(7))}`;
 }
+
+/** "±16 ft" or "±5 m". accuracyFt is null when the phone does not report it. */
+export function formatAccuracy(accuracyFt, units) {
+  if (accuracyFt === null) return 'Accuracy unknown';
+  const [value, unit] =
+    units === 'metric' ? [accuracyFt * METERS_PER_FOOT, 'm'] : [accuracyFt, 'ft'];
+  return `±${formatNumber(Math.max(1, value), { maxDecimals: 0 })} ${unit}`;
+}

@@ -1,6 +1,6 @@
 import { computeGeodesicLength, fromLocalFeet, toLocalFeet } from '../geodesy/geodesics';
 import { getMatrixScale, invertMatrix, transformPoint } from '../geometry/affine';
-import { getBoxCorners } from '../geometry/points';
+import { computeDistance, getBoxCorners } from '../geometry/points';
 import { getScaleAtPoint } from '../scale/getScaleAtPoint';
 
 // A placement is { controls, transform }, as fitPlacement returns it.
@@ -40,4 +40,13 @@ export function computeScaleDifference(placement, sheet) {
   const [{ sx, sy }] = placement.controls;
   const scaleFtPerPx = getScaleAtPoint(sheet, [sx, sy]);
   return scaleFtPerPx ? getMatrixScale(placement.transform) / scaleFtPerPx - 1 : null;
+}
+
+/** Returns the feet from coord to the nearest point of the sheet: 0 when it is on the sheet. */
+export function computeDistanceOffSheet(placement, { widthPx, heightPx }, coord) {
+  const [x, y] = toSheetPoint(placement, coord);
+  const nearestPoint = [Math.min(widthPx, Math.max(0, x)), Math.min(heightPx, Math.max(0, y))];
+  return computeDistance([x, y], nearestPoint) === 0
+    ? 0
+    : computeGeodesicLength([toMapCoordinate(placement, nearestPoint), coord]);
 }

@@ -62,7 +62,8 @@ function SceneSource({ id, scene }) {
  * - mapType: 'streets' or 'satellite'.
  * - overlays: [{ id, uri, corners, opacity }], with corners clockwise from the image's top left.
  * - scene and activeScene: { shapes, markers, labels }, as the sheet canvas takes them.
- * - handles: [{ id, coord, element }], draggable. Change id when element's appearance changes.
+ * - handles: [{ id, coord, element, variant? }], draggable. element is drawn to a bitmap once for
+ *   each variant.
  */
 export function MapboxMap({
   camera,
@@ -123,10 +124,10 @@ export function MapboxMap({
           />
         </ImageSource>
       ))}
-      {handles.map(({ id, coord, element }) => (
+      {handles.map(({ id, coord, element, variant = '' }) => (
         <PointAnnotation
-          key={`${id}/${generation}`}
-          id={`${id}/${generation}`}
+          key={`${id}/${variant}/${generation}`}
+          id={`${id}/${variant}/${generation}`}
           coordinate={coord}
           draggable
           onSelected={() => {

@@ -3,6 +3,7 @@ import { BYTES_PER_MB } from '../../constants/limits';
 import { AppError } from '../../lib/AppError';
 import { IDENTITY_MATRIX } from '../../lib/geometry/affine';
 import { extractPages } from './extractPages';
+import { listContentGroups, readHiddenGroupNames, writeContentGroups } from './optionalContent';
 
 /** The app holds the finished file in memory, as base64, while it writes it. */
 const MAX_EXPORT_MB = 100;
@@ -18,6 +19,7 @@ function getMediaBounds(page) {
  */
 export async function embedDrawings(output, layers, finishStep) {
   const drawingsByLayer = new Map();
+  const contentGroups = [];
   let byteLength = 0;
   for (const uri of new Set(layers.map(({ source }) => source.uri))) {
     // One import and one embedding for each file copies the fonts and images that pages share once.
@@ -49,6 +51,16 @@ export async function embedDrawings(output, layers, finishStep) {
       });
       await finishStep();
     }
+
+    const newGroups = listContentGroups(output).filter(
+      ({ ref }) => !contentGroups.some((group) => group.ref === ref),
+    );
+    const hiddenNames =
+      newGroups.length > 0 ? await readHiddenGroupNames(fileLayers[0].source) : [];
+    contentGroups.push(
+      ...newGroups.map(({ ref, name }) => ({ ref, isHidden: hiddenNames.includes(name) })),
+    );
   }
+  writeContentGroups(output, contentGroups);
   return drawingsByLayer;
 }

@@ -34,7 +34,7 @@ function flattenPage(pdfium, documentHandle, pageIndex) {
   return sheetMatrix;
 }
 
-function saveDocument(pdfium, documentHandle) {
+export function saveDocument(pdfium, documentHandle) {
   const writer = pdfium.PDFiumExt_OpenFileWriter();
   try {
     pdfium.PDFiumExt_SaveAsCopy(documentHandle, writer);

@@ -13,6 +13,10 @@ export function getBoxCenter([minX, minY, maxX, maxY]) {
   return interpolatePoint([minX, minY], [maxX, maxY], 0.5);
 }
 
+export function listEdges(ring) {
+  return ring.map((vertex, index) => [vertex, ring[(index + 1) % ring.length]]);
+}
+
 function getClip(sheet, crop) {
   return crop?.map(([x, y]) => [x * sheet.widthPx, y * sheet.heightPx]) ?? null;
 }

@@ -15,6 +15,9 @@ import {
   normalizeRing,
 } from '../geometry/polygon';
 import { findSegmentIntersection } from '../geometry/segments';
+import { getLabelPoint } from '../takeoff/getLabelPoint';
+import { listEdges } from './layout';
+import { computeDistanceToRing, sortLayersByDistance } from './listNearestLayers';
 
 /** Shorter pieces and smaller areas are rounding noise along a join. */
 const MIN_PIECE_LENGTH_PX = 0.01;
@@ -24,34 +27,21 @@ function createOffSheetError() {
   return new AppError('shapeOffSheets', 'part of the shape is on no layer of the roll plot');
 }
 
-/**
- * Returns [{ layer, polygon }] in the order that they claim ground: the visible outlines from the
- * top, then the whole pages, so that a shape can cross a gap between two crops.
- */
-function listRegions(layers, points) {
-  const box = computeBoundingBox(points);
-  const topFirst = [...layers].reverse();
-  return [
-    ...topFirst.map((layer) => ({ layer, polygon: layer.outline })),
-    ...topFirst.filter(({ clip }) => clip).map((layer) => ({ layer, polygon: layer.pageOutline })),
-  ].filter(({ polygon }) => doBoxesIntersect(box, computeBoundingBox(polygon)));
-}
-
-function getOwnerLayer(regions, point) {
-  const region = regions.find(({ polygon }) => isPointInPolygon(point, polygon));
-  if (!region) throw createOffSheetError();
-  return region.layer;
+/** A point in a gap between crops belongs to the nearest layer whose page is under it. */
+function getOwnerLayer(layers, point) {
+  const layer = sortLayersByDistance(layers, point).find(({ pageOutline }) =>
+    isPointInPolygon(point, pageOutline),
+  );
+  if (!layer) throw createOffSheetError();
+  return layer;
 }
 
 /** Returns the pieces of a segment as [{ layer, distance }], with the distance to each start. */
-function listPieces(regions, start, end) {
+function listPieces(layers, start, end) {
   const length = computeDistance(start, end);
-  const crossingDistances = regions
-    .flatMap(({ polygon }) =>
-      polygon.map((vertex, index) =>
-        findSegmentIntersection(start, end, vertex, polygon[(index + 1) % polygon.length]),
-      ),
-    )
+  const crossingDistances = layers
+    .flatMap(({ outline, pageOutline }) => [...listEdges(outline), ...listEdges(pageOutline)])
+    .map((edge) => findSegmentIntersection(start, end, ...edge))
     .filter(Boolean)
     .map((crossing) => computeDistance(start, crossing));
   const distances = [0, ...crossingDistances.sort((first, second) => first - second), length];
@@ -61,18 +51,18 @@ function listPieces(regions, start, end) {
     return {
       distance,
       layer: getOwnerLayer(
-        regions,
+        layers,
         interpolatePoint(start, end, (distance + nextDistance) / 2 / length),
       ),
     };
   });
 }
 
-function splitPolyline(regions, points) {
+function splitPolyline(layers, points) {
   const parts = [];
   for (let index = 1; index < points.length; index += 1) {
     const [start, end] = [points[index - 1], points[index]];
-    for (const { layer, distance } of listPieces(regions, start, end)) {
+    for (const { layer, distance } of listPieces(layers, start, end)) {
       if (parts.length === 0) parts.push({ layer, points: [start] });
       if (layer === parts.at(-1).layer) continue;
       // A cut never falls on a vertex, so a bend on a join stays an interior vertex: a fitting.
@@ -91,25 +81,63 @@ function splitPolyline(regions, points) {
   return parts;
 }
 
-function splitPolygon(regions, points) {
-  if (!isSimplePolygon(points))
-    throw new AppError('polygonNotSimple', 'points do not form a simple polygon');
-  const isSignificant = (rings) => computeMultiPolygonArea([rings]) >= MIN_PIECE_AREA_PX;
-  const parts = [];
-  let remainder = [[points]];
-  for (const { layer, polygon } of regions) {
-    for (const rings of polygonClipping.intersection(remainder, [polygon]).filter(isSignificant)) {
-      const [outerRing, ...holeRings] = rings.map(normalizeRing);
-      parts.push({ layer, points: outerRing, cutouts: holeRings });
-    }
-    remainder = polygonClipping.difference(remainder, [polygon]).filter(isSignificant);
-  }
-  if (remainder.length > 0 || parts.length === 0) throw createOffSheetError();
-  return parts;
+/** Returns the length of the edges of partRing that a cut made, which are not on drawnRing. */
+function computeCutLength(partRing, drawnRing) {
+  return listEdges(partRing)
+    .filter(
+      (edge) =>
+        computeDistanceToRing(interpolatePoint(...edge, 0.5), drawnRing) >= MIN_PIECE_LENGTH_PX,
+    )
+    .reduce((sum, edge) => sum + computeDistance(...edge), 0);
 }
 
-function splitPointSet(regions, points) {
-  const owners = points.map((point) => getOwnerLayer(regions, point));
+function isSignificant(rings) {
+  return computeMultiPolygonArea([rings]) >= MIN_PIECE_AREA_PX;
+}
+
+/** Gives each of layers in turn what getRegion(layer) covers of polygons. Returns the rest too. */
+function distributePolygons(polygons, layers, getRegion) {
+  const pieces = [];
+  let remainder = polygons;
+  for (const layer of layers) {
+    const region = [getRegion(layer)];
+    for (const rings of polygonClipping.intersection(remainder, region).filter(isSignificant))
+      pieces.push({ layer, rings });
+    remainder = polygonClipping.difference(remainder, region).filter(isSignificant);
+  }
+  return { pieces, remainder };
+}
+
+function splitPolygon(layers, points) {
+  if (!isSimplePolygon(points))
+    throw new AppError('polygonNotSimple', 'points do not form a simple polygon');
+  const { pieces, remainder: gaps } = distributePolygons(
+    [[points]],
+    [...layers].reverse(),
+    ({ outline }) => outline,
+  );
+  for (const gap of gaps) {
+    const nearestLayers = sortLayersByDistance(layers, getLabelPoint('area', gap));
+    const { pieces: gapPieces, remainder } = distributePolygons(
+      [gap],
+      nearestLayers,
+      ({ pageOutline }) => pageOutline,
+    );
+    if (remainder.length > 0) throw createOffSheetError();
+    pieces.push(...gapPieces);
+  }
+  if (pieces.length === 0) throw createOffSheetError();
+  return layers.flatMap((layer) => {
+    const polygons = pieces.filter((piece) => piece.layer === layer).map(({ rings }) => rings);
+    return polygonClipping.union(polygons).map((rings) => {
+      const [outerRing, ...cutouts] = rings.map(normalizeRing);
+      return { layer, points: outerRing, cutouts, cutLength: computeCutLength(outerRing, points) };
+    });
+  });
+}
+
+function splitPointSet(layers, points) {
+  const owners = points.map((point) => getOwnerLayer(layers, point));
   return [...new Set(owners)].map((layer) => ({
     layer,
     points: points.filter((_, index) => owners[index] === layer),
@@ -124,15 +152,24 @@ const SPLITTERS = {
 };
 
 /**
- * Splits a shape drawn on a roll plot into [{ sheet, points, cutouts }], each in its sheet's
- * pixels. Ground that two sheets show belongs to the upper one only.
+ * Splits a shape drawn on a roll plot into [{ sheet, points, cutouts, joinLengthPx }], each in its
+ * sheet's pixels. Ground that two sheets show belongs to the upper one only.
  */
 export function splitShape(layers, { type, points }) {
+  const box = computeBoundingBox(points);
+  const nearLayers = layers.filter(({ pageOutline }) =>
+    doBoxesIntersect(box, computeBoundingBox(pageOutline)),
+  );
   const distinctPoints = type === 'count' ? points : removeRepeatedPoints(points);
-  return SPLITTERS[type](listRegions(layers, points), distinctPoints).map(
-    ({ layer, points: partPoints, cutouts = [] }) => {
+  return SPLITTERS[type](nearLayers, distinctPoints).map(
+    ({ layer, points: partPoints, cutouts = [], cutLength = 0 }) => {
       const toSheet = (ring) => ring.map((point) => transformPoint(layer.inverseMatrix, point));
-      return { sheet: layer.sheet, points: toSheet(partPoints), cutouts: cutouts.map(toSheet) };
+      return {
+        sheet: layer.sheet,
+        points: toSheet(partPoints),
+        cutouts: cutouts.map(toSheet),
+        joinLengthPx: cutLength / layer.factor,
+      };
     },
   );
 }

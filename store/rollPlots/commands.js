@@ -107,9 +107,9 @@ export function moveRollPlotSheet(draft, { rollPlotId, sheetId, toIndex }) {
   saveItems(draft, rollPlotId, [...others.slice(0, toIndex), slot, ...others.slice(toIndex)]);
 }
 
-/** The sheets after this one move with it. */
-export function setEdgeOffsets(draft, { offsetX, offsetY, ...itemKey }) {
-  updateItem(draft, itemKey, { offsetX, offsetY });
+/** offsets has offsetX, offsetY or both. The sheets after this one move with it. */
+export function setEdgeOffsets(draft, { rollPlotId, sheetId, ...offsets }) {
+  updateItem(draft, { rollPlotId, sheetId }, offsets);
 }
 
 export function rotateRollPlotSheet(draft, { rotationDegrees, ...itemKey }) {

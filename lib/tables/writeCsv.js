@@ -7,12 +7,15 @@ const FORMULA_START = /^[=+\-@\t\r]/;
 const NUMBER_LIKE = /^(?![1-9]\d{0,9}$)[\d.][\d.,:/ eE-]*$/;
 
 function toCsvValue(value) {
-  if (typeof value !== 'string') return value;
+  if (typeof value !== 'string') return value?.decimalText ?? value;
   if (FORMULA_START.test(value)) return `'${value}`;
   return NUMBER_LIKE.test(value) ? `="${value}"` : value;
 }
 
-/** Returns CSV text for rows of strings, numbers and nulls. A string stays text in a spreadsheet. */
+/**
+ * Returns CSV text for rows of strings, numbers, nulls and { decimalText } amounts.
+ * A string stays text in a spreadsheet.
+ */
 export function writeCsv(rows) {
   return BYTE_ORDER_MARK + Papa.unparse(rows.map((row) => row.map(toCsvValue)));
 }

@@ -1,0 +1,89 @@
+import {
+  compareOwnerQuantity,
+  formatOwnerDifference,
+  OWNER_DIFFERENCE_LIMIT_PCT,
+} from '../estimate/compareOwnerQuantity';
+import { formatEvidenceQuantities } from '../estimate/formatEvidence';
+import { FORMULA_PRESETS } from '../estimate/formulaPresets';
+import { getScopeName } from '../estimate/lineLabels';
+import { formatCount } from '../units/formatNumber';
+import { buildLineColumns, buildReportHeading, getLineCells } from './reportBlocks';
+
+const COLUMNS = [
+  ...buildLineColumns(31),
+  { key: 'evidence', label: 'Sheet evidence' },
+  { key: 'unit', label: 'Unit', widthPct: 7 },
+  { key: 'takeoffQty', label: 'Takeoff', type: 'quantity', widthPct: 11 },
+  { key: 'ownerQty', label: 'Owner', type: 'quantity', widthPct: 11 },
+  { key: 'difference', label: 'Difference', type: 'quantity', widthPct: 11 },
+  { key: 'status', label: 'Check', widthPct: 20 },
+];
+
+function describeSource(line, evidenceList) {
+  if (line.quantityMode === 'lumpSum') return 'Lump sum';
+  if (line.quantityMode === 'typed') return line.takeoffQty === null ? 'No takeoff' : 'Typed in';
+  const formula = line.formulaPreset
+    ? FORMULA_PRESETS[line.formulaPreset.name].label
+    : line.formula;
+  return [formatCount(evidenceList.length, 'measurement'), formula].filter(Boolean).join(' · ');
+}
+
+function toEvidenceRow(evidence, units) {
+  const location = evidence.locationNames.join(', ');
+  const measured = `${formatEvidenceQuantities([evidence], units)} on ${location}`;
+  return {
+    style: 'detail',
+    cells: {
+      description: evidence.name,
+      evidence: measured,
+      status: evidence.isReviewed ? 'Reviewed' : 'Not reviewed',
+    },
+    note: measured,
+  };
+}
+
+function listLineRows(line, { listEvidence, staleLines, units }) {
+  const evidenceList = listEvidence(line);
+  const comparison = compareOwnerQuantity(line);
+  const source = describeSource(line, evidenceList);
+  const status = [
+    comparison && formatOwnerDifference(comparison),
+    comparison?.isFlagged && `over ${OWNER_DIFFERENCE_LIMIT_PCT}%`,
+    staleLines.has(line) && 'takeoff changed since the last refresh',
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const { takeoffQty, ownerQty } = line;
+  return [
+    {
+      cells: {
+        ...getLineCells(line),
+        evidence: source,
+        takeoffQty,
+        ownerQty,
+        difference: comparison?.difference,
+        status,
+      },
+      note: source,
+    },
+    ...evidenceList.map((evidence) => toEvidenceRow(evidence, units)),
+  ];
+}
+
+/**
+ * Builds the report of quantities, which holds no price. listEvidence(line) returns the takeoffs
+ * behind a line, and staleLines is the Set of lines that a refresh would change.
+ */
+export function buildQuantityReport({ sections, ...context }) {
+  const rows = sections.flatMap(({ scope, lines }) => [
+    { heading: getScopeName(scope) },
+    ...lines.flatMap((line) => listLineRows(line, context)),
+  ]);
+  return {
+    ...buildReportHeading(context),
+    title: 'Quantity report',
+    currency: null,
+    figures: [],
+    blocks: [{ title: 'Takeoff and owner quantities', columns: COLUMNS, rows }],
+  };
+}

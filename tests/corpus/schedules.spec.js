@@ -1,0 +1,112 @@
+import fs from 'node:fs';
+import vm from 'node:vm';
+import { expect, test } from '@playwright/test';
+import esbuild from 'esbuild';
+import { getSchedulePath, readExpectedValues } from '../support/corpus';
+
+const ENTRY_SOURCE = `
+  export { extractRates } from './lib/codebook/rateTable';
+  export { parseSchedule } from './lib/schedule/parseSchedule';
+  export { parseCellNumber } from './lib/tables/cellNumbers';
+  export { readWorksheets } from './lib/tables/readWorksheets';
+  export { applyCommand } from './store/applyCommand';
+  export { importRateItems } from './store/codebook/edits';
+  export { updateLineItem } from './store/estimate/commands';
+  export { getBidForm } from './store/estimate/selectors';
+  export { createEmptyProject } from './store/records';
+  export { importSchedule } from './store/schedule/commands';
+  export const toBytes = (values) => Uint8Array.from(values);
+`;
+
+class Utf8OnlyTextDecoder extends TextDecoder {
+  constructor(label = 'utf-8', options) {
+    if (!/^utf-?8$/i.test(label)) throw new RangeError(`encoding "${label}" is not supported`);
+    super(label, options);
+  }
+}
+
+/** Loads the readers in a context with only the phone's globals: no Buffer, process or DOM. */
+function loadWithPhoneGlobals() {
+  const { outputFiles } = esbuild.buildSync({
+    stdin: { contents: ENTRY_SOURCE, resolveDir: process.cwd() },
+    bundle: true,
+    write: false,
+    globalName: 'app',
+    conditions: ['react-native'],
+  });
+  const context = {
+    TextDecoder: Utf8OnlyTextDecoder,
+    TextEncoder,
+    setTimeout,
+    crypto: { getRandomValues: (array) => crypto.getRandomValues(array) },
+  };
+  vm.runInNewContext(outputFiles[0].text, context);
+  return context.app;
+}
+
+let app;
+test.beforeAll(() => {
+  app = loadWithPhoneGlobals();
+});
+
+function readBytes(fileName) {
+  return app.toBytes(fs.readFileSync(getSchedulePath(fileName)));
+}
+
+/** Imports the schedule, enters its published unit prices in priceField and returns the bid form. */
+async function buildBidForm({ file, sheetName, unitPriceColumn }, priceField) {
+  const bytes = readBytes(file);
+  const schedule = await app.parseSchedule(bytes, { sheetName });
+  const { rows } = app.readWorksheets(bytes).find(({ name }) => name === schedule.sheetName);
+  const columnIndex = unitPriceColumn.charCodeAt(0) - 'A'.charCodeAt(0);
+  const project = app.applyCommand(app.createEmptyProject({ name: file }), (draft) => {
+    app.importSchedule(draft, schedule).forEach((lineItemId, index) => {
+      const price = app.parseCellNumber(
+        rows[schedule.items[index].rowNumber - 1][columnIndex],
+        '.',
+      );
+      app.updateLineItem(draft, { lineItemId, changes: { [priceField]: price } });
+    });
+  });
+  return app.getBidForm(project);
+}
+
+for (const expected of readExpectedValues().schedules) {
+  test(`${expected.file} gives its item count and quantity sum`, async () => {
+    const { items } = await app.parseSchedule(readBytes(expected.file), {
+      sheetName: expected.sheetName,
+    });
+
+    expect(items).toHaveLength(expected.itemCount);
+    expect(items.reduce((sum, { quantity }) => sum + quantity, 0)).toBeCloseTo(
+      expected.quantitySum,
+      6,
+    );
+  });
+
+  for (const priceField of expected.publishedTotal ? ['unitPriceOverride', 'materialRate'] : []) {
+    test(`${expected.file} gives its published totals with the prices as ${priceField}`, async () => {
+      const { total, alternates } = await buildBidForm(expected, priceField);
+
+      expect([total, alternates[0]?.total]).toEqual([
+        expected.publishedTotal,
+        expected.alternateTotal,
+      ]);
+    });
+  }
+}
+
+test('the pay item catalogue imports unpriced, with the chosen cost type', () => {
+  const { items } = app.extractRates(
+    app.readWorksheets(readBytes('minnesota-dot-pay-items-2020.csv'))[0],
+  );
+  const records = new Map();
+
+  app.importRateItems(records, { items, defaultCostType: 'subcontract' });
+
+  expect(
+    [...records.values()].filter(
+      ({ rate, costType }) => rate === null && costType === 'subcontract',
+    ),
+  ).toHaveLength(8034);
+});

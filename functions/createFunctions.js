@@ -5,6 +5,7 @@ const { onCall } = require('firebase-functions/https');
 const { deleteAccount } = require('./auth/deleteAccount');
 const { requestSignInCode, verifySignInCode } = require('./auth/signInCodes');
 const { sendQuoteEmail, testEmailProvider } = require('./email/quoteEmails');
+const { searchPlaces } = require('./places/searchPlaces');
 
 const CALLABLE_OPTIONS = { maxInstances: 10, timeoutSeconds: 60 };
 
@@ -23,6 +24,7 @@ function createFunctions(mail, operatorSecrets) {
     deleteAccount: createCallable(deleteAccount),
     testEmailProvider: createCallable(testEmailProvider),
     sendQuoteEmail: createCallable(sendQuoteEmail),
+    searchPlaces,
   };
 }
 

@@ -1,4 +1,3 @@
-// eslint-disable-next-line import/named -- only the package's React Native build exports it.
 import { getReactNativePersistence } from 'firebase/auth';
 import { createFirebaseClients, createFirebaseServices } from './createFirebaseServices';
 import { createUnconfiguredServices } from './createUnconfiguredServices';

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { Badge } from '../../../components/Badge';
+import { ListRow } from '../../../components/ListRow';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useSetting } from '../../../contexts/useSettings';
+import { formatDate, toCalendarDate } from '../../../lib/formatDate';
+import { isRequestOpen, isRequestOverdue } from '../../../lib/quotes/requestStatus';
+import { formatMoney } from '../../../lib/units/formatMoney';
+import { isRequestRefused, listReplies } from '../../../store/quotes/selectors';
+import { useQuoteData } from '../hooks/useQuotes';
+
+export const STATUS_BADGES = {
+  draft: { label: 'Draft', tone: 'neutral' },
+  sent: { label: 'Sent', tone: 'info' },
+  replied: { label: 'Replied', tone: 'success' },
+  declined: { label: 'Declined', tone: 'warning' },
+  closed: { label: 'Closed', tone: 'neutral' },
+};
+const TRAILING = { alignItems: 'flex-end' };
+
+export function RequestBadge({ request }) {
+  return isRequestOverdue(request, toCalendarDate(new Date())) ? (
+    <Badge label="Overdue" tone="danger" />
+  ) : (
+    <Badge {...STATUS_BADGES[request.status]} />
+  );
+}
+
+function describeDates(request, reply) {
+  const dates = [
+    request.sentAt && `Sent ${formatDate(request.sentAt)}`,
+    request.followUpAt && isRequestOpen(request)
+      ? `Follow up ${formatDate(request.followUpAt)}`
+      : reply && `Replied ${formatDate(reply.receivedAt)}`,
+  ];
+  return dates.filter(Boolean).join(' · ') || 'Not sent yet';
+}
+
+/** caption is an optional line above the dates. */
+export function RequestRow({ request, title, caption }) {
+  const navigation = useNavigation();
+  const data = useQuoteData();
+  const currency = useSetting('currency');
+  const [reply] = listReplies(data, request.id);
+  return (
+    <ListRow
+      title={title}
+      subtitle={[caption, describeDates(request, reply)].filter(Boolean).join('\n')}
+      trailing={
+        <Stack gap="xs" style={TRAILING}>
+          {reply && (
+            <Text variant="bodyMedium" isNumeric>
+              {formatMoney(reply.price, currency)}
+            </Text>
+          )}
+          <RequestBadge request={request} />
+          {isRequestRefused(data, request) && <Badge label="Not synced" tone="danger" />}
+        </Stack>
+      }
+      onPress={() => navigation.navigate('QuoteRequest', { requestId: request.id })}
+    />
+  );
+}

@@ -1,0 +1,191 @@
+import { useCallback, useState } from 'react';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
+import { DateField } from '../../../components/DateField';
+import { DiscardGuard } from '../../../components/DiscardGuard';
+import { Screen, ScrollBody } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Fill, Row, Stack } from '../../../components/Stack';
+import { TextField } from '../../../components/TextField';
+import { useSaveAndClose } from '../../../components/useSaveAndClose';
+import { useTextForm } from '../../../components/useTextForm';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../../constants/limits';
+import { useSetting } from '../../../contexts/useSettings';
+import { toCalendarDate } from '../../../lib/formatDate';
+import { matchLineRates } from '../../../lib/quotes/compareQuotes';
+import { parseReplyForm } from '../../../lib/quotes/parseReplyForm';
+import { formatMoney } from '../../../lib/units/formatMoney';
+import { addReply } from '../../../store/quotes/commands';
+import { MAX_LINE_RATE_COUNT } from '../../../store/quotes/schema';
+import { getVendorName, listReplies } from '../../../store/quotes/selectors';
+import { ClosedProjectBanner } from '../components/ClosedProjectBanner';
+import { LineRateField } from '../components/LineRateField';
+import { RequestGate } from '../components/QuotesGate';
+import { useQuoteCommands, useQuoteData, useRequestLines } from '../hooks/useQuotes';
+
+/** A revised quote starts from the rates of the reply before it. */
+function getInitialValues(previousReply, lines) {
+  const entries = previousReply ? matchLineRates(previousReply, lines) : [];
+  const rateTexts = Object.fromEntries(
+    lines.map(({ id }, index) => [id, String(entries[index]?.rate ?? '')]),
+  );
+  return {
+    texts: {
+      ...rateTexts,
+      receivedAt: toCalendarDate(new Date()),
+      sourceRef: '',
+      price: '',
+      unitRate: '',
+      note: '',
+    },
+    excludedIds: lines.filter((line, index) => entries[index]?.rate === null).map(({ id }) => id),
+  };
+}
+
+function ReplyForm({ request }) {
+  const data = useQuoteData();
+  const currency = useSetting('currency');
+  const { runCommand } = useQuoteCommands();
+  const scopeLines = useRequestLines(request);
+  const lines = scopeLines?.slice(0, MAX_LINE_RATE_COUNT) ?? [];
+  const [previousReply] = useState(listReplies(data, request.id)[0]);
+  const [initialValues] = useState(() => getInitialValues(previousReply, lines));
+  const [excludedIds, setExcludedIds] = useState(initialValues.excludedIds);
+  const form = useTextForm(initialValues.texts);
+  const [isSaved, close] = useSaveAndClose();
+  const { amounts, extendedPrice, errors } = parseReplyForm(form.texts, excludedIds, lines);
+  const [hasInvalidSubmit, setHasInvalidSubmit] = useState(false);
+
+  const toggleExcluded = useCallback(
+    (lineId) =>
+      setExcludedIds((ids) =>
+        ids.includes(lineId) ? ids.filter((id) => id !== lineId) : [...ids, lineId],
+      ),
+    [],
+  );
+
+  function saveReply() {
+    if (!amounts) {
+      form.showErrors(errors);
+      setHasInvalidSubmit(true);
+      return;
+    }
+    const { receivedAt, sourceRef, note } = form.texts;
+    form.submit({}, () => {
+      runCommand(addReply, {
+        requestId: request.id,
+        receivedAt,
+        sourceRef: sourceRef.trim(),
+        note: note.trim(),
+        ...amounts,
+      });
+      close();
+    });
+  }
+
+  const errorMessage =
+    form.formError ??
+    (hasInvalidSubmit && !amounts && 'Check the price and rates. Nothing is saved yet.');
+  const footer = (
+    <>
+      {errorMessage && <Banner isInset tone="danger" message={errorMessage} />}
+      <Button label="Save reply" isDisabled={isSaved} onPress={saveReply} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={previousReply ? 'Revised quote' : 'Record a reply'}
+      subtitle={`${getVendorName(data, request)} · ${request.scopeName}`}
+      footer={footer}
+    >
+      {!scopeLines && <ClosedProjectBanner request={request} />}
+      <ScrollBody>
+        <Row align="flex-start">
+          <Fill>
+            <DateField
+              label="Received"
+              value={form.texts.receivedAt}
+              minDate={request.sentAt}
+              onChange={(date) => form.setText('receivedAt', date)}
+            />
+          </Fill>
+          <Fill>
+            <TextField
+              label="Source"
+              placeholder="Quote no., phone"
+              maxLength={MAX_NAME_LENGTH}
+              {...form.getFieldProps('sourceRef')}
+            />
+          </Fill>
+        </Row>
+        {lines.length > 0 && (
+          <Section
+            title="Unit rates"
+            note={
+              scopeLines.length > lines.length
+                ? `A reply holds rates for the first ${MAX_LINE_RATE_COUNT} lines of a scope.`
+                : 'For a lump sum, leave the rates blank and enter the total price.'
+            }
+          >
+            <RowCard>
+              {lines.map((line) => {
+                const { value, error } = form.getFieldProps(line.id);
+                return (
+                  <LineRateField
+                    key={line.id}
+                    line={line}
+                    text={value}
+                    error={error}
+                    isExcluded={excludedIds.includes(line.id)}
+                    onChangeText={form.setText}
+                    onToggleExcluded={toggleExcluded}
+                  />
+                );
+              })}
+            </RowCard>
+          </Section>
+        )}
+        <Stack>
+          <TextField
+            label="Total price"
+            inputMode="decimal"
+            placeholder={extendedPrice === null ? undefined : formatMoney(extendedPrice, currency)}
+            hint={
+              extendedPrice === null
+                ? undefined
+                : 'Leave blank to use the rates times your quantities.'
+            }
+            {...form.getFieldProps('price')}
+          />
+          {lines.length === 0 && (
+            <TextField
+              label="Unit rate"
+              inputMode="decimal"
+              placeholder="Optional"
+              {...form.getFieldProps('unitRate')}
+            />
+          )}
+          <TextField
+            label="Note"
+            multiline
+            placeholder="Freight, tax, lead time, how long the price holds"
+            maxLength={MAX_TEXT_LENGTH}
+            {...form.getFieldProps('note')}
+          />
+        </Stack>
+      </ScrollBody>
+      <DiscardGuard
+        hasChanges={!isSaved && (form.hasChanges || excludedIds !== initialValues.excludedIds)}
+        title="Discard this reply?"
+        message="What you typed hasn’t been saved."
+      />
+    </Screen>
+  );
+}
+
+/** Params: { requestId }. */
+export function QuoteReplyScreen({ route }) {
+  return <RequestGate requestId={route.params.requestId} Content={ReplyForm} />;
+}

@@ -1,0 +1,80 @@
+import { listLineItems } from '../estimate/selectors';
+import { memoizeByReference } from '../memoizeByReference';
+
+const NO_REPLIES = Object.freeze([]);
+
+const compareNewestFirst = (first, second) =>
+  second.receivedAt.localeCompare(first.receivedAt) || second.revision - first.revision;
+
+const indexEntries = memoizeByReference((entries) => {
+  const data = {
+    vendors: new Map(),
+    quoteRequests: new Map(),
+    quoteReplies: new Map(),
+    repliesByRequestId: new Map(),
+    refusedIds: new Set(),
+    waitingCount: 0,
+  };
+  for (const { collectionName, record, syncState } of Object.values(entries)) {
+    if (!record.isDeleted) data[collectionName].set(record.id, record);
+    if (syncState === 'refused') data.refusedIds.add(record.id);
+    else if (syncState !== 'synced') data.waitingCount += 1;
+  }
+  for (const reply of data.quoteReplies.values()) {
+    data.repliesByRequestId.set(
+      reply.requestId,
+      [...listReplies(data, reply.requestId), reply].sort(compareNewestFirst),
+    );
+  }
+  return data;
+});
+
+/** Takes the quote store's state. Returns each collection's live records as a Map by id, and the queue's size. */
+export function getQuoteData({ entries }) {
+  return indexEntries(entries);
+}
+
+/** Newest first. */
+export function listReplies(data, requestId) {
+  return data.repliesByRequestId.get(requestId) ?? NO_REPLIES;
+}
+
+export const listVendors = memoizeByReference((data) =>
+  [...data.vendors.values()].sort((first, second) => first.name.localeCompare(second.name)),
+);
+
+/** Another device may delete a vendor while this one adds a request for it. */
+export function getVendorName(data, request) {
+  return data.vendors.get(request.vendorId)?.name ?? 'Deleted vendor';
+}
+
+export function isRequestInProject(request, projectId) {
+  return request.projectId === projectId || request.linkedProjectIds.includes(projectId);
+}
+
+export function listProjectRequests(data, projectId) {
+  return [...data.quoteRequests.values()].filter((request) =>
+    isRequestInProject(request, projectId),
+  );
+}
+
+export function listScopeRequests(data, projectId, scopeCode) {
+  return listProjectRequests(data, projectId).filter((request) => request.scopeCode === scopeCode);
+}
+
+/** Returns the requests of an imported project's origin that the copy does not show yet. */
+export function listLinkableRequests(data, { id, originProjectId }) {
+  return originProjectId
+    ? listProjectRequests(data, originProjectId).filter(
+        (request) => !isRequestInProject(request, id),
+      )
+    : [];
+}
+
+export function isRequestRefused(data, request) {
+  return [request, ...listReplies(data, request.id)].some(({ id }) => data.refusedIds.has(id));
+}
+
+export function listScopeLines(project, scopeCode) {
+  return listLineItems(project).filter((line) => line.scopeCode === scopeCode);
+}

@@ -1,11 +1,12 @@
 import { computeBoundingBox } from '../geometry/points';
 import { getOutlinePoints } from './quantities';
+import { LINE_HEIGHT, wrapText } from './wrapText';
 
 const MIN_FRAME_SIZE_PX = 160;
 const MARGIN_RATIO = 1.3;
 /** In screen points: the approximate size of a canvas label, for hit testing. */
 const LABEL_CHARACTER_WIDTH = 7;
-const LABEL_HIT_MARGIN = 22;
+const MIN_HIT_SIZE = 44;
 
 /** Returns the bounding box of a measurement or a callout. */
 export function getRecordBox(record) {
@@ -35,12 +36,17 @@ export function computeRevealOffset(box, tappedPoint, viewBox) {
 
 /** Returns the callouts whose text or leader end is under point, at scale screen points per px. */
 export function listTappedCallouts(callouts, point, scale) {
-  const isWithin = (center, halfWidth) =>
-    Math.abs(point[0] - center[0]) * scale <= halfWidth &&
-    Math.abs(point[1] - center[1]) * scale <= LABEL_HIT_MARGIN;
-  return callouts.filter(
-    ({ point: textPoint, leaderPoint, text }) =>
-      isWithin(textPoint, Math.max(LABEL_HIT_MARGIN, (text.length * LABEL_CHARACTER_WIDTH) / 2)) ||
-      (leaderPoint && isWithin(leaderPoint, LABEL_HIT_MARGIN)),
-  );
+  const isWithin = (center, size) =>
+    size.every(
+      (length, axis) =>
+        2 * Math.abs(point[axis] - center[axis]) * scale <= Math.max(length, MIN_HIT_SIZE),
+    );
+  return callouts.filter(({ point: textPoint, leaderPoint, text }) => {
+    const lines = wrapText(text);
+    const width = Math.max(...lines.map((line) => line.length)) * LABEL_CHARACTER_WIDTH;
+    return (
+      isWithin(textPoint, [width, lines.length * LINE_HEIGHT]) ||
+      (leaderPoint !== null && isWithin(leaderPoint, [0, 0]))
+    );
+  });
 }

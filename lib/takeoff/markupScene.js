@@ -5,6 +5,7 @@ import { formatQuantity } from '../units/formatQuantity';
 import { getLabelPoint } from './getLabelPoint';
 import { getFittingCount, listFittings } from './pipe';
 import { getEffectiveQuantity, getOutlinePoints } from './quantities';
+import { LINE_HEIGHT, wrapText } from './wrapText';
 
 // A scene is { shapes, markers, labels } in sheet pixels. The canvas and the PDF export draw it.
 
@@ -101,7 +102,12 @@ export function buildCalloutScene({ point, leaderPoint, text }, color = NOTE_COL
   return {
     shapes: leaderPoint ? [{ points: [point, leaderPoint], color, width: 1.5 }] : [],
     markers: leaderPoint ? [{ point: leaderPoint, color, kind: 'dot' }] : [],
-    labels: [{ point, text, color }],
+    labels: wrapText(text).map((line, index, lines) => ({
+      point,
+      text: line,
+      color,
+      offsetY: (index - (lines.length - 1) / 2) * LINE_HEIGHT,
+    })),
   };
 }
 

@@ -47,7 +47,10 @@ function createPhoneProject(platform) {
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setupPhoneTests.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/loadTextDecoding.js',
+      '<rootDir>/tests/support/setupPhoneTests.js',
+    ],
     moduleNameMapper: {
       // Metro resolves this package to its source too.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index',

@@ -2,13 +2,18 @@
 
 const TEXT_FORMULA = /^="(.*)"$/;
 const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
+const ESCAPED_INCH_MARK = /\\''/g;
 const INVISIBLE_CHARACTERS = /[\u200B\u2060\uFEFF\u00AD]/g;
 
 /** Collapses white space, and unwraps the ="0010" and '=text forms that keep a cell as text. */
 export function cleanCellText(text) {
   if (text === '') return text;
   const trimmed = text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
-  return trimmed.replace(TEXT_FORMULA, '$1').replace(FORMULA_ESCAPE, '').normalize();
+  return trimmed
+    .replace(TEXT_FORMULA, '$1')
+    .replace(FORMULA_ESCAPE, '')
+    .replace(ESCAPED_INCH_MARK, '"')
+    .normalize();
 }
 
 export function getCellText(cell = '') {

@@ -1,5 +1,5 @@
 import { getBoxCorners } from '../geometry/points';
-import { formatScale } from './formatScale';
+import { formatShortScale } from './formatScale';
 
 const REGION_COLOR = '#475569';
 
@@ -15,7 +15,7 @@ export function buildRegionScene({ scaleRegions, kind }, units) {
     })),
     labels: scaleRegions.map(({ box, scaleFtPerPx }) => ({
       point: [(box[0] + box[2]) / 2, box[1]],
-      text: formatScale({ scaleFtPerPx, kind }, units),
+      text: formatShortScale({ scaleFtPerPx, kind }, units),
       color: REGION_COLOR,
     })),
   };

@@ -10,8 +10,12 @@ const IMPERIAL_SCALE = new RegExp(
 const RATIO_SCALE = /(?:^|[^\w:./])1 ?: ?(\d{1,2},\d{3}|\d+)(?![\d:.]\d|\w)/g;
 const SCALE_WORD = /\bscales?\b/i;
 const SLOPE_WORD = /\b(slopes?|pitch|ramp|fall|batter|grade|max|min)\b/i;
-const VERTICAL_WORD = /\bvert(ical)?\b|\bV ?:|\(V\)/i;
-const HORIZONTAL_WORD = /\bhor(iz|z|izontal)?\b|\bH ?:|\(H\)/i;
+const VERTICAL_WORD = '(?:\\bVERT(?:ICAL)?\\b\\.?|\\bV\\b)';
+const ANY_SCALE = `(?:1 ?" ?= ?\\d+ ?'|1 ?: ?\\d+)`;
+const VERTICAL_SCALE = new RegExp(
+  `${VERTICAL_WORD}(?: SCALE)?:? ?${ANY_SCALE}|${ANY_SCALE} ?\\(?${VERTICAL_WORD}\\)?$`,
+  'i',
+);
 /** A ratio alone on a line is a scale only from here up: 1:2 to 1:12 are usually slopes. */
 const MIN_BARE_RATIO = 20;
 
@@ -65,10 +69,9 @@ function listRatioScales(text) {
 /** Returns the feet per sheet pixel of each scale that one line of text states. */
 export function parsePrintedScales(lineText) {
   if (!/[=:]/.test(lineText)) return [];
-  const text = normalizeDrawingText(lineText);
-  if (SLOPE_WORD.test(text) && !SCALE_WORD.test(text)) return [];
   // A profile's exaggerated vertical scale does not measure lengths.
-  if (VERTICAL_WORD.test(text) && !HORIZONTAL_WORD.test(text)) return [];
+  const text = normalizeDrawingText(lineText).replace(VERTICAL_SCALE, '');
+  if (SLOPE_WORD.test(text) && !SCALE_WORD.test(text)) return [];
   return [...listImperialScales(text), ...listRatioScales(text)]
     .filter((scaleFtPerPx) => Number.isFinite(scaleFtPerPx) && scaleFtPerPx > 0)
     .map((scaleFtPerPx) => findStandardScale(scaleFtPerPx)?.scaleFtPerPx ?? scaleFtPerPx);

@@ -17,6 +17,12 @@ export function formatScale({ scaleFtPerPx, kind }, units) {
   return `1" = ${formatNumber(scaleFtPerPx * PIXELS_PER_INCH)}'`;
 }
 
+/** Like formatScale, and 1/4" for 1/4" = 1'-0". */
+export function formatShortScale(scale, units) {
+  const standardScale = scale.kind === 'image' ? null : findStandardScale(scale.scaleFtPerPx);
+  return standardScale?.shortLabel ?? formatScale(scale, units);
+}
+
 /** Returns the { label, tone } of a sheet's scale badge. */
 export function getScaleStatus({ scaleFtPerPx, scaleCheckedAt, kind }) {
   if (!scaleFtPerPx) return { label: 'No scale', tone: 'warning' };

@@ -1,9 +1,9 @@
 import Flatbush from 'flatbush';
 
 /** Shorter segments go in a second layer, so that stipple and lettering cannot crowd out walls. */
-const MIN_MAJOR_LENGTH_PX = 8;
+export const MIN_MAJOR_LENGTH_PX = 8;
 const MIN_MINOR_LENGTH_PX = 0.5;
-const NODE_SIZE = 8;
+const NODE_SIZE = 4;
 
 /** Returns a Flatbush of the bounding boxes of the segments in coordinates, which is not empty. */
 export function buildSegmentTree(coordinates) {

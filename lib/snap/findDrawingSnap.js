@@ -1,13 +1,14 @@
 import { computeDistance, interpolatePoint } from '../geometry/points';
 import { projectOntoSegment } from '../geometry/segments';
+import { MIN_MAJOR_LENGTH_PX } from './buildSnapIndex';
 
 /** The nearest segments taken from each layer. The limits bound a query's cost on any sheet. */
-const MAX_SEGMENT_COUNTS = [12, 6];
+const MAX_SEGMENT_COUNTS = [12, 4];
 /**
- * A candidate costs its distance, in tolerances, plus its penalty; the cheapest wins. A dimension
- * line overshoots its tick, so the junction there must beat the nearer free ends around it.
+ * A candidate costs its distance, in tolerances, plus its penalty; the cheapest wins. A junction
+ * has no penalty: a dimension line overshoots its tick, which must beat the free ends around it.
  */
-const PENALTIES = { junction: 0, endpoint: 0.7, midpoint: 0.8, line: 1.8 };
+const PENALTIES = { endpoint: 0.7, midpoint: 0.8, line: 1.8 };
 /** Geometry under this length, in tolerances, is too small to be aimed at. */
 const MIN_LEGIBLE_LENGTH = 0.25;
 const ILLEGIBLE_PENALTY = 0.4;
@@ -35,13 +36,9 @@ function isLineNear(coordinates, index, x, y, tolerancePx) {
   return cross * cross <= tolerancePx * tolerancePx * (deltaX * deltaX + deltaY * deltaY);
 }
 
-function listNearbySegments(snapIndex, [x, y], tolerancePx) {
-  return snapIndex.flatMap((layer, layerIndex) =>
-    layer.tree
-      .neighbors(x, y, MAX_SEGMENT_COUNTS[layerIndex], tolerancePx, (index) =>
-        isLineNear(layer.coordinates, index, x, y, tolerancePx),
-      )
-      .map((index) => readSegment(layer, index)),
+function listNearestIndexes({ tree, coordinates }, [x, y], maxCount, radiusPx) {
+  return tree.neighbors(x, y, maxCount, radiusPx, (index) =>
+    isLineNear(coordinates, index, x, y, radiusPx),
   );
 }
 
@@ -78,36 +75,49 @@ function findJunction(first, second) {
 export function findDrawingSnap(snapIndex, point, tolerancePx) {
   let bestSnap = null;
   let bestCost = Infinity;
+  const segments = [];
+  const getSizePenalty = (lengthPx) =>
+    lengthPx < MIN_LEGIBLE_LENGTH * tolerancePx ? ILLEGIBLE_PENALTY : 0;
 
-  function considerCandidate(candidatePoint, kind, penalty, lengthPx) {
-    if (penalty >= bestCost) return;
+  function considerCandidate(candidatePoint, kind, penalty) {
     const distance = computeDistance(point, candidatePoint) / tolerancePx;
-    const cost =
-      distance + penalty + (lengthPx < MIN_LEGIBLE_LENGTH * tolerancePx ? ILLEGIBLE_PENALTY : 0);
-    if (distance > 1 || cost >= bestCost) return;
+    if (distance > 1 || distance + penalty >= bestCost) return;
     bestSnap = { point: candidatePoint, kind };
-    bestCost = cost;
+    bestCost = distance + penalty;
   }
 
-  const segments = listNearbySegments(snapIndex, point, tolerancePx);
-  segments.forEach((segment, index) => {
-    const { start, end, length } = segment;
-    for (let otherIndex = 0; otherIndex < index; otherIndex += 1) {
-      const junction = findJunction(segments[otherIndex], segment);
+  function considerSegment(segment) {
+    const { start, end } = segment;
+    const sizePenalty = getSizePenalty(segment.length);
+    const nearestPoint = projectOntoSegment(point, start, end);
+    // No candidate on this segment can cost less than its nearest point.
+    const minCost = computeDistance(point, nearestPoint) / tolerancePx + sizePenalty;
+    if (minCost >= bestCost) return;
+    for (const other of segments) {
+      const junction = other.minCost < bestCost && findJunction(other.segment, segment);
       if (junction)
-        considerCandidate(
-          junction.point,
-          junction.kind,
-          PENALTIES.junction,
-          Math.min(length, segments[otherIndex].length),
-        );
+        considerCandidate(junction.point, junction.kind, Math.max(sizePenalty, other.sizePenalty));
     }
+    segments.push({ segment, sizePenalty, minCost });
+    if (minCost + PENALTIES.endpoint >= bestCost) return;
     if (!segment.isCurve) {
-      considerCandidate(start, 'endpoint', PENALTIES.endpoint, length);
-      considerCandidate(end, 'endpoint', PENALTIES.endpoint, length);
-      considerCandidate(interpolatePoint(start, end, 0.5), 'midpoint', PENALTIES.midpoint, length);
+      considerCandidate(start, 'endpoint', PENALTIES.endpoint + sizePenalty);
+      considerCandidate(end, 'endpoint', PENALTIES.endpoint + sizePenalty);
+      considerCandidate(
+        interpolatePoint(start, end, 0.5),
+        'midpoint',
+        PENALTIES.midpoint + sizePenalty,
+      );
     }
-    considerCandidate(projectOntoSegment(point, start, end), 'line', PENALTIES.line, length);
+    considerCandidate(nearestPoint, 'line', PENALTIES.line + sizePenalty);
+  }
+
+  snapIndex.forEach((layer, layerIndex) => {
+    // Zoomed out, short segments are specks, and matter only where there is nothing else.
+    if (bestSnap && getSizePenalty(MIN_MAJOR_LENGTH_PX) > 0) return;
+    const radiusPx = Math.min(1, bestCost) * tolerancePx;
+    for (const index of listNearestIndexes(layer, point, MAX_SEGMENT_COUNTS[layerIndex], radiusPx))
+      considerSegment(readSegment(layer, index));
   });
   return bestSnap;
 }

@@ -7,16 +7,16 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Fill, Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
-import { useSetting } from '../../../contexts/useSettings';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
 import { computeScale } from '../../../lib/scale/calibration';
 import { parseLength } from '../../../lib/units/parseLength';
 
-const UNIT_OPTIONS = ['ft', 'in', 'm', 'mm'].map((unit) => ({ value: unit, label: unit }));
+const EXAMPLES = { ft: `e.g. 24' 6"`, in: 'e.g. 36', m: 'e.g. 7.2', mm: 'e.g. 2400' };
+const UNIT_OPTIONS = Object.keys(EXAMPLES).map((unit) => ({ value: unit, label: unit }));
 const UNIT_COLUMN = { width: 180 };
 const FILL = { flex: 1 };
 
-function evaluateInput(points, distanceText, unit, evaluateSpan) {
+function evaluateInput({ points, distanceText, unit }, evaluateSpan) {
   if (points.length < 2) return {};
   try {
     const distanceFt = parseLength(distanceText, unit);
@@ -38,12 +38,9 @@ function evaluateInput(points, distanceText, unit, evaluateSpan) {
  * scaleFtPerPx }) returns { tone, message, submitLabel?, submit }, or throws an AppError.
  */
 export function SpanForm({ span, prompt, submitLabel, isLoading, evaluateSpan, onSkip }) {
-  const units = useSetting('units');
-  const [distanceText, setDistanceText] = useState('');
-  const [unit, setUnit] = useState(units === 'metric' ? 'm' : 'ft');
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { points, clearPoints } = span;
-  const { result, error } = evaluateInput(points, distanceText, unit, evaluateSpan);
+  const { points, distanceText, unit, setDistanceText, setUnit, clearPoints } = span;
+  const { result, error } = evaluateInput(span, evaluateSpan);
   const instructions = [
     prompt,
     'Now tap the other end. Press and drag for the magnifier.',
@@ -74,7 +71,7 @@ export function SpanForm({ span, prompt, submitLabel, isLoading, evaluateSpan, o
           <TextField
             {...LENGTH_KEYBOARD}
             label="Distance"
-            placeholder={units === 'metric' ? '7.2' : `24' 6"`}
+            placeholder={EXAMPLES[unit]}
             value={distanceText}
             returnKeyType="done"
             onChangeText={setDistanceText}

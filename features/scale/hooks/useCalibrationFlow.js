@@ -24,7 +24,7 @@ export function useCalibrationFlow({ sheet, analysis, span, regionEditor }) {
   const step = steps.at(-1);
 
   function changeSteps(nextSteps) {
-    span.clearPoints();
+    span.resetInput();
     setSteps(nextSteps);
   }
   const pushStep = (nextStep) => changeSteps([...steps, nextStep]);

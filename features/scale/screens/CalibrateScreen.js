@@ -25,7 +25,7 @@ import { useCalibrationFlow } from '../hooks/useCalibrationFlow';
 import { useRegionEditor } from '../hooks/useRegionEditor';
 import { useScaleAnalysis } from '../hooks/useScaleAnalysis';
 import { useScaleChoice } from '../hooks/useScaleChoice';
-import { useSpanPoints } from '../hooks/useSpanPoints';
+import { useSpanInput } from '../hooks/useSpanInput';
 
 const STEPS = {
   offers: { title: 'Calibrate', Panel: OffersPanel },
@@ -62,7 +62,7 @@ function CalibrateSheet({ sheet }) {
   const analysisState = useScaleAnalysis(sheet);
   const { analysis } = analysisState;
   const choice = useScaleChoice(sheet, analysis);
-  const span = useSpanPoints(useDrawingSnap(sheet));
+  const span = useSpanInput(useDrawingSnap(sheet));
   const regionEditor = useRegionEditor();
   const flow = useCalibrationFlow({ sheet, analysis, span, regionEditor });
   const stepName = flow.step.name;

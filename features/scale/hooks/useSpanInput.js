@@ -1,9 +1,13 @@
 import { useMemo, useState } from 'react';
+import { useSetting } from '../../../contexts/useSettings';
 import { buildSpanScene } from '../calibrationScenes';
 
-/** Returns the zero to two points of a known distance, with the canvas props that edit them. */
-export function useSpanPoints(snapPoint) {
+/** Holds a known distance as it is entered: zero to two points, the typed text and its unit. */
+export function useSpanInput(snapPoint) {
+  const units = useSetting('units');
   const [points, setPoints] = useState([]);
+  const [distanceText, setDistanceText] = useState('');
+  const [unit, setUnit] = useState(units === 'metric' ? 'm' : 'ft');
   const [drag, setDrag] = useState(null);
 
   const setPointAt = (index, point) => Object.assign([...points], { [index]: point });
@@ -14,7 +18,15 @@ export function useSpanPoints(snapPoint) {
 
   return {
     points,
+    distanceText,
+    unit,
+    setDistanceText,
+    setUnit,
     clearPoints: () => setPoints([]),
+    resetInput() {
+      setPoints([]);
+      setDistanceText('');
+    },
     canvasProps: {
       isPlacing: points.length < 2,
       snapPoint,

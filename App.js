@@ -7,15 +7,16 @@ import { ToastProvider } from '@gluestack-ui/toast';
 import { NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from './components/EmptyState';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { darkTheme, lightTheme } from './constants/theme';
 import { ServicesContext } from './contexts/ServicesContext';
-import { useTheme } from './contexts/useTheme';
+import { ThemeContext, useTheme } from './contexts/useTheme';
 import { HOSTS } from './navigation/features';
 import { createNavigationTheme, createPaperTheme } from './navigation/libraryThemes';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -67,7 +68,7 @@ function AppContent({ navigationRef }) {
 
 /** navigationRef is optional, and receives the navigation container. */
 export function App({ services, navigationRef }) {
-  const { colors } = useTheme();
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const status = useSessionStatus(services);
   const isStarting = status === 'loading' || !(areFontsLoaded || fontError);
@@ -78,23 +79,25 @@ export function App({ services, navigationRef }) {
   }, [isStarting, splashScreen]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <DocumentEngineHost />
       <ServicesContext value={services}>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <ErrorBoundary>
-              {!isStarting && status === 'ready' && <AppContent navigationRef={navigationRef} />}
-              {!isStarting && status === 'failed' && (
-                <EmptyState
-                  icon="alert-circle-outline"
-                  title="Tallyrod can’t read its storage"
-                  message="Nothing has been changed. Free some space on the phone, then close and reopen the app."
-                />
-              )}
-            </ErrorBoundary>
-          </KeyboardProvider>
-        </SafeAreaProvider>
+        <ThemeContext value={theme}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ErrorBoundary>
+                {!isStarting && status === 'ready' && <AppContent navigationRef={navigationRef} />}
+                {!isStarting && status === 'failed' && (
+                  <EmptyState
+                    icon="alert-circle-outline"
+                    title="Tallyrod can’t read its storage"
+                    message="Nothing has been changed. Free some space on the phone, then close and reopen the app."
+                  />
+                )}
+              </ErrorBoundary>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </ThemeContext>
       </ServicesContext>
     </GestureHandlerRootView>
   );

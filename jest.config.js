@@ -43,6 +43,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/tests/support/SkiaEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',

@@ -1,10 +1,13 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
-import { darkTheme, lightTheme, WIDE_LAYOUT_MIN_WIDTH } from '../constants/theme';
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { lightTheme, WIDE_LAYOUT_MIN_WIDTH } from '../constants/theme';
 
 const stylesByFactory = new WeakMap();
 
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme() {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 function getStyles(createStyles, theme) {

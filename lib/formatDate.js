@@ -24,3 +24,9 @@ export function formatDateTime(isoText, now = new Date()) {
 export function toCalendarDate(date) {
   return format(date, 'yyyy-MM-dd');
 }
+
+/** "9:30 AM" today, and otherwise the date and time. */
+export function formatRelativeTime(isoText, now = new Date()) {
+  const date = parseISO(isoText);
+  return isSameDay(date, now) ? format(date, 'h:mm a') : formatDateTime(isoText, now);
+}

@@ -87,7 +87,7 @@ const CanvasSurface = memo(function CanvasSurface({ controller, backgroundColor,
  * - snapPoint(point, tolerancePx, handleId): returns { point, kind } or null.
  * - initialBox: shown first, in place of the whole content.
  * - onViewportChange({ box, scale }): throttled.
- * - ref: { zoomToBox(box), fitContent(), getViewport() }.
+ * - ref: { zoomToBox(box), centerOn(point), fitContent(), getViewport() }.
  */
 export function SheetCanvas({ ref, label = 'Drawing', ...props }) {
   const services = useServices();
@@ -99,8 +99,8 @@ export function SheetCanvas({ ref, label = 'Drawing', ...props }) {
   useLayoutEffect(() => controller.setProps({ ...props, font }));
   useEffect(() => controller.dispose, [controller]);
   useImperativeHandle(ref, () => {
-    const { zoomToBox, fitContent, getView } = controller.camera;
-    return { zoomToBox, fitContent, getViewport: getView };
+    const { zoomToBox, centerOn, fitContent, getView } = controller.camera;
+    return { zoomToBox, centerOn, fitContent, getViewport: getView };
   }, [controller]);
 
   return (

@@ -28,6 +28,11 @@ export function createCamera(values) {
     else pendingBox = box;
   }
 
+  function centerOn(point) {
+    const { size } = bounds;
+    if (size) moveTo(anchorViewport(point, [size.width / 2, size.height / 2], viewport.scale));
+  }
+
   function updateBounds(changes) {
     bounds = { ...bounds, ...changes };
     if (bounds.size) values.bounds.set(bounds);
@@ -35,6 +40,7 @@ export function createCamera(values) {
 
   return {
     zoomToBox,
+    centerOn,
     fitContent: () => zoomToBox(bounds.contentBox),
     setLayers: (layers) =>
       updateBounds({ contentBox: computeContentBox(layers), maxScale: computeMaxScale(layers) }),
@@ -62,8 +68,7 @@ export function createCamera(values) {
       if (!previousSize) {
         zoomToBox(pendingBox ?? bounds.contentBox);
       } else if (previousSize.width !== size.width) {
-        const center = toWorldPoint(viewport, [previousSize.width / 2, previousSize.height / 2]);
-        moveTo(anchorViewport(center, [size.width / 2, size.height / 2], viewport.scale));
+        centerOn(toWorldPoint(viewport, [previousSize.width / 2, previousSize.height / 2]));
       }
     },
   };

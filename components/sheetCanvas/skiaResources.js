@@ -9,7 +9,10 @@ export function releaseResource(resource) {
 }
 
 export async function decodeImage(uri) {
-  const data = await Skia.Data.fromURI(uri);
+  // On Android, Skia.Data.fromURI does not read data: URIs.
+  const data = uri.startsWith('data:')
+    ? Skia.Data.fromBase64(uri.split(',')[1])
+    : await Skia.Data.fromURI(uri);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) throw new AppError('unreadableFile', 'cached tile is not a valid image');

@@ -1,5 +1,5 @@
 import { multiplyMatrices, transformPoint } from '../../lib/geometry/affine';
-import { computeBoundingBox } from '../../lib/geometry/points';
+import { computeBoundingBox, doBoxesIntersect } from '../../lib/geometry/points';
 import { getSheetMatrix } from './getSheetMatrix';
 import { readFloats, withHeapBuffer } from './runtime';
 
@@ -87,5 +87,8 @@ export function readTextItems(pdfium, page) {
     }
   });
   pdfium.FPDFText_ClosePage(textPage);
-  return lines.map(toTextItem);
+  const pageBox = [0, 0, page.widthPx, page.heightPx];
+  return lines
+    .map(toTextItem)
+    .filter(({ x, y, width, height }) => doBoxesIntersect([x, y, x + width, y + height], pageBox));
 }

@@ -1,1 +1,5 @@
-export const sheetSearchFeature = { routes: [] };
+import { SheetSearchScreen } from './screens/SheetSearchScreen';
+
+export const sheetSearchFeature = {
+  routes: [{ name: 'SheetSearch', getComponent: () => SheetSearchScreen, needsProject: true }],
+};

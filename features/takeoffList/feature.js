@@ -1,1 +1,5 @@
-export const takeoffListFeature = { routes: [] };
+import { TakeoffListScreen } from './screens/TakeoffListScreen';
+
+export const takeoffListFeature = {
+  routes: [{ name: 'TakeoffList', getComponent: () => TakeoffListScreen, needsProject: true }],
+};

@@ -1,4 +1,4 @@
-import polygonClipping from 'polygon-clipping';
+import { subtractPolygons } from './clipPolygons';
 import { computeDistance, computePolylineLength, removeRepeatedPoints } from './points';
 import { doSegmentsTouch, isPointOnSegment } from './segments';
 
@@ -58,9 +58,10 @@ export function isPointInPolygon([x, y], points) {
 /** Returns outline minus cutouts as polygons, each [outerRing, ...holeRings]. */
 export function subtractCutouts(outline, cutouts) {
   if (cutouts.length === 0) return [[outline]];
-  return polygonClipping
-    .difference([outline], ...cutouts.map((cutout) => [cutout]))
-    .map((rings) => rings.map(normalizeRing));
+  return subtractPolygons(
+    [[outline]],
+    cutouts.map((cutout) => [cutout]),
+  ).map((rings) => rings.map(normalizeRing));
 }
 
 /** Returns the area of polygons, each [outerRing, ...holeRings]. */

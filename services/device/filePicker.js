@@ -14,7 +14,7 @@ function throwAccessError(error) {
   throw new AppError('accessDenied', `file access failed: ${error.message}`);
 }
 
-/** Each pick resolves to [{ uri, name, size }], which is empty when the user cancels. */
+/** Each pick resolves to [{ uri, name, size, mimeType? }], which is empty when the user cancels. */
 export const filePicker = {
   /** kind is 'plans' (several files), 'table' or 'archive'. */
   async pickDocuments(kind) {
@@ -25,7 +25,8 @@ export const filePicker = {
       copyToCacheDirectory: false,
     };
     const { assets } = await getDocumentAsync(options).catch(throwAccessError);
-    return (assets ?? []).map(({ uri, name, size }) => ({
+    return (assets ?? []).map(({ uri, name, size, mimeType }) => ({
+      mimeType,
       uri,
       name,
       size: size ?? new File(uri).size,

@@ -1,28 +1,12 @@
-import { Asset } from 'expo-asset';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import engineHtmlModule from '../../assets/generated/documentEngine.html';
+import { installAsset } from './installAsset';
 
 /** A WebView with no size is suspended on some systems. */
 const HIDDEN = { position: 'absolute', width: 1, height: 1, opacity: 0 };
-
-/** Copies the engine beside the plans, so that one read-access directory covers both on iOS. */
-async function installEngineHtml() {
-  const asset = Asset.fromModule(engineHtmlModule);
-  const directory = new Directory(Paths.document, 'engine');
-  const file = new File(directory, `${asset.hash}.html`);
-  if (!file.exists) {
-    await asset.downloadAsync();
-    if (directory.exists) directory.delete();
-    directory.create();
-    const partialFile = new File(directory, 'partial');
-    await new File(asset.localUri).copy(partialFile);
-    await partialFile.move(file);
-  }
-  return file.uri;
-}
 
 export function EngineWebView({ client }) {
   const webViewRef = useRef(null);
@@ -30,7 +14,7 @@ export function EngineWebView({ client }) {
   const [generation, setGeneration] = useState(0);
 
   useEffect(() => {
-    installEngineHtml().then(setHtmlUri, client.handleStartFailure);
+    installAsset(engineHtmlModule, 'engine').then(setHtmlUri, client.handleStartFailure);
   }, [client]);
 
   const reload = () => setGeneration(generation + 1);

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { parseName } from '../../lib/parseName';
-import { deleteRecord, getRecord, insertRecord, readSnapshot } from '../records';
+import { deleteRecord, findRecord, getRecord, insertRecord, readSnapshot } from '../records';
 import { listCurrentSheets } from './selectors';
 
 function getDefaultName(fileName, pageIndex, pageCount) {
@@ -33,13 +33,31 @@ export function renameSheet(draft, { sheetId, name, title }) {
   sheet.nameSource = 'user';
 }
 
-/** sheetIds lists the current sheets in their new order. */
-export function reorderSheets(draft, { sheetIds }) {
-  sheetIds.forEach((sheetId, index) => {
-    getRecord(draft, 'sheets', sheetId).order = index;
+/** toIndex is the sheet's new position among the current sheets. */
+export function moveSheet(draft, { sheetId, toIndex }) {
+  const sheetIds = listCurrentSheets(readSnapshot(draft))
+    .map(({ id }) => id)
+    .filter((id) => id !== sheetId);
+  sheetIds.splice(toIndex, 0, sheetId);
+  sheetIds.forEach((id, index) => {
+    getRecord(draft, 'sheets', id).order = index;
   });
 }
 
 export function deleteSheet(draft, { sheetId }) {
   deleteRecord(draft, 'sheets', sheetId);
+}
+
+/** titleBlocks is [{ sheetId, titleBlock }], from readTitleBlock. A name that the user gave stays. */
+export function applyTitleBlocks(draft, { titleBlocks }) {
+  for (const { sheetId, titleBlock } of titleBlocks) {
+    const sheet = findRecord(draft, 'sheets', sheetId);
+    if (sheet?.nameSource !== 'pending') continue;
+    sheet.nameSource = titleBlock ? 'titleBlock' : 'file';
+    if (titleBlock)
+      Object.assign(sheet, {
+        name: titleBlock.number,
+        title: titleBlock.title.slice(0, MAX_NAME_LENGTH),
+      });
+  }
 }

@@ -1,0 +1,38 @@
+import { Button } from '../../../components/Button';
+import { Fill, Row, Stack } from '../../../components/Stack';
+import { UnderlineTabs } from '../../../components/UnderlineTabs';
+import { SPACING } from '../../../constants/theme';
+import { useFocusedProject } from '../../../contexts/useFocusedProject';
+import { formatNumber } from '../../../lib/units/formatNumber';
+import { listCurrentSheets } from '../../../store/sheets/selectors';
+import { listTakeoffs } from '../../../store/takeoffList/selectors';
+import { BidSummaryCard } from './BidSummaryCard';
+import { MissingFilesBanner } from './MissingFilesBanner';
+import { ProjectShortcuts } from './ProjectShortcuts';
+
+const CARDS = { padding: SPACING.gutter, paddingBottom: SPACING.xs };
+const TABS = { paddingRight: SPACING.gutter, marginBottom: SPACING.xs };
+
+/** The top of project home, which scrolls with the list below it. */
+export function ProjectOverview({ tab, onChangeTab, onImport }) {
+  const project = useFocusedProject();
+  const tabOptions = [
+    { value: 'sheets', label: `Sheets ${formatNumber(listCurrentSheets(project).length)}` },
+    { value: 'takeoffs', label: `Takeoffs ${formatNumber(listTakeoffs(project).length)}` },
+  ];
+  return (
+    <>
+      <Stack gap="sm" style={CARDS}>
+        <MissingFilesBanner />
+        <BidSummaryCard project={project} />
+        <ProjectShortcuts project={project} />
+      </Stack>
+      <Row style={TABS}>
+        <Fill>
+          <UnderlineTabs options={tabOptions} value={tab} onChange={onChangeTab} />
+        </Fill>
+        <Button variant="link" icon="add" label="Import" onPress={onImport} />
+      </Row>
+    </>
+  );
+}

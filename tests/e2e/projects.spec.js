@@ -1,0 +1,105 @@
+import { createSamplePlanSet } from '../../dev/sample/createSamplePlanSet';
+import { addMeasurement } from '../../store/measurements/commands';
+import { buildProject, buildSampleProject } from '../support/buildProject';
+import {
+  chooseFiles,
+  expect,
+  fillField,
+  getVisibleText,
+  launchApp,
+  openRoute,
+  readProject,
+  restartApp,
+  seedProject,
+  tapButton,
+  tapTab,
+  test,
+} from './support/app';
+import { readCanvasView } from './support/canvas';
+
+async function openProjectHome(page, project) {
+  await launchApp(page);
+  await seedProject(page, project);
+  await openRoute(page, 'ProjectHome');
+}
+
+async function importFiles(page, files) {
+  await tapButton(page, 'Import plans');
+  await chooseFiles(page, () => tapButton(page, 'Choose files'), files);
+}
+
+const toPdfFile = (name, bytes) => ({
+  name,
+  mimeType: 'application/pdf',
+  buffer: Buffer.from(bytes),
+});
+
+test('acceptance 1: a created project is listed, and the Codebook is empty', async ({ page }) => {
+  await launchApp(page);
+  await expect(getVisibleText(page, 'No projects yet')).toBeVisible();
+
+  await tapButton(page, 'Create');
+  await fillField(page, 'Project name', 'Warehouse A');
+  await tapButton(page, 'Create project');
+  await tapButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Warehouse A 0 sheets/ })).toBeVisible();
+  await tapTab(page, 'Settings');
+  await page.getByRole('button', { name: /^Codebook/ }).tap();
+  await expect(page.getByRole('heading', { name: /empty|No rates/ })).toBeVisible();
+});
+
+test('imported sheets take their title block names and survive a restart', async ({ page }) => {
+  await openProjectHome(page, buildProject());
+
+  await importFiles(page, toPdfFile('plans.pdf', await createSamplePlanSet()));
+  await expect(page.getByRole('button', { name: 'Open sheet C-302' })).toBeVisible();
+  await restartApp(page);
+  await page.getByRole('button', { name: /^Mill Creek Shop 4 sheets/ }).tap();
+
+  await expect(page.getByRole('button', { name: 'Open sheet A-101' })).toContainText('FLOOR PLAN');
+});
+
+test('a corrupt PDF is refused, and the other chosen file is imported', async ({ page }) => {
+  await openProjectHome(page, buildProject());
+
+  await importFiles(page, [
+    toPdfFile('broken.pdf', '%PDF-1.7 truncated'),
+    toPdfFile('plans.pdf', await createSamplePlanSet()),
+  ]);
+
+  await expect(getVisibleText(page, 'Could not read file.')).toBeVisible();
+  expect(
+    await page.evaluate(() => globalThis.tallyrod.services.fileStore.list('sources')),
+  ).toHaveLength(1);
+});
+
+test('a search match opens its sheet zoomed to the text', async ({ page }) => {
+  await openProjectHome(page, buildSampleProject());
+
+  await tapButton(page, 'Search the plans');
+  await fillField(page, 'Text on any sheet', 'break room');
+  await page.getByRole('button', { name: /^BREAK ROOM A-101/ }).tap();
+
+  const { box } = await readCanvasView(page);
+  expect(box[0]).toBeGreaterThan(300);
+  expect(box[2]).toBeLessThan(750);
+});
+
+test('selected takeoffs are marked reviewed together', async ({ page }) => {
+  await openProjectHome(
+    page,
+    buildSampleProject((draft) => {
+      for (const sheetId of ['A-101', 'C-301'])
+        addMeasurement(draft, { sheetId, type: 'count', points: [[400, 400]] });
+    }),
+  );
+
+  await tapTab(page, 'Takeoffs');
+  await tapButton(page, 'Select');
+  await tapButton(page, 'Select all');
+  await tapButton(page, 'Mark reviewed');
+
+  const measurements = Object.values((await readProject(page)).measurements).flatMap(Object.values);
+  expect(measurements.map(({ reviewedAt }) => reviewedAt !== null)).toEqual([true, true]);
+});

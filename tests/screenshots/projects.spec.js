@@ -1,0 +1,58 @@
+import { buildProject } from '../support/buildProject';
+import { buildBidProject } from '../support/buildBidProject';
+import {
+  expect,
+  fillField,
+  launchApp,
+  openRoute,
+  seedProject,
+  tapButton,
+  tapTab,
+  test,
+} from '../e2e/support/app';
+import { captureScreen } from './captureScreen';
+
+test('projects, empty', async ({ page }) => {
+  await launchApp(page);
+  await captureScreen(page, 'projects-empty');
+  await tapButton(page, 'Create');
+  await tapButton(page, 'Create project');
+  await captureScreen(page, 'projects-name-required');
+  await fillField(page, 'Project name', 'Warehouse A');
+  await tapButton(page, 'Create project');
+  await captureScreen(page, 'project-home-empty');
+  await tapTab(page, 'Settings');
+  await captureScreen(page, 'settings');
+  await openRoute(page, 'About');
+  await captureScreen(page, 'about');
+});
+
+test('projects, filled', async ({ page }) => {
+  await launchApp(page);
+  await seedProject(
+    page,
+    buildProject(
+      undefined,
+      'Regional wastewater treatment plant headworks and clarifier replacement, phase 2',
+    ),
+  );
+  await seedProject(page, buildBidProject());
+  await captureScreen(page, 'projects', { isMainScreen: true });
+  await openRoute(page, 'ProjectHome');
+  await expect(page.getByRole('button', { name: 'Open sheet A-101' }).locator('img')).toBeVisible();
+  await captureScreen(page, 'project-home', { isMainScreen: true });
+  await tapButton(page, 'Project actions');
+  await captureScreen(page, 'project-menu');
+  await tapButton(page, 'Close');
+  await tapTab(page, 'Takeoffs');
+  await captureScreen(page, 'project-takeoffs');
+  await tapButton(page, 'Select');
+  await tapButton(page, 'Select all');
+  await captureScreen(page, 'project-takeoffs-selected');
+  await tapButton(page, 'Search the plans');
+  await fillField(page, 'Text on any sheet', 'MH-');
+  await expect(page.getByText('4 matches', { exact: true })).toBeVisible();
+  await captureScreen(page, 'sheet-search');
+  await openRoute(page, 'ReorderSheets');
+  await captureScreen(page, 'reorder-sheets');
+});

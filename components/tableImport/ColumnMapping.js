@@ -24,24 +24,49 @@ function listColumnOptions({ rows }, { headers, firstRowIndex }) {
       description: values.slice(0, SAMPLE_VALUE_COUNT).join('  |  '),
     };
   });
-  return [{ value: null, label: 'Not in this file' }, ...options.filter(({ value, description }) => headers[value] || description)];
+  return [
+    { value: null, label: 'No column' },
+    ...options.filter(({ value, description }) => headers[value] || description),
+  ];
 }
 
 /** Shows the column that each field is read from. fieldLabels is { [field]: label }. */
 export function ColumnMapping({ tableImport, fieldLabels }) {
-  const { worksheet, overrides, content: { layout } } = tableImport.table;
+  const {
+    worksheet,
+    overrides,
+    content: { layout },
+  } = tableImport.table;
   const options = listColumnOptions(worksheet, layout);
   return (
     <ScrollBody>
-      {layout.headers.length === 0 && <Banner isInset tone="warning" message="No header row was recognised. Check each column before you import." />}
+      {layout.headers.length === 0 && (
+        <Banner
+          isInset
+          tone="warning"
+          message="No header row was recognised. Check each column before you import."
+        />
+      )}
       <Stack>
         {Object.entries(fieldLabels).map(([field, label]) => (
-          <SelectField key={field} label={label} options={options} value={layout.columns[field]}
-            onChange={(index) => tableImport.changeOverrides({ columns: { ...overrides.columns, [field]: index } })} />
+          <SelectField
+            key={field}
+            label={label}
+            options={options}
+            value={layout.columns[field]}
+            onChange={(index) =>
+              tableImport.changeOverrides({ columns: { ...overrides.columns, [field]: index } })
+            }
+          />
         ))}
       </Stack>
       <Section title="Numbers are written as">
-        <SegmentedControl label="Number format" options={NUMBER_FORMATS} value={layout.decimalSeparator} onChange={(decimalSeparator) => tableImport.changeOverrides({ decimalSeparator })} />
+        <SegmentedControl
+          label="Number format"
+          options={NUMBER_FORMATS}
+          value={layout.decimalSeparator}
+          onChange={(decimalSeparator) => tableImport.changeOverrides({ decimalSeparator })}
+        />
       </Section>
     </ScrollBody>
   );

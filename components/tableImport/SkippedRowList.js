@@ -7,7 +7,7 @@ import { ListRow } from '../ListRow';
 import { SectionBand } from '../Section';
 
 const REASON_LABELS = {
-  title: 'Above the header',
+  title: 'A title',
   header: 'Column headings',
   section: 'Section heading, used as a scope',
   total: 'A total',
@@ -35,7 +35,9 @@ function toListRows(title, rows) {
 
 function renderRow({ item: row }) {
   if (row.title) return <SectionBand title={row.title} value={formatNumber(row.count)} />;
-  return <ListRow title={`Row ${row.rowNumber} · ${REASON_LABELS[row.reason]}`} subtitle={row.text} />;
+  return (
+    <ListRow title={`Row ${row.rowNumber} · ${REASON_LABELS[row.reason]}`} subtitle={row.text} />
+  );
 }
 
 /** Lists the rows that were imported with a warning, then those that were not imported. */
@@ -43,11 +45,31 @@ export function SkippedRowList({ skippedRows, warnings }) {
   const rows = useMemo(
     () => [
       ...toListRows('Imported, but check', warnings),
-      ...toListRows('Not read as items', skippedRows.filter(({ reason }) => !EXPECTED_REASONS.includes(reason))),
-      ...toListRows('Titles, headings and totals', skippedRows.filter(({ reason }) => EXPECTED_REASONS.includes(reason))),
+      ...toListRows(
+        'Not read as items',
+        skippedRows.filter(({ reason }) => !EXPECTED_REASONS.includes(reason)),
+      ),
+      ...toListRows(
+        'Titles, headings and totals',
+        skippedRows.filter(({ reason }) => EXPECTED_REASONS.includes(reason)),
+      ),
     ],
     [skippedRows, warnings],
   );
-  if (rows.length === 0) return <EmptyState icon="checkmark-circle-outline" title="Nothing skipped" message="Every row of this file is an item." />;
-  return <FlashList data={rows} renderItem={renderRow} getItemType={(row) => (row.title ? 'band' : 'row')} ItemSeparatorComponent={Divider} />;
+  if (rows.length === 0)
+    return (
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title="Nothing skipped"
+        message="Every row of this file is an item."
+      />
+    );
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      getItemType={(row) => (row.title ? 'band' : 'row')}
+      ItemSeparatorComponent={Divider}
+    />
+  );
 }

@@ -5,6 +5,8 @@ export const SCHEDULE_ERROR_MESSAGES = {
     `This file has more than ${maxRowCount.toLocaleString('en-US')} rows. Split it into smaller files.`,
   tableUnsupportedFormat:
     'This file is damaged or is not a spreadsheet. Save it again as CSV or Excel (.xlsx).',
+  workbookTooLarge:
+    'This workbook holds too much to open on a phone. Save only the item list in a new file.',
   tableIsPdf: 'This is a PDF. Choose the CSV or Excel version, or type the items in.',
   tablePasswordProtected: 'This workbook has a password. Save a copy without one and choose that.',
   tableUnclosedQuote: ({ rowNumber }) =>

@@ -42,8 +42,8 @@ export function useReportExport() {
   }
 
   function exportReport(kind, format) {
-    if (commitPendingFields())
-      runTask(`Preparing the ${format}`, ({ signal }) => shareReport(kind, format, signal));
+    commitPendingFields();
+    runTask(`Preparing the ${format}`, ({ signal }) => shareReport(kind, format, signal));
   }
 
   return { exportReport, progress };

@@ -62,7 +62,7 @@ function listRateCells(row, columns) {
     cell: row[columns[`${costType}Rate`]] ?? '',
   })).filter(({ cell }) => !/^[$€£ ]*-?$/.test(getCellText(cell)));
   if (typedCells.length > 0) return typedCells;
-  const typeText = getCellText(row[columns.costType]);
+  const typeText = getCellText(row[columns.costType]).normalize('NFKC');
   const [costType = null] = COST_TYPE_PATTERNS.find(([, pattern]) => pattern.test(typeText)) ?? [];
   return [
     {

@@ -11,6 +11,7 @@ const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "
 const ROW_SPACING = 2 * METRICS.cellPadding + 1;
 const TABLE_HEAD_HEIGHT = METRICS.lineHeight + ROW_SPACING;
 const HEADER_SPACING = 27;
+const DIGIT_WIDTH_EM = 0.5;
 const NUMBER_FORMATTERS = {
   money: formatMoney,
   rate: formatRate,
@@ -61,14 +62,18 @@ function buildHeaderPiece({ title, projectName, dateText, notice, company, figur
   };
 }
 
+/** A number never wraps, so one that is too wide for its column gets a smaller font. */
+function buildNumberCell(text, width) {
+  const fittingFontSize = Math.floor(width / (text.length * DIGIT_WIDTH_EM));
+  const style = fittingFontSize < METRICS.fontSize ? ` style="font-size:${fittingFontSize}px"` : '';
+  return { html: `<td class="number"${style}>${text}</td>`, height: METRICS.lineHeight };
+}
+
 function buildCell(cells, { key, type, widthPct }, currency) {
   const value = cells[key] ?? '';
-  if (type)
-    return {
-      html: `<td class="number">${value === '' ? '' : NUMBER_FORMATTERS[type](value, currency)}</td>`,
-      height: METRICS.lineHeight,
-    };
   const width = (PAGE_WIDTH * widthPct) / 100 - 2 * METRICS.cellPadding;
+  if (type)
+    return buildNumberCell(value === '' ? '' : NUMBER_FORMATTERS[type](value, currency), width);
   return { html: `<td>${escapeHtml(value)}</td>`, height: measureText(value, width) };
 }
 

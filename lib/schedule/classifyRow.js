@@ -5,6 +5,10 @@ import { getUnitDimension, isKnownUnit, normalizeUnit } from '../units/bidUnits'
 
 const TOTAL = /\b(sub-? ?totals?|totals?|(carried|brought) forward|(zwischen|gesamt)?summe)\b/i;
 const NOTE = /^([*(•#]|[Nn]otes?\b|NOTES?\b|[Pp]age \d|PAGE \d|[a-z]+ [a-z])|:.+\.$/;
+/** The rest of the description above, or the blank for a price in words. */
+const CONTINUATION =
+  /^(@|_|&|(and|with|including|incl|complete in place)\b)|\b(dollars|in words)\b/i;
+const CONTINUED_SUFFIX = /[ ,-]*\(?\b(continued|cont['’]?d\.?|cont\.)\)?$/i;
 const UNUSED_ITEM = /^(not used|deleted|omitted|reserved|n\/a)\b/i;
 const QUANTITY_WITH_UNIT = /^(.*\d) ?([^\d\s.,].*)$/;
 const MAX_HEADING_LENGTH = 120;
@@ -19,7 +23,8 @@ function readQuantity(quantityCell, unitText, decimalSeparator) {
   const quantityText = getCellText(quantityCell);
   if (getUnitDimension(quantityText) === 'lumpSum') return { quantity: 1, unit: 'LS' };
   const [, amountText, suffix = ''] = quantityText.match(QUANTITY_WITH_UNIT) ?? [];
-  if (!isKnownUnit(suffix) || ![normalizeUnit(suffix), ''].includes(unit)) return { quantity: null, unit };
+  if (!isKnownUnit(suffix) || ![normalizeUnit(suffix), ''].includes(unit))
+    return { quantity: null, unit };
   return { quantity: parseCellNumber(amountText, decimalSeparator), unit: normalizeUnit(suffix) };
 }
 
@@ -28,14 +33,21 @@ function classifyTextRow(row, { itemNumber, description, section }) {
   if (texts.some((text) => TOTAL.test(text))) return { reason: 'total' };
   const name = description || section || texts.filter((text) => !isNumberCell(text)).join(' ');
   if (!/\p{L}/u.test(name) || UNUSED_ITEM.test(name)) return { reason: 'noQuantity' };
-  if (name.length > MAX_HEADING_LENGTH || NOTE.test(name)) return { reason: 'note' };
-  const label = description && /^(alt|add|bid|option)/i.test(itemNumber) ? `${itemNumber} ${name}` : name;
-  return { heading: { name: label, number: /^[\dA-Z][\d. -]*$/.test(itemNumber) ? itemNumber : '' } };
+  if (name.length > MAX_HEADING_LENGTH || NOTE.test(name) || CONTINUATION.test(name))
+    return { reason: 'note' };
+  const label =
+    description && /^(alt|add|bid|option)/i.test(itemNumber) ? `${itemNumber} ${name}` : name;
+  return {
+    heading: {
+      name: label.replace(CONTINUED_SUFFIX, '') || label,
+      number: /^[\dA-Z][\d. -]*$/.test(itemNumber) ? itemNumber : '',
+    },
+  };
 }
 
 function findWarning({ quantity, unit }, quantityText) {
   if (quantity < 0) return 'negativeQuantity';
- if (quantity !== null) return unit === '' ? 'noUnit' : null;
+  if (quantity !== null) return unit === '' ? 'noUnit' : null;
   if (unit === 'LS' && !/\d/.test(quantityText)) return 'lumpSumAsOne';
   return quantityText === '' ? 'blankQuantity' : 'unreadableQuantity';
 }
@@ -45,9 +57,14 @@ function findWarning({ quantity, unit }, quantityText) {
  * heading, or { reason } for a row to skip. An item whose quantity is missing is kept, with a warning.
  */
 export function classifyRow(row, columns, decimalSeparator) {
- if (columns.quantity === null) return { reason: 'noQuantity' };
+  if (columns.quantity === null) return { reason: 'noQuantity' };
   const getText = (field) => getCellText(row[columns[field]]);
-  const fields = { itemNumber: getText('itemNumber'), code: getText('code'), description: getText('description'), section: getText('section') };
+  const fields = {
+    itemNumber: getText('itemNumber'),
+    code: getText('code'),
+    description: getText('description'),
+    section: getText('section'),
+  };
   const quantityText = getText('quantity');
   const { quantity, unit } = readQuantity(row[columns.quantity], getText('unit'), decimalSeparator);
 
@@ -58,9 +75,15 @@ export function classifyRow(row, columns, decimalSeparator) {
   if (fields.description === '') return { reason: 'noDescription' };
   if (quantity === null && !isKnownUnit(unit) && !hasIdentifier) return { reason: 'noQuantity' };
   if (Math.abs(quantity) > MAX_QUANTITY) return { reason: 'outOfRange' };
-  const isTooLong = fields.description.length > MAX_TEXT_LENGTH || unit.length > MAX_UNIT_LENGTH || [fields.itemNumber, fields.code].some(({ length }) => length > MAX_NAME_LENGTH);
+  const isTooLong =
+    fields.description.length > MAX_TEXT_LENGTH ||
+    unit.length > MAX_UNIT_LENGTH ||
+    [fields.itemNumber, fields.code].some(({ length }) => length > MAX_NAME_LENGTH);
   if (isTooLong) return { reason: 'tooLong' };
 
   const warning = findWarning({ quantity, unit }, quantityText);
-  return { item: { ...fields, unit, quantity: warning === 'lumpSumAsOne' ? 1 : quantity }, warning };
+  return {
+    item: { ...fields, unit, quantity: warning === 'lumpSumAsOne' ? 1 : quantity },
+    warning,
+  };
 }

@@ -7,18 +7,38 @@ const listField = ({ items }, field) => items.map((item) => item[field]);
 
 function buildWorkbook(rowsBySheetName) {
   const workbook = utils.book_new();
-  for (const [name, rows] of Object.entries(rowsBySheetName)) utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
+  for (const [name, rows] of Object.entries(rowsBySheetName))
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
   return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx' }));
 }
 
 describe('columns', () => {
   test('are found in any order, below title rows', async () => {
-    const { items } = await parseLines(['Oak Street Sewer', '', 'Unit Price,Est. Qty,UOM,Item Description,Item Code,Line No.', '$5.00,"1,250",L.F.,"8"" PVC","=""2503.600""",007']);
-    expect(items).toEqual([{ itemNumber: '007', code: '2503.600', description: '8" PVC', unit: 'LF', quantity: 1250, section: '', rowNumber: 4 }]);
+    const { items } = await parseLines([
+      'Oak Street Sewer',
+      '',
+      'Unit Price,Est. Qty,UOM,Item Description,Item Code,Line No.',
+      '$5.00,"1,250",L.F.,"8"" PVC","=""2503.600""",007',
+    ]);
+    expect(items).toEqual([
+      {
+        itemNumber: '007',
+        code: '2503.600',
+        description: '8" PVC',
+        unit: 'LF',
+        quantity: 1250,
+        section: '',
+        rowNumber: 4,
+      },
+    ]);
   });
 
   test('are found in a header of two rows', async () => {
-    const schedule = await parseLines(['Item,,Estimated,,Unit', 'No.,Description,Quantity,Unit,Price', '1,Curb,40,LF,']);
+    const schedule = await parseLines([
+      'Item,,Estimated,,Unit',
+      'No.,Description,Quantity,Unit,Price',
+      '1,Curb,40,LF,',
+    ]);
     expect(schedule.items).toMatchObject([{ itemNumber: '1', quantity: 40, unit: 'LF' }]);
   });
 
@@ -28,19 +48,31 @@ describe('columns', () => {
   });
 
   test('follow the header of each table', async () => {
-    const schedule = await parseLines([HEADER, '1,Curb,LF,40', '', 'Item,Description,Qty,Unit', '2,Manhole,2,EA']);
+    const schedule = await parseLines([
+      HEADER,
+      '1,Curb,LF,40',
+      '',
+      'Item,Description,Qty,Unit',
+      '2,Manhole,2,EA',
+    ]);
     expect(listField(schedule, 'quantity')).toEqual([40, 2]);
   });
 
   test('follow an override', async () => {
-    const schedule = await parseLines([`${HEADER},Revised`, '1,Curb,LF,40,55'], { columns: { quantity: 4 } });
+    const schedule = await parseLines([`${HEADER},Revised`, '1,Curb,LF,40,55'], {
+      columns: { quantity: 4 },
+    });
     expect(listField(schedule, 'quantity')).toEqual([55]);
   });
 });
 
 describe('quantities', () => {
   test('a decimal comma in one cell decides the whole column', async () => {
-    const schedule = await parseLines(['Pos;Kurztext;Menge;Einheit', '1;Rohr;4,5;m', '2;Graben;1.250;m']);
+    const schedule = await parseLines([
+      'Pos;Kurztext;Menge;Einheit',
+      '1;Rohr;4,5;m',
+      '2;Graben;1.250;m',
+    ]);
     expect(listField(schedule, 'quantity')).toEqual([4.5, 1250]);
   });
 
@@ -50,7 +82,11 @@ describe('quantities', () => {
   });
 
   test.each([
-    ['LF,', null, 'blankQuantity'], ['LF,TBD', null, 'unreadableQuantity'], ['LS,', 1, 'lumpSumAsOne'], ['LF,(40)', -40, 'negativeQuantity'], [',40', 40, 'noUnit'],
+    ['LF,', null, 'blankQuantity'],
+    ['LF,TBD', null, 'unreadableQuantity'],
+    ['LS,', 1, 'lumpSumAsOne'],
+    ['LF,(40)', -40, 'negativeQuantity'],
+    [',40', 40, 'noUnit'],
   ])('the cells "%s" give %p with the warning %s', async (cells, quantity, reason) => {
     const schedule = await parseLines([HEADER, `1,Curb,${cells}`]);
     expect(schedule).toMatchObject({ items: [{ quantity }], warnings: [{ rowNumber: 2, reason }] });
@@ -64,44 +100,133 @@ describe('quantities', () => {
 
 describe('rows', () => {
   test('each skipped row has its reason', async () => {
-    const { skippedRows } = await parseLines(['Bid form', HEADER, ',Roadway,,', '1,Total station survey,LS,1', '2,Not used,,', '3,Curb,LF,1,200', ',,LF,4', ',* Paid by plan quantity,,', ',Subtotal,,']);
-    expect(skippedRows.map(({ rowNumber, reason }) => [rowNumber, reason])).toEqual([[1, 'title'], [2, 'header'], [3, 'section'], [5, 'noQuantity'], [6, 'shiftedCells'], [7, 'noDescription'], [8, 'note'], [9, 'total']]);
+    const { skippedRows } = await parseLines([
+      'Bid form',
+      HEADER,
+      ',Roadway,,',
+      '1,Total station survey,LS,1',
+      '2,Not used,,',
+      '3,Curb,LF,1,200',
+      ',,LF,4',
+      ',* Paid by plan quantity,,',
+      ',Subtotal,,',
+    ]);
+    expect(skippedRows.map(({ rowNumber, reason }) => [rowNumber, reason])).toEqual([
+      [1, 'title'],
+      [2, 'header'],
+      [3, 'section'],
+      [5, 'noQuantity'],
+      [6, 'shiftedCells'],
+      [7, 'noDescription'],
+      [8, 'note'],
+      [9, 'total'],
+    ]);
   });
 
   test('headings become sections, and alternates are recognised', async () => {
-    const { sections } = await parseLines(['Schedule A: Roadway', HEADER, '1,Curb,LF,40', 'Add Alt. 1,,,', '2,Trail,SY,90']);
-    expect(sections).toEqual([{ name: 'Schedule A: Roadway', isAlternate: false, itemCount: 1 }, { name: 'Add Alt. 1', isAlternate: true, itemCount: 1 }]);
+    const { sections } = await parseLines([
+      'Schedule A: Roadway',
+      HEADER,
+      '1,Curb,LF,40',
+      'Add Alt. 1,,,',
+      '2,Trail,SY,90',
+    ]);
+    expect(sections).toEqual([
+      { name: 'Schedule A: Roadway', isAlternate: false, itemCount: 1 },
+      { name: 'Add Alt. 1', isAlternate: true, itemCount: 1 },
+    ]);
   });
 
   test('a heading under an alternate stays apart from the base section of that name', async () => {
-    const schedule = await parseLines([HEADER, ',Paving,,', '1,Curb,LF,40', ',Alternate 1,,', ',Paving,,', '2,Curb,LF,9']);
+    const schedule = await parseLines([
+      HEADER,
+      ',Paving,,',
+      '1,Curb,LF,40',
+      ',Alternate 1,,',
+      ',Paving,,',
+      '2,Curb,LF,9',
+    ]);
     expect(listField(schedule, 'section')).toEqual(['Paving', 'Alternate 1: Paving']);
   });
 
+  test('a printed form keeps one section across its pages and price-in-words rows', async () => {
+    const schedule = await parseLines([
+      'Oak Street Sewer',
+      HEADER,
+      ',Roadway,,',
+      '1,Curb,LF,40',
+      ',____ Dollars and ____ Cents,,',
+      '2,Walk,SF,9',
+      'Oak Street Sewer',
+      HEADER,
+      '3,Ramp,EA,2',
+      ',Roadway (continued),,',
+      '4,Sod,SY,5',
+    ]);
+    expect(schedule.sections).toMatchObject([{ name: 'Roadway', itemCount: 4 }]);
+  });
+
+  test('ignoresHeadings gives no section from a heading row', async () => {
+    const schedule = await parseLines([HEADER, ',Roadway,,', '1,Curb,LF,40'], {
+      ignoresHeadings: true,
+    });
+    expect(schedule.sections).toEqual([]);
+  });
+
   test('an outline number places an item under its own heading', async () => {
-    const schedule = await parseLines([HEADER, '1,Site,,', '1.1,Storm,,', ',Pipes,,', '1.1.1,RCP,LF,9', '1.2,Bollard,EA,2']);
+    const schedule = await parseLines([
+      HEADER,
+      '1,Site,,',
+      '1.1,Storm,,',
+      ',Pipes,,',
+      '1.1.1,RCP,LF,9',
+      '1.2,Bollard,EA,2',
+    ]);
     expect(listField(schedule, 'section')).toEqual(['Storm', 'Site']);
   });
 });
 
 describe('files', () => {
-  test.each([['utf8', '\uFEFF'], ['utf16le', '\uFEFF'], ['latin1', '']])('%s keeps a fraction character', async (encoding, byteOrderMark) => {
-    const bytes = Buffer.from(`${byteOrderMark}Description\tUnit\tQuantity\nCopper service 1½ inch\tLF\t40`, encoding);
-    expect(listField(await parseSchedule(bytes), 'description')).toEqual(['Copper service 1½ inch']);
+  test.each([
+    ['utf8', '\uFEFF'],
+    ['utf16le', '\uFEFF'],
+    ['latin1', ''],
+  ])('%s keeps a fraction character', async (encoding, byteOrderMark) => {
+    const bytes = Buffer.from(
+      `${byteOrderMark}Description\tUnit\tQuantity\nCopper service 1½ inch\tLF\t40`,
+      encoding,
+    );
+    expect(listField(await parseSchedule(bytes), 'description')).toEqual([
+      'Copper service 1½ inch',
+    ]);
   });
 
   const workbookBytes = buildWorkbook({
     Cover: [['Oak Street Sewer']],
-    Base: [HEADER.split(','), [{ t: 'n', v: 7, z: '0000' }, 'Curb\nand gutter', 'LF', { t: 'n', v: 40.25, z: '0' }]],
+    Base: [
+      HEADER.split(','),
+      [{ t: 'n', v: 7, z: '0000' }, 'Curb\nand gutter', 'LF', { t: 'n', v: 40.25, z: '0' }],
+    ],
     Extra: [HEADER.split(','), [8, 'Trail', 'SY', 90]],
   });
 
   test('a workbook gives its first worksheet with items, with displayed numbers and exact quantities', async () => {
-    expect((await parseSchedule(workbookBytes)).items).toMatchObject([{ itemNumber: '0007', description: 'Curb and gutter', quantity: 40.25 }]);
+    expect((await parseSchedule(workbookBytes)).items).toMatchObject([
+      { itemNumber: '0007', description: 'Curb and gutter', quantity: 40.25 },
+    ]);
+  });
+
+  test('a workbook that unzips past the limit is refused', async () => {
+    const bytes = Buffer.from(workbookBytes);
+    const sizeOffset = bytes.indexOf('PK\x01\x02') + 24;
+    bytes.writeUInt32LE(100_000_000, sizeOffset);
+    await expect(parseSchedule(bytes)).rejects.toMatchObject({ code: 'workbookTooLarge' });
   });
 
   test('sheetName selects a worksheet', async () => {
-    expect(listField(await parseSchedule(workbookBytes, { sheetName: 'Extra' }), 'description')).toEqual(['Trail']);
+    expect(
+      listField(await parseSchedule(workbookBytes, { sheetName: 'Extra' }), 'description'),
+    ).toEqual(['Trail']);
   });
 
   test.each([

@@ -3,7 +3,7 @@ import { CODE_HEADERS, DESCRIPTION_HEADERS, UNIT_HEADERS } from '../tables/heade
 const QUANTITY_HEADERS = [
   /^((est|estimated|approx|approximate|bid|plan|total|contract|item|proposal|project) )*(quantity|quantities|qty|quant|qnty|quan)$/,
   /^(mengen?|massen|cantidad|quantité|no of units)$/,
-  /\b(quantity|qty)\b(?!.*\b(price|cost|unit)\b)/,
+  /\b(quantity|qty)\b(?!.*\b(price|cost)\b)/,
 ];
 
 /** Where a table has a line number and an item number, the item number is the pay item's code. */

@@ -1,9 +1,23 @@
 import { read, SSF, utils } from '@e965/xlsx';
 import { AppError } from '../AppError';
 import { cleanCellText, isBlankRow } from './cells';
-import { createRowLimitError, MAX_COLUMN_COUNT, MAX_ITEM_COUNT, MAX_READ_ROW_COUNT } from './tableLimits';
+import { getUnzippedSize } from './getUnzippedSize';
+import {
+  createRowLimitError,
+  MAX_UNZIPPED_BYTES,
+  MAX_COLUMN_COUNT,
+  MAX_ITEM_COUNT,
+  MAX_READ_ROW_COUNT,
+} from './tableLimits';
 
-const READ_OPTIONS = { type: 'array', dense: true, cellNF: true, cellHTML: false, cellFormula: false, sheetRows: MAX_READ_ROW_COUNT };
+const READ_OPTIONS = {
+  type: 'array',
+  dense: true,
+  cellNF: true,
+  cellHTML: false,
+  cellFormula: false,
+  sheetRows: MAX_READ_ROW_COUNT,
+};
 
 function toCell(sourceCell) {
   if (sourceCell?.v === undefined) return '';
@@ -15,11 +29,14 @@ function toCell(sourceCell) {
 }
 
 function readRows(sheet) {
-  const rows = Array.from(sheet['!data'] ?? [], (row = []) => Array.from(row.slice(0, MAX_COLUMN_COUNT), toCell));
+  const rows = Array.from(sheet['!data'] ?? [], (row = []) =>
+    Array.from(row.slice(0, MAX_COLUMN_COUNT), toCell),
+  );
   const usedRowCount = rows.findLastIndex((row) => !isBlankRow(row)) + 1;
   // Formatting alone can extend a sheet's range to a million rows.
   const declaredRowCount = utils.decode_range(sheet['!fullref'] ?? 'A1').e.r + 1;
-  if (declaredRowCount > MAX_READ_ROW_COUNT && usedRowCount > MAX_ITEM_COUNT) throw createRowLimitError(declaredRowCount);
+  if (declaredRowCount > MAX_READ_ROW_COUNT && usedRowCount > MAX_ITEM_COUNT)
+    throw createRowLimitError(declaredRowCount);
   return rows.slice(0, usedRowCount);
 }
 
@@ -27,17 +44,28 @@ function parseWorkbook(bytes) {
   try {
     return read(bytes, READ_OPTIONS);
   } catch (error) {
-    const code = /password|encrypt/i.test(error.message) ? 'tablePasswordProtected' : 'tableUnsupportedFormat';
+    const code = /password|encrypt/i.test(error.message)
+      ? 'tablePasswordProtected'
+      : 'tableUnsupportedFormat';
     throw new AppError(code, `workbook did not parse: ${error.message}`);
   }
 }
 
 /** Returns the worksheets of an xlsx, xls or ods file. */
 export function readWorkbook(bytes) {
+  const unzippedSize = getUnzippedSize(bytes);
+  if (unzippedSize > MAX_UNZIPPED_BYTES)
+    throw new AppError('workbookTooLarge', `unzippedSize ${unzippedSize} > ${MAX_UNZIPPED_BYTES}`);
   const workbook = parseWorkbook(bytes);
   return workbook.SheetNames.map((name, sheetIndex) => {
     // The library omits a worksheet whose XML it cannot parse.
-    if (!workbook.Sheets[name]) throw new AppError('tableUnsupportedFormat', `worksheet "${name}" did not parse`);
-    return { name, isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden), delimiter: null, rows: readRows(workbook.Sheets[name]) };
+    if (!workbook.Sheets[name])
+      throw new AppError('tableUnsupportedFormat', `worksheet "${name}" did not parse`);
+    return {
+      name,
+      isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
+      delimiter: null,
+      rows: readRows(workbook.Sheets[name]),
+    };
   });
 }

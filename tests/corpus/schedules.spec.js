@@ -32,7 +32,12 @@ function loadWithPhoneGlobals() {
     bundle: true,
     write: false,
     globalName: 'app',
+    // Without the packages' browser builds, which Metro's react-native entries override.
+    platform: 'neutral',
+    format: 'iife',
+    mainFields: ['main'],
     conditions: ['react-native'],
+    external: ['fs', 'stream'],
   });
   const context = {
     TextDecoder: Utf8OnlyTextDecoder,

@@ -88,3 +88,21 @@ test('reports', async ({ page }) => {
   await openRoute(page, 'CompanyDetails');
   await captureScreen(page, 'company-details');
 });
+
+test('calculator', async ({ page }) => {
+  await launchApp(page);
+  const project = buildReportProject();
+  await seedProject(page, project);
+  await openRoute(page, 'SheetViewer', {
+    sheetId: 'C-301',
+    measurementId: Object.keys(project.measurements['C-301'])[0],
+  });
+  await page.getByRole('button', { name: /calculat/i }).tap();
+  await page.getByRole('button', { name: /^length/ }).tap();
+  for (const key of ['Multiply', '2', 'Feet', '6', 'Inches']) await tapButton(page, key);
+  await captureScreen(page, 'calculator', { isMainScreen: true });
+  await tapButton(page, 'Formulas');
+  await fillField(page, 'Formula name', 'Trench patch area');
+  await tapButton(page, 'Save this formula');
+  await captureScreen(page, 'calculator-formulas');
+});

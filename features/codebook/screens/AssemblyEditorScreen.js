@@ -10,6 +10,7 @@ import { Screen, ScrollBody } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Fill, Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useToast } from '../../../components/useToast';
 import { ValueRow } from '../../../components/ValueRow';
 import { useAppState } from '../../../contexts/useAppStore';
@@ -29,6 +30,13 @@ function ComponentCard({ assembly, component }) {
   const { applyEdit, tryEdit } = useCodebookEdits();
   const { rateItemId, description, costType, rate, unit, quantity } = component;
   const target = { assemblyId: assembly.id, rateItemId };
+
+  function removeFromAssembly() {
+    // A quantity still being typed would save on unmount, and add the rate back.
+    commitPendingFields();
+    tryEdit(removeComponent, target, () => `Removed ${description}`);
+  }
+
   return (
     <Card>
       <Row>
@@ -42,7 +50,7 @@ function ComponentCard({ assembly, component }) {
         <IconButton
           icon="trash-outline"
           label={`Remove ${description}`}
-          onPress={() => tryEdit(removeComponent, target, () => `Removed ${description}`)}
+          onPress={removeFromAssembly}
         />
       </Row>
       <NumberField

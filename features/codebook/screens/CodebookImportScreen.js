@@ -53,7 +53,7 @@ function RatePreview({ tableImport, onImported }) {
         <SelectField
           label="Cost type"
           placeholder="Choose"
-          hint={`For the ${formatCount(untypedCount, 'item')} that the file gives none.`}
+          hint={`Applies to the ${formatCount(untypedCount, 'item')} without one in the file.`}
           options={COST_TYPE_OPTIONS}
           value={defaultCostType}
           onChange={setDefaultCostType}

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
 import { navigateToTab } from '../../../components/navigateToTab';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { TablePreviewScreen } from '../../../components/tableImport/TablePreviewScreen';
 import { TableSummary } from '../../../components/tableImport/TableSummary';
 import { useCommands } from '../../../components/useCommands';
@@ -26,8 +28,8 @@ export function SchedulePreview({ tableImport }) {
   const navigation = useNavigation();
   const { tryCommand } = useCommands();
   const { createCheckpoint } = useAppStore(createCheckpointStore).actions;
-  const { content } = tableImport.table;
-  const { items } = content;
+  const { content, overrides } = tableImport.table;
+  const { items, skippedRows } = content;
   const { canRevise, mode, setMode, revision, questions, answers, answerQuestion } =
     useScheduleRevision(items);
   const [tab, setTab] = useState('items');
@@ -79,6 +81,16 @@ export function SchedulePreview({ tableImport }) {
           }
           header={
             <TableSummary tableImport={tableImport} fieldLabels={FIELD_LABELS} onShowTab={setTab}>
+              {(overrides.ignoresHeadings ||
+                skippedRows.some(({ reason }) => reason === 'section')) && (
+                <RowCard>
+                  <SwitchRow
+                    title="Make scopes from heading rows"
+                    isOn={!overrides.ignoresHeadings}
+                    onChange={(isOn) => tableImport.changeOverrides({ ignoresHeadings: !isOn })}
+                  />
+                </RowCard>
+              )}
               {canRevise && (
                 <SegmentedControl
                   label="This file"

@@ -4,6 +4,8 @@ import { LINE_HEIGHT, wrapText } from './wrapText';
 
 const MIN_FRAME_SIZE_PX = 160;
 const MARGIN_RATIO = 1.3;
+/** The part of the view's upper half that is clear of the editor's top edge. */
+const UNCOVERED_RATIO = 0.9;
 /** In screen points: the approximate size of a canvas label, for hit testing. */
 const LABEL_CHARACTER_WIDTH = 7;
 const MIN_HIT_SIZE = 44;
@@ -23,15 +25,16 @@ export function frameBox([minX, minY, maxX, maxY], isUpperHalf) {
   return [left, top, left + width, top + height * (isUpperHalf ? 2 : 1)];
 }
 
-/** Returns how far viewBox must move down for the tapped part of box to be in its upper half. */
-export function computeRevealOffset(box, tappedPoint, viewBox) {
-  const visibleHeight = (viewBox[3] - viewBox[1]) / 2;
-  const [top, bottom] =
-    (box[3] - box[1]) * MARGIN_RATIO < visibleHeight
-      ? [box[1], box[3]]
-      : [tappedPoint[1], tappedPoint[1]];
-  if (bottom < viewBox[1] + visibleHeight * 0.9) return 0;
-  return (top + bottom) / 2 - (viewBox[1] + visibleHeight / 2);
+/**
+ * Returns the point to center the view on so that box is in its upper half, or null when it is
+ * there already. Of a box too tall for that, only tappedPoint is brought there.
+ */
+export function findRevealCenter(box, tappedPoint, viewBox) {
+  const halfHeight = (viewBox[3] - viewBox[1]) / 2;
+  const doesFit = (box[3] - box[1]) * MARGIN_RATIO < halfHeight;
+  const [top, bottom] = doesFit ? [box[1], box[3]] : [tappedPoint[1], tappedPoint[1]];
+  if (bottom < viewBox[1] + halfHeight * UNCOVERED_RATIO) return null;
+  return [(viewBox[0] + viewBox[2]) / 2, (top + bottom + halfHeight) / 2];
 }
 
 /** Returns the callouts whose text or leader end is under point, at scale screen points per px. */

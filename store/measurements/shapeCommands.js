@@ -8,6 +8,19 @@ import { getRecord, readSnapshot } from '../records';
 import { addMeasurement, updateMeasurement } from './commands';
 
 const MIN_DEDUCTION = 1e-9;
+const DUPLICATED_FIELDS = [
+  'sheetId',
+  'type',
+  'arcIndexes',
+  'multiplier',
+  'pipe',
+  'stamp',
+  'groupId',
+  'label',
+  'scopeCode',
+  'manualQty',
+  'source',
+];
 
 /** Throws when points deduct nothing from the area. */
 export function addCutout(draft, { measurementId, points }) {
@@ -50,35 +63,14 @@ export function deleteMeasurementVertex(draft, { measurementId, vertex }) {
 /** Adds an unreviewed copy, moved by offsetPx on each axis. Returns its id. */
 export function duplicateMeasurement(draft, { measurementId, offsetPx }) {
   const original = readSnapshot(getRecord(draft, 'measurements', measurementId));
-  const {
-    sheetId,
-    type,
-    arcIndexes,
-    multiplier,
-    pipe,
-    stamp,
-    groupId,
-    label,
-    scopeCode,
-    manualQty,
-  } = original;
-  const { widthPx, heightPx } = getRecord(draft, 'sheets', sheetId);
+  const { widthPx, heightPx } = getRecord(draft, 'sheets', original.sheetId);
   const [, , maxX, maxY] = computeBoundingBox(original.points);
   const offset = [
     maxX + offsetPx > widthPx ? -offsetPx : offsetPx,
     maxY + offsetPx > heightPx ? -offsetPx : offsetPx,
   ];
-  return addMeasurement(draft, {
-    sheetId,
-    type,
-    arcIndexes,
-    multiplier,
-    pipe,
-    stamp,
-    groupId,
-    label,
-    scopeCode,
-    manualQty,
-    ...translateShape(original, offset),
-  });
+  const copiedFields = Object.fromEntries(
+    DUPLICATED_FIELDS.map((field) => [field, original[field]]),
+  );
+  return addMeasurement(draft, { ...copiedFields, ...translateShape(original, offset) });
 }

@@ -1,9 +1,11 @@
+import { createSamplePlanSet } from '../../dev/sample/createSamplePlanSet';
 import { toFloorPlanPoint } from '../../dev/sample/drawFloorPlan';
 import { getBoxCorners } from '../../lib/geometry/points';
 import { addMeasurement } from '../../store/measurements/commands';
 import { listSheetCallouts, listSheetMeasurements } from '../../store/measurements/selectors';
-import { buildSampleProject } from '../support/buildProject';
+import { buildProject, buildSampleProject } from '../support/buildProject';
 import {
+  chooseFiles,
   expect,
   fillField,
   getVisibleText,
@@ -51,7 +53,37 @@ async function openOfficeEditor(page) {
   await expect(page.getByRole('heading', { name: '240.3 sq ft' })).toBeVisible();
 }
 
+async function countStoredDraftPoints(page) {
+  const text = await page.evaluate(() =>
+    globalThis.tallyrod.services.keyValueStore.getItem('drawing'),
+  );
+  return JSON.parse(text)?.value.drafts[0]?.drawing.points.length;
+}
+
 const readMeasurements = async (page) => listSheetMeasurements(await readProject(page), 'A-101');
+
+test('acceptance 2: Length is disabled on an imported sheet, and a banner offers Calibrate', async ({
+  page,
+}) => {
+  const planFile = {
+    name: 'plans.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(await createSamplePlanSet()),
+  };
+  await launchApp(page);
+  await seedProject(page, buildProject());
+  await openRoute(page, 'ProjectHome');
+  await tapButton(page, 'Import plans');
+  await chooseFiles(page, () => tapButton(page, 'Choose files'), planFile);
+  await tapButton(page, 'Open sheet G-001');
+  const lengthTool = page.getByRole('button', { name: 'Length' });
+  await expect(lengthTool).toBeDisabled();
+
+  await lengthTool.tap({ force: true });
+
+  await expect(getVisibleText(page, 'Calibrate this sheet before measuring.')).toBeVisible();
+  await expect(getLiveQuantity(page)).toHaveCount(0);
+});
 
 test('acceptance 3: a 250 px line at 100 px = 10 ft shows 25.0 ft', async ({ page }) => {
   await openCalibratedCover(page);
@@ -82,7 +114,7 @@ test('a shape being drawn survives a restart', async ({ page }) => {
   await openSheet(page, 'A-101');
   await tapButton(page, 'Pipe run');
   await tapPoints(page, OFFICE_CORNERS.slice(0, 3));
-  await expect(getLiveQuantity(page)).toHaveText('31.0 ft');
+  await expect.poll(() => countStoredDraftPoints(page)).toBe(3);
 
   await restartApp(page);
   await expect.poll(() => readProject(page)).not.toBeNull();

@@ -1,9 +1,5 @@
 import { useIsWideLayout } from '../../../contexts/useTheme';
-import {
-  computeRevealOffset,
-  getRecordBox,
-  listTappedCallouts,
-} from '../../../lib/takeoff/framing';
+import { findRevealCenter, getRecordBox, listTappedCallouts } from '../../../lib/takeoff/framing';
 import { findNearest, listTappedMeasurements } from '../../../lib/takeoff/measurementIndex';
 
 /** Returns the canvas's onTap. Tapping the selection again selects what lies under it. */
@@ -30,12 +26,9 @@ export function useCanvasTap({ canvasRef, content, selection, onSelect }) {
     const record =
       hits[(hits.indexOf(selection.measurement ?? selection.callout) + 1) % hits.length];
     onSelect(record?.id ?? null);
-    const offsetY =
-      record && !isWide ? computeRevealOffset(getRecordBox(record), point, viewport.box) : 0;
-    if (offsetY > 0)
-      canvasRef.current.zoomToBox(
-        viewport.box.map((value, index) => value + (index % 2) * offsetY),
-      );
+    // On a phone the editor covers the lower half of the canvas.
+    const center = record && !isWide && findRevealCenter(getRecordBox(record), point, viewport.box);
+    if (center) canvasRef.current.centerOn(center);
   }
 
   return selection.measurement && selection.mode !== 'details' ? tapHandle : tapRecord;

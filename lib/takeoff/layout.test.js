@@ -1,5 +1,5 @@
 import { isPointInPolygon } from '../geometry/polygon';
-import { listTappedCallouts } from './framing';
+import { findRevealCenter, listTappedCallouts } from './framing';
 import { getLabelPoint } from './getLabelPoint';
 import { buildCalloutScene } from './markupScene';
 
@@ -34,4 +34,12 @@ test('the label of a U-shaped area is inside it', () => {
   ];
 
   expect(isPointInPolygon(getLabelPoint('area', [outline]), outline)).toBe(true);
+});
+
+test('a shape in the lower half of the view is centered in the upper half', () => {
+  expect(findRevealCenter([50, 600, 150, 700], [100, 650], [0, 0, 400, 800])).toEqual([200, 850]);
+});
+
+test('a shape in the upper half leaves the view alone', () => {
+  expect(findRevealCenter([50, 100, 150, 200], [100, 150], [0, 0, 400, 800])).toBeNull();
 });

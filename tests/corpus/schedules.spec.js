@@ -38,6 +38,7 @@ function loadWithPhoneGlobals() {
     mainFields: ['main'],
     conditions: ['react-native'],
     external: ['fs', 'stream'],
+    define: { 'process.env.NODE_ENV': '"production"' },
   });
   const context = {
     TextDecoder: Utf8OnlyTextDecoder,

@@ -12,7 +12,7 @@ import {
   saveVendor,
   updateRequest,
 } from './commands';
-import { listProjectRequests, listReplies } from './selectors';
+import { listProjectRequests, listReplies, withCurrentNames } from './selectors';
 import { sendRequestEmail } from './sendRequestEmail';
 
 const DRAFT_INPUT = {
@@ -110,6 +110,13 @@ test('a linked request shows in both the copy and its origin', () => {
   expect(['copy', 'project'].map((id) => listProjectRequests(quotes.getData(), id).length)).toEqual(
     [1, 1],
   );
+});
+
+test('a request shows the current name of a renamed project', () => {
+  expect(
+    withCurrentNames(getRequest(), [{ id: 'project', name: 'Oak Street, Phase 2' }], null)
+      .projectName,
+  ).toBe('Oak Street, Phase 2');
 });
 
 test('a failed send keeps the draft and its text', async () => {

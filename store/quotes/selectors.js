@@ -1,5 +1,6 @@
 import { listLineItems } from '../estimate/selectors';
 import { memoizeByReference } from '../memoizeByReference';
+import { findScopeByCode } from '../scopes/selectors';
 
 const NO_REPLIES = Object.freeze([]);
 
@@ -77,4 +78,19 @@ export function isRequestRefused(data, request) {
 
 export function listScopeLines(project, scopeCode) {
   return listLineItems(project).filter((line) => line.scopeCode === scopeCode);
+}
+
+/**
+ * Returns request for display, with the names that its project and scope have now.
+ * summaries lists this device's projects, and project is the open one or null.
+ */
+export function withCurrentNames(request, summaries, project) {
+  const openProject = project && isRequestInProject(request, project.info.id) ? project : null;
+  const projectInfo = openProject?.info ?? summaries.find(({ id }) => id === request.projectId);
+  const scope = openProject && findScopeByCode(openProject, request.scopeCode);
+  return {
+    ...request,
+    projectName: projectInfo?.name ?? request.projectName,
+    scopeName: scope?.name ?? request.scopeName,
+  };
 }

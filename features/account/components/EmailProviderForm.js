@@ -108,7 +108,7 @@ export function EmailProviderForm({ title, provider, accountEmail }) {
       <ScrollBody>
         <Section
           title="Outgoing mail (SMTP)"
-          note="Kept in this phone’s secure storage. They pass through Tallyrod’s server when you send, and are never stored there. Tallyrod doesn’t read your mailbox."
+          note="These settings are kept in this phone’s secure storage. They pass through Tallyrod’s server when you send, and are never stored there. Tallyrod doesn’t read your mailbox."
         >
           <TextField
             label="Server"

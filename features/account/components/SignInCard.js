@@ -7,6 +7,7 @@ import { EmailField } from '../../../components/EmailField';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
+import { Touchable } from '../../../components/Touchable';
 import { useTextForm } from '../../../components/useTextForm';
 import { RADIUS } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -16,6 +17,9 @@ import { PasswordField } from './PasswordField';
 
 const CARD = { padding: 20, paddingBottom: 8, borderRadius: RADIUS.sheet };
 const LINKS = { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 };
+/** The link shares the password's label row. Its slop completes a 44 pt target. */
+const FORGOT_LINK = { position: 'absolute', top: -8, right: 0, paddingTop: 8, paddingBottom: 4 };
+const FORGOT_HIT_SLOP = { top: 10, bottom: 4 };
 
 const MODES = {
   signIn: { submitLabel: 'Sign in', parsers: { email: parseEmail, password: parsePassword } },
@@ -116,26 +120,38 @@ export function SignInCard({ onSignedIn }) {
         />
       )}
       {parsers.password && (
-        <PasswordField
-          ref={passwordRef}
-          autoComplete={isNewAccount ? 'new-password' : 'current-password'}
-          hint={isNewAccount ? 'At least 8 characters' : undefined}
-          returnKeyType="go"
-          onSubmitEditing={submitForm}
-          {...form.getFieldProps('password')}
-        />
+        <View>
+          <PasswordField
+            ref={passwordRef}
+            autoComplete={isNewAccount ? 'new-password' : 'current-password'}
+            hint={isNewAccount ? 'At least 8 characters' : undefined}
+            returnKeyType="go"
+            onSubmitEditing={submitForm}
+            {...form.getFieldProps('password')}
+          />
+          {mode === 'signIn' && (
+            <Touchable
+              aria-label="Forgot password?"
+              hitSlop={FORGOT_HIT_SLOP}
+              style={FORGOT_LINK}
+              isDisabled={form.isSubmitting}
+              onPress={() => showMode('resetPassword')}
+            >
+              <Text variant="captionMedium" color="accent">
+                Forgot password?
+              </Text>
+            </Touchable>
+          )}
+        </View>
       )}
       {form.formError && <Banner isInset tone="danger" message={form.formError} />}
       <View>
         <Button label={submitLabel} isLoading={form.isSubmitting} onPress={submitForm} />
         {mode === 'signIn' ? (
-          <>
-            <Row style={LINKS}>
-              {renderLink('Email me a code', () => showMode('requestCode'))}
-              {renderLink('Create account', () => showMode('createAccount'))}
-            </Row>
-            <Row>{renderLink('Forgot password?', () => showMode('resetPassword'))}</Row>
-          </>
+          <Row style={LINKS}>
+            {renderLink('Email me a code', () => showMode('requestCode'))}
+            {renderLink('Create account', () => showMode('createAccount'))}
+          </Row>
         ) : (
           <Row style={LINKS}>
             {renderLink('Back to sign in', () => showMode('signIn'))}

@@ -11,11 +11,11 @@ import { getCostedQuantity } from '../../../lib/pricing/priceLine';
 import { formatMoney, formatRate } from '../../../lib/units/formatMoney';
 import { formatNumber } from '../../../lib/units/formatNumber';
 
-const LABEL_WIDTH = 96;
-const MIN_COLUMN_WIDTH = 86;
+const LABEL_WIDTH = 92;
+const MIN_COLUMN_WIDTH = 88;
 const TOTAL_CHARACTER_WIDTH = 8;
-const ROW_HEIGHT = 46;
-const LINE_ROW_HEIGHT = 60;
+const ROW_HEIGHT = 44;
+const LINE_ROW_HEIGHT = 56;
 const MAX_FONT_SCALE = 1.6;
 
 const GAP_CELLS = {
@@ -147,7 +147,7 @@ export function ComparisonTable({ lines, quotes, own, selectedQuote, onSelect })
   const getColumnStyle = ({ total }) => ({
     flexGrow: 1,
     width:
-      Math.max(MIN_COLUMN_WIDTH, total.text.length * TOTAL_CHARACTER_WIDTH + SPACING.md) * scale,
+      Math.max(MIN_COLUMN_WIDTH, total.text.length * TOTAL_CHARACTER_WIDTH + SPACING.sm) * scale,
   });
   const labelWidth = Math.max(LABEL_WIDTH, tableWidth / 4);
 

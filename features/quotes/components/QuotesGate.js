@@ -2,7 +2,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/Progress';
 import { Screen } from '../../../components/Screen';
 import { useAppState, useAppStore } from '../../../contexts/useAppStore';
+import { useProjectState } from '../../../contexts/useProject';
 import { createQuoteStore } from '../../../store/quotes/createQuoteStore';
+import { withCurrentNames } from '../../../store/quotes/selectors';
 import { useQuoteData } from '../hooks/useQuotes';
 
 /** Shows children once the current owner's quotes are loaded. */
@@ -26,7 +28,8 @@ export function QuotesGate({ children }) {
 /** Renders the screen Content with the request, which a deletion or a change of account may remove. */
 export function RequestGate({ requestId, Content }) {
   const request = useQuoteData().quoteRequests.get(requestId);
-  if (request) return <Content request={request} />;
+  const { summaries, project } = useProjectState((state) => state);
+  if (request) return <Content request={withCurrentNames(request, summaries, project)} />;
   return (
     <Screen title="Quote request">
       <QuotesGate>

@@ -8,28 +8,24 @@ import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { Fill, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { SPACING, TOUCH_TARGET } from '../../../constants/theme';
-import { useProject } from '../../../contexts/useProject';
+import { useProjectState } from '../../../contexts/useProject';
 import { useStyles } from '../../../contexts/useTheme';
 import { groupRequests } from '../../../lib/quotes/requestStatus';
 import { formatCount } from '../../../lib/units/formatNumber';
-import { getVendorName, listReplies } from '../../../store/quotes/selectors';
-import { listScopes } from '../../../store/scopes/selectors';
+import { getVendorName, listReplies, withCurrentNames } from '../../../store/quotes/selectors';
 import { useQuoteData } from '../hooks/useQuotes';
 import { RequestRow } from './RequestRow';
 
 const CONTENT = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
 const GROUP_FIELDS = { scope: 'scopeCode', vendor: 'vendorId', project: 'projectId' };
 
-function listItems(data, requests, grouping, scopes) {
-  const scopeNames = new Map(
-    grouping === 'project' ? [] : scopes.map(({ code, name }) => [code, name]),
-  );
+function listItems(data, requests, grouping, { summaries, project }) {
   function getLabels(request) {
     const vendorName = getVendorName(data, request);
-    const scopeName = scopeNames.get(request.scopeCode) ?? request.scopeName;
+    const { projectName, scopeName } = withCurrentNames(request, summaries, project);
     if (grouping === 'scope') return { groupTitle: scopeName, title: vendorName };
     if (grouping === 'vendor') return { groupTitle: vendorName, title: scopeName };
-    return { groupTitle: request.projectName, title: vendorName, caption: scopeName };
+    return { groupTitle: projectName, title: vendorName, caption: scopeName };
   }
   return groupRequests(requests, (request) => request[GROUP_FIELDS[grouping]]).flatMap((group) => [
     {
@@ -96,10 +92,10 @@ function renderItem({ item }) {
 /** grouping is 'scope', 'vendor' or 'project'. Overdue requests and their groups come first. */
 export function RequestList({ requests, grouping }) {
   const data = useQuoteData();
-  const scopes = useProject(listScopes);
+  const projectState = useProjectState((state) => state);
   const items = useMemo(
-    () => listItems(data, requests, grouping, scopes),
-    [data, requests, grouping, scopes],
+    () => listItems(data, requests, grouping, projectState),
+    [data, requests, grouping, projectState],
   );
   return (
     <FlashList

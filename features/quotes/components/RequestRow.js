@@ -7,6 +7,7 @@ import { useSetting } from '../../../contexts/useSettings';
 import { formatDate, toCalendarDate } from '../../../lib/formatDate';
 import { isRequestOpen, isRequestOverdue } from '../../../lib/quotes/requestStatus';
 import { formatMoney } from '../../../lib/units/formatMoney';
+import { formatCount } from '../../../lib/units/formatNumber';
 import { isRequestRefused, listReplies } from '../../../store/quotes/selectors';
 import { useQuoteData } from '../hooks/useQuotes';
 
@@ -43,10 +44,17 @@ export function RequestRow({ request, title, caption }) {
   const data = useQuoteData();
   const currency = useSetting('currency');
   const [reply] = listReplies(data, request.id);
+  const excludedCount = reply?.lineRates.filter(({ rate }) => rate === null).length;
   return (
     <ListRow
       title={title}
-      subtitle={[caption, describeDates(request, reply)].filter(Boolean).join('\n')}
+      subtitle={[
+        caption,
+        describeDates(request, reply),
+        excludedCount > 0 && `Excludes ${formatCount(excludedCount, 'line')}`,
+      ]
+        .filter(Boolean)
+        .join('\n')}
       trailing={
         <Stack gap="xs" style={TRAILING}>
           {reply && (

@@ -68,7 +68,7 @@ export function UseQuoteSheet({
   return (
     <BottomSheet
       title={`Use ${vendorName}`}
-      subtitle="Each line keeps the vendor’s original rate and source"
+      subtitle="Lines keep the original rate and its source"
       onClose={onClose}
     >
       <SegmentedControl

@@ -5,9 +5,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Stack } from '../../../components/Stack';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useProject } from '../../../contexts/useProject';
 import { compareQuotes } from '../../../lib/quotes/compareQuotes';
@@ -21,9 +19,10 @@ import {
 } from '../../../store/quotes/selectors';
 import { findScopeByCode } from '../../../store/scopes/selectors';
 import { ComparisonTable } from '../components/ComparisonTable';
+import { OwnCostSection } from '../components/OwnCostSection';
 import { QuotesGate } from '../components/QuotesGate';
 import { RequestRow } from '../components/RequestRow';
-import { COST_TYPE_OPTIONS, UseQuoteSheet } from '../components/UseQuoteSheet';
+import { UseQuoteSheet } from '../components/UseQuoteSheet';
 import { useQuoteData } from '../hooks/useQuotes';
 
 /** Compares each vendor's latest reply. A vendor who declined has withdrawn any earlier one. */
@@ -109,8 +108,8 @@ export function CompareQuotesScreen({
               />
               <Text variant="caption" color="muted">
                 {usedNames.length > 0 && `The estimate uses ${usedNames.join(' and ')}. `}
-                Tap a column to choose a vendor. Totals use your quantities; check scope and
-                exclusions before you rely on them.
+                Tap a column to choose it, and swipe for more. Check scope and exclusions before you
+                rely on a total.
               </Text>
             </Stack>
             {waitingRequests.length > 0 && (
@@ -127,31 +126,15 @@ export function CompareQuotesScreen({
               </Section>
             )}
             {lines.length > 0 && (
-              <Section
-                title="Against your own cost"
-                note={
-                  costType === 'material'
-                    ? 'Your cost is each line’s material rate.'
-                    : 'Your cost is each line’s full unit cost.'
-                }
-              >
-                <SegmentedControl
-                  label="These quotes cover"
-                  options={COST_TYPE_OPTIONS}
-                  value={costType}
-                  onChange={setCostType}
-                />
-                {hasGaps && (
-                  <RowCard>
-                    <SwitchRow
-                      title="Plug gaps with my rates"
-                      subtitle="Levels incomplete quotes so they can be ranked"
-                      isOn={shouldPlugGaps}
-                      onChange={setShouldPlugGaps}
-                    />
-                  </RowCard>
-                )}
-              </Section>
+              <OwnCostSection
+                own={own}
+                selectedQuote={selectedQuote}
+                hasGaps={hasGaps}
+                costType={costType}
+                onChangeCostType={setCostType}
+                shouldPlugGaps={shouldPlugGaps}
+                onChangePlugGaps={setShouldPlugGaps}
+              />
             )}
           </ScrollBody>
         ) : (

@@ -77,7 +77,7 @@ export function NewQuoteRequestScreen({ navigation, route: { params = {} } }) {
     <CheckRow
       title={vendor.name}
       subtitle={describeVendor(vendor)}
-      trailing={askedVendorIds.has(vendor.id) && <Badge label="Already asked" />}
+      trailing={askedVendorIds.has(vendor.id) && <Badge label="Asked" />}
       isChecked={vendorIds.includes(vendor.id)}
       onChange={(isChecked) => selectVendor(vendor.id, isChecked)}
     />

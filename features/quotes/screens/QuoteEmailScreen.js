@@ -31,7 +31,7 @@ import { RequestGate } from '../components/QuotesGate';
 import { VendorDialog } from '../components/VendorDialog';
 import { useQuoteCommands, useQuoteData, useRequestLines } from '../hooks/useQuotes';
 
-const BODY_LINE_COUNT = 14;
+const BODY_LINE_COUNT = 16;
 
 /** Returns the Banner props for the first thing that Send still needs, or null. */
 function useMissingPrerequisite(vendor, editVendor) {

@@ -15,7 +15,8 @@ import { useSetting } from '../../../contexts/useSettings';
 import { toCalendarDate } from '../../../lib/formatDate';
 import { matchLineRates } from '../../../lib/quotes/compareQuotes';
 import { parseReplyForm } from '../../../lib/quotes/parseReplyForm';
-import { formatMoney } from '../../../lib/units/formatMoney';
+import { formatMoney, MAX_RATE_DECIMALS } from '../../../lib/units/formatMoney';
+import { formatNumber } from '../../../lib/units/formatNumber';
 import { addReply } from '../../../store/quotes/commands';
 import { MAX_LINE_RATE_COUNT } from '../../../store/quotes/schema';
 import { getVendorName, listReplies } from '../../../store/quotes/selectors';
@@ -24,11 +25,17 @@ import { LineRateField } from '../components/LineRateField';
 import { RequestGate } from '../components/QuotesGate';
 import { useQuoteCommands, useQuoteData, useRequestLines } from '../hooks/useQuotes';
 
+function formatRateText(rate) {
+  return typeof rate === 'number'
+    ? formatNumber(rate, { minDecimals: 2, maxDecimals: MAX_RATE_DECIMALS })
+    : '';
+}
+
 /** A revised quote starts from the rates of the reply before it. */
 function getInitialValues(previousReply, lines) {
   const entries = previousReply ? matchLineRates(previousReply, lines) : [];
   const rateTexts = Object.fromEntries(
-    lines.map(({ id }, index) => [id, String(entries[index]?.rate ?? '')]),
+    lines.map(({ id }, index) => [id, formatRateText(entries[index]?.rate)]),
   );
   return {
     texts: {

@@ -9,7 +9,10 @@ import {
   sumCostCents,
 } from './priceLine';
 
-export const MIN_UNIT_PRICE_DECIMALS = 2;
+const DEFAULT_DECIMAL_COUNT = 2;
+
+/** Holds only frozen lines, as the store's are. */
+const pricedRowsByLine = new WeakMap();
 
 /** Returns divide(dividend, divisor), which rounds half up to decimalCount in one step. */
 function createDivider(decimalCount) {
@@ -45,21 +48,35 @@ function getPriceBasis(line, bidQuantity) {
   };
 }
 
-function getWarning(line, unitPrice, isQuantityZero) {
-  if (typeof line.unitPriceOverride === 'number') return null;
-  if (!hasRates(line)) return 'unpriced';
+function getWarning(unitPrice, isQuantityZero) {
   if (isQuantityZero) return 'zeroQuantity';
   return unitPrice.eq(0) ? 'roundsToZero' : null;
+}
+
+/** Avoids decimal arithmetic for the lines of a schedule that has just been imported. */
+function createUnpricedRow(line, quantity) {
+  const prices = { unitPrice: '0', computedUnitPrice: '0', extension: '0.00' };
+  const row = {
+    line,
+    quantity,
+    ...prices,
+    isOverridden: false,
+    isBalancing: false,
+    warning: 'unpriced',
+  };
+  return { row, extensionCents: 0, quantityCents: 0, overrideCents: 0 };
 }
 
 /** Returns the row of line, and the cents that its quantity and its override add to the form. */
 function priceRow(line, { numerator, denominator }, dividePrice) {
   const quantity = line.ownerQty ?? getCostedQuantity(line);
+  const isOverridden = typeof line.unitPriceOverride === 'number';
+  if (!isOverridden && !hasRates(line)) return createUnpricedRow(line, quantity);
+
   const basis = getPriceBasis(line, quantity);
   const dividend = basis.cost.times(numerator);
   const divisor = denominator.times(basis.quantity);
   const computedPrice = dividePrice(dividend, divisor);
-  const isOverridden = typeof line.unitPriceOverride === 'number';
   const unitPrice = isOverridden ? new Big(line.unitPriceOverride) : computedPrice;
   const extensionCents = toCents(unitPrice.times(quantity));
 
@@ -76,7 +93,7 @@ function priceRow(line, { numerator, denominator }, dividePrice) {
       extension: toDecimalString(extensionCents),
       isOverridden,
       isBalancing: false,
-      warning: getWarning(line, unitPrice, basis.isQuantityZero),
+      warning: isOverridden ? null : getWarning(unitPrice, basis.isQuantityZero),
     },
     extensionCents,
     quantityCents: basis.isQuantityZero || basis.quantity !== quantity ? computeQuantityCents() : 0,
@@ -84,24 +101,45 @@ function priceRow(line, { numerator, denominator }, dividePrice) {
   };
 }
 
-/** Moves differenceCents out of the balancing row, and returns the cents added to that row. */
+/** An edit of one unit price leaves the markups alone, so the other rows are reused. */
+function getPricedRow(line, pricing) {
+  const cached = pricedRowsByLine.get(line);
+  if (cached?.pricingKey === pricing.key) return cached.pricedRow;
+  const pricedRow = priceRow(line, pricing.ratio, pricing.dividePrice);
+  if (Object.isFrozen(line)) pricedRowsByLine.set(line, { pricingKey: pricing.key, pricedRow });
+  return pricedRow;
+}
+
+/** Takes differenceCents out of the balancing row, in rows. Returns the cents added to that row. */
 function balanceRows(rows, balancingLineId, differenceCents) {
-  const row = rows.find(({ line }) => balancingLineId && line.id === balancingLineId);
-  if (row?.quantity !== 1) return 0;
+  const index = rows.findIndex(
+    ({ line, quantity }) => balancingLineId && line.id === balancingLineId && quantity === 1,
+  );
+  if (index === -1) return 0;
+  const row = rows[index];
   const balancedCents = toCents(row.extension) - differenceCents;
   if (balancedCents < 0) {
-    row.warning = 'cannotBalance';
+    rows[index] = { ...row, warning: 'cannotBalance' };
     return 0;
   }
-  row.extension = toDecimalString(balancedCents);
-  Object.assign(row, { unitPrice: row.extension, isBalancing: true });
-  if (balancedCents > 0) row.warning = null;
+  const extension = toDecimalString(balancedCents);
+  rows[index] = {
+    ...row,
+    extension,
+    unitPrice: extension,
+    isBalancing: true,
+    warning: balancedCents > 0 ? null : row.warning,
+  };
   return -differenceCents;
 }
 
-function computeSection(lines, totals, dividePrice, balancingLineId) {
-  const ratio = getMarkupRatio(totals);
-  const pricedRows = lines.map((line) => priceRow(line, ratio, dividePrice));
+function computeSection(lines, totals, decimalCount, balancingLineId) {
+  const pricing = {
+    key: `${totals.bidTotal} ${totals.directCost} ${decimalCount}`,
+    ratio: getMarkupRatio(totals),
+    dividePrice: createDivider(decimalCount),
+  };
+  const pricedRows = lines.map((line) => getPricedRow(line, pricing));
   const sumField = (field) => pricedRows.reduce((sum, pricedRow) => sum + pricedRow[field], 0);
   const rows = pricedRows.map(({ row }) => row);
 
@@ -131,15 +169,15 @@ function computeSection(lines, totals, dividePrice, balancingLineId) {
  */
 export function computeBidForm(estimate, lineItems, scopes = []) {
   const totals = computeEstimateTotals(estimate, lineItems, scopes);
-  const dividePrice = createDivider(estimate.unitPriceDecimals ?? MIN_UNIT_PRICE_DECIMALS);
+  const decimalCount = estimate.unitPriceDecimals ?? DEFAULT_DECIMAL_COUNT;
   const linesByAlternate = new Map(totals.alternates.map(({ scopeCode }) => [scopeCode, []]));
   const baseLines = [];
   for (const line of lineItems) (linesByAlternate.get(line.scopeCode) ?? baseLines).push(line);
   return {
-    ...computeSection(baseLines, totals, dividePrice, estimate.balancingLineId),
+    ...computeSection(baseLines, totals, decimalCount, estimate.balancingLineId),
     alternates: totals.alternates.map((alternate) => ({
       scopeCode: alternate.scopeCode,
-      ...computeSection(linesByAlternate.get(alternate.scopeCode), alternate, dividePrice, null),
+      ...computeSection(linesByAlternate.get(alternate.scopeCode), alternate, decimalCount, null),
     })),
   };
 }

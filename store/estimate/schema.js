@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FORMULA_PRESETS } from '../../lib/estimate/formulaPresets';
 import { RATE_FIELDS } from '../../lib/pricing/priceLine';
 import {
   defineRecordSchema,
@@ -70,7 +71,7 @@ export const lineItemSchema = defineRecordSchema({
   formula: withNullDefault(textSchema.min(1)),
   formulaPreset: withNullDefault(
     z.strictObject({
-      name: nameSchema,
+      name: z.enum(Object.keys(FORMULA_PRESETS)),
       parameters: z.record(z.string(), z.number().nonnegative()),
     }),
   ),

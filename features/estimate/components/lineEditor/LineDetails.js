@@ -13,6 +13,7 @@ import {
 } from '../../../../store/estimate/quantityCommands';
 import { Columns, UNIT_KEYBOARD } from '../fields';
 import { LineQuantityFields } from '../LineQuantityFields';
+import { CostBasisBanner } from './QuantitySummary';
 
 const QUANTITY_MODES = [
   { value: 'takeoff', label: 'From takeoffs' },
@@ -28,7 +29,6 @@ export function QuantitySection({ line }) {
   function selectMode(quantityMode) {
     if (!commitPendingFields()) return;
     if (quantityMode === 'takeoff') navigation.navigate('LineTakeoffs', { lineItemId });
-    else if (quantityMode === line.quantityMode) return;
     else if (quantityMode === 'typed')
       tryCommand(setTypedQuantity, { lineItemId, quantity: line.takeoffQty });
     else tryCommand(setLumpSum, { lineItemId }, 'Changed to a lump sum');
@@ -43,6 +43,7 @@ export function QuantitySection({ line }) {
         onChange={selectMode}
       />
       {line.quantityMode !== 'lumpSum' && <LineQuantityFields line={line} />}
+      {line.quantityBasis === 'takeoff' && <CostBasisBanner line={line} />}
     </Section>
   );
 }

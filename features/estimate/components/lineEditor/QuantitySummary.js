@@ -17,8 +17,10 @@ import { updateLineItem } from '../../../../store/estimate/commands';
 import { getLineMeasurement } from '../../../../store/estimate/evidence';
 import { FigureStrip } from '../FigureStrip';
 
-function CostBasisBanner({ line }) {
+/** Switches the costed quantity. It shows only while the two quantities differ. */
+export function CostBasisBanner({ line }) {
   const { tryCommand } = useCommands();
+  if (!compareOwnerQuantity(line)?.difference) return null;
   const isOwnerCosted = line.quantityBasis === 'owner';
   return (
     <Banner
@@ -109,7 +111,7 @@ export function QuantitySummary({ line }) {
           },
         ]}
       />
-      {comparison && comparison.difference !== 0 && <CostBasisBanner line={line} />}
+      {line.quantityBasis === 'owner' && <CostBasisBanner line={line} />}
       {measurement && <EvidenceSummary line={line} measurement={measurement} />}
     </Stack>
   );

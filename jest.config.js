@@ -55,7 +55,7 @@ function createPhoneProject(platform) {
     moduleNameMapper: {
       // Metro resolves this package to its source too.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index',
-      '\\.html$': '<rootDir>/tests/support/assetModuleId.js',
+      '\\.(html|zip)$': '<rootDir>/tests/support/assetModuleId.js',
     },
     testMatch: [
       '<rootDir>/*.test.js',

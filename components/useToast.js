@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 5000;
 const MAX_WIDTH = 480;
 /** Clears the tab bar and a footer, or the sheet viewer's toolbar and quantity bar. */
-const BOTTOM_OFFSET = 144;
+const BOTTOM_OFFSET = 190;
 
 function ToastPositioner({ children }) {
   const paddingBottom = BOTTOM_OFFSET + useSafeAreaInsets().bottom;

@@ -1,7 +1,7 @@
 import { buildSampleProject } from '../tests/support/buildProject';
 import {
   addWall,
-  buildBidProject,
+  buildWallProject,
   openStoredProject,
   readStoredProject,
   startStores,
@@ -106,7 +106,7 @@ describe('on a full disk', () => {
   let stores;
   let multiSet;
   beforeEach(async () => {
-    stores = await openStoredProject(buildBidProject());
+    stores = await openStoredProject(buildWallProject());
     jest.useFakeTimers();
     multiSet = jest
       .spyOn(stores.services.keyValueStore, 'multiSet')

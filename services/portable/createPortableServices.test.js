@@ -6,7 +6,7 @@ import { ALL_CATEGORIES } from '../../store/portable/exportContents';
 import { exportToDirectory, exportToZip } from '../../store/portable/exportProject';
 import { importDirectory, importZip } from '../../store/portable/importProject';
 import {
-  buildBidProject,
+  buildWallProject,
   normalizeIds,
   openStoredProject,
   SOURCE_TEXT,
@@ -27,7 +27,7 @@ function createDirectory() {
 }
 
 function openProjectOnDevice() {
-  return openStoredProject(buildBidProject(), {
+  return openStoredProject(buildWallProject(), {
     ...createMemoryServices(),
     portableFiles,
     fileStore: createFileStore(createDirectory(), createDirectory()),

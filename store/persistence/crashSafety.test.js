@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   addWall,
-  buildBidProject,
+  buildWallProject,
   createStorageServices,
   listStoredKeys,
   normalizeIds,
@@ -112,7 +112,7 @@ async function readState(crashedServices) {
 
 async function prepareScenario({ earlierEdits, laterEdits }) {
   const stores = await openStoredProject(
-    buildBidProject((draft) => applyEdits(draft, earlierEdits)),
+    buildWallProject((draft) => applyEdits(draft, earlierEdits)),
   );
   await stores.checkpointStore.actions.createCheckpoint('Automatic');
   stores.actions.runCommand(applyEdits, laterEdits);

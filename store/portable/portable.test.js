@@ -7,7 +7,7 @@ import { decodeJson, encodeJson } from '../../lib/portable/jsonBytes';
 import { SAMPLE_FILE_KEY } from '../../tests/support/buildProject';
 import {
   addWall,
-  buildBidProject,
+  buildWallProject,
   listStoredKeys,
   normalizeIds,
   openStoredProject,
@@ -89,7 +89,7 @@ async function expectRefusal(runImport, code) {
 
 beforeEach(async () => {
   stores = await openStoredProject(
-    buildBidProject((draft) => {
+    buildWallProject((draft) => {
       deleteRecord(
         draft,
         'measurements',

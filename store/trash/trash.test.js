@@ -6,7 +6,7 @@ import {
 } from '../../tests/support/buildProject';
 import {
   addWall,
-  buildBidProject,
+  buildWallProject,
   listStoredKeys,
   openStoredProject,
 } from '../../tests/support/storageHarness';
@@ -30,7 +30,7 @@ const deleteAllSheets = (draft) =>
 
 describe('restore', () => {
   test('a sheet returns with its measurements', () => {
-    const project = buildBidProject((draft) => deleteRecord(draft, 'sheets', 'A-101'));
+    const project = buildWallProject((draft) => deleteRecord(draft, 'sheets', 'A-101'));
     const restored = applyCommand(project, restoreTrashItem, listTrashItems(project)[0]);
     expect(listCurrentMeasurements(restored)).toMatchObject([{ label: 'North wall' }]);
   });
@@ -57,13 +57,13 @@ describe('restore', () => {
 
 describe('purging records', () => {
   test('a sheet takes its measurements with it', () => {
-    const project = purgeAll(buildBidProject((draft) => deleteRecord(draft, 'sheets', 'A-101')));
+    const project = purgeAll(buildWallProject((draft) => deleteRecord(draft, 'sheets', 'A-101')));
     expect(listAllRecords(project, 'measurements')).toEqual([]);
   });
 
   test('a group leaves its measurements ungrouped', () => {
     const project = purgeAll(
-      buildBidProject((draft) => deleteRecord(draft, 'groups', Object.keys(draft.groups)[0])),
+      buildWallProject((draft) => deleteRecord(draft, 'groups', Object.keys(draft.groups)[0])),
     );
     expect(listCurrentMeasurements(project)).toMatchObject([
       { label: 'North wall', groupId: null },

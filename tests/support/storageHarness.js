@@ -40,7 +40,7 @@ export async function startStores(previousServices = createStorageServices()) {
 }
 
 /** Like startStores, with project stored and open and the sample source file present. */
-export async function openStoredProject(project = buildBidProject(), services) {
+export async function openStoredProject(project = buildWallProject(), services) {
   const stores = await startStores(services);
   await stores.services.fileStore.put(SAMPLE_FILE_KEY, { text: SOURCE_TEXT });
   await stores.actions.openProject(await stores.actions.addProject(project));
@@ -68,7 +68,7 @@ export function addWall(draft, fields) {
 }
 
 /** The sample set with one grouped measurement, labelled "North wall", that feeds one line. */
-export function buildBidProject(populate = () => {}) {
+export function buildWallProject(populate = () => {}) {
   return buildSampleProject((draft) => {
     const scopeCode = ensureScope(draft, { name: 'Framing' });
     const groupId = addGroup(draft, { name: 'Exterior walls' });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { ActionMenu } from '../../../components/ActionMenu';
-import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
@@ -76,11 +75,11 @@ export function CheckpointsScreen() {
             {POLICY}
           </Text>
           <RowCard>
-            {checkpoints.map((checkpoint, index) => (
+            {checkpoints.map((checkpoint) => (
               <CheckpointRow
                 key={checkpoint.id}
                 checkpoint={checkpoint}
-                trailing={index === 0 && <Badge label="Latest" tone="info" />}
+
                 onPress={() => setSelected(checkpoint)}
               />
             ))}

@@ -3,7 +3,6 @@ import { useToast } from '../../../components/useToast';
 import { TRASH_RETENTION_DAYS } from '../../../constants/limits';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useProjectState, useProjectStore } from '../../../contexts/useProject';
-import { formatRelativeDate } from '../../../lib/formatDate';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { restoreProject } from '../../../store/project/commands';
 import { purgeProject } from '../../../store/trash/purge';
@@ -11,10 +10,10 @@ import { listDeletedSummaries } from '../../../store/trash/selectors';
 import { RowThumbnail } from '../components/RowThumbnail';
 import { TrashList } from '../components/TrashList';
 
-function describeSummary({ name, sheetCount, coverSheet, deletedAt }) {
+function describeSummary({ name, sheetCount, coverSheet }) {
   return {
     title: name,
-    detail: `${formatCount(sheetCount, 'sheet')} · Deleted ${formatRelativeDate(deletedAt)}`,
+    detail: formatCount(sheetCount, 'sheet'),
     leading: <RowThumbnail sheet={coverSheet} icon="folder-outline" />,
   };
 }

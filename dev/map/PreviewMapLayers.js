@@ -7,6 +7,7 @@ const PALETTES = {
   satellite: { ground: '#3F5140', minorLine: '#4C5E4B', majorLine: '#707A6A' },
 };
 const MINOR_LINES_PER_MAJOR = 4;
+const LABEL_CHARACTER_WIDTH = 6;
 const IMAGE_SIZE = 1000;
 
 function toPathData(points, isClosed) {
@@ -81,19 +82,18 @@ export function SceneLayer({ scene: { shapes, markers, labels }, toScreen }) {
       })}
       {labels.map(({ point, text, color }, index) => {
         const [x, y] = toScreen(point);
-        const textProps = {
-          x,
-          y: y - 14,
-          fontSize: 13,
-          fontFamily: FONTS.medium,
-          textAnchor: 'middle',
-        };
+        const width = (text.length + 2) * LABEL_CHARACTER_WIDTH;
         return (
           <G key={index}>
-            <Text {...textProps} stroke="white" strokeWidth={4} strokeLinejoin="round">
-              {text}
-            </Text>
-            <Text {...textProps} fill={color}>
+            <Rect x={x - width / 2} y={y - 32} width={width} height={22} rx={4} fill={color} />
+            <Text
+              x={x}
+              y={y - 17}
+              fontSize={12}
+              fontFamily={FONTS.medium}
+              textAnchor="middle"
+              fill="white"
+            >
               {text}
             </Text>
           </G>

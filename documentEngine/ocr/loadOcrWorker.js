@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 import { AppError } from '../../lib/AppError';
-import { readFileBlob } from '../files';
+import { encodeBlobAsBase64, readFileBlob } from '../files';
 
 let workerPromise = null;
 
@@ -16,7 +16,8 @@ async function startWorker(archiveUri) {
   const workerPath = URL.createObjectURL(
     new Blob([core, '\n', script], { type: 'text/javascript' }),
   );
-  const modelUrl = URL.createObjectURL(new Blob([model]));
+  // Under a file: page, a nested worker cannot fetch its parent's blob: URLs.
+  const modelUrl = `data:application/gzip;base64,${encodeBlobAsBase64(new Blob([model]))}`;
   try {
     const worker = await new Promise((resolve, reject) => {
       createWorker('eng', OEM.LSTM_ONLY, {
@@ -36,7 +37,6 @@ async function startWorker(archiveUri) {
     return worker;
   } finally {
     URL.revokeObjectURL(workerPath);
-    URL.revokeObjectURL(modelUrl);
   }
 }
 

@@ -81,6 +81,28 @@ function mergeRepeats(candidates) {
   }));
 }
 
+function isMoreExact(candidate, town) {
+  const toKey = (text = '') => `${text.toUpperCase().replace(/[,.]/g, '')} `;
+  const isInTown = toKey(candidate.locality).startsWith(toKey(town.locality));
+  return isInTown && !candidate.isLikelyOffice && candidate.text.length > town.text.length;
+}
+
+/** A town adds nothing beside an address in that town, which takes its score if that is higher. */
+function mergeTowns(candidates) {
+  const towns = candidates.filter(({ kind }) => kind === 'town');
+  return candidates
+    .filter(
+      (candidate) =>
+        candidate.kind !== 'town' || !candidates.some((other) => isMoreExact(other, candidate)),
+    )
+    .map((candidate) => {
+      const townScores = towns
+        .filter((town) => isMoreExact(candidate, town))
+        .map(({ score }) => score);
+      return { ...candidate, score: Math.max(candidate.score, ...townScores) };
+    });
+}
+
 function listGridNotes(lines) {
   return lines
     .filter(({ text }) => GRID_NOTE.test(text))
@@ -106,15 +128,12 @@ function limitEachKind(candidates) {
  */
 export function findLocationCandidates(pages) {
   const pagesOfLines = pages.slice(0, MAX_PAGE_COUNT).map(toLines);
-  const candidates = sortByScore(
-    mergeRepeats(
-      pagesOfLines.flatMap((lines, pageIndex) =>
-        [...readAddresses(lines), ...readCoordinates(lines)].map((finding) =>
-          toCandidate(lines, finding, pageIndex + 1),
-        ),
-      ),
+  const findings = pagesOfLines.flatMap((lines, pageIndex) =>
+    [...readAddresses(lines), ...readCoordinates(lines)].map((finding) =>
+      toCandidate(lines, finding, pageIndex + 1),
     ),
   );
+  const candidates = sortByScore(mergeTowns(mergeRepeats(findings)));
   const site = candidates.find(({ locality, isLikelyOffice }) => locality && !isLikelyOffice);
 
   return limitEachKind(candidates).map((candidate) => {

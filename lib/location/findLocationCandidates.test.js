@@ -63,6 +63,15 @@ describe('addresses', () => {
     ]);
   });
 
+  test('lists an address in place of its own town', () => {
+    const page = [
+      ...buildBlock(['LOCATION', 'SPRINGFIELD, IL']),
+      ...buildBlock([...SITE_LINES, '(217) 555-0100'], 900),
+    ];
+
+    expect(findLocationCandidates([page]).map(({ kind }) => kind)).toEqual(['address']);
+  });
+
   test('ranks a labelled site above an unlabelled address', () => {
     const page = [
       ...buildBlock(['40 EXAMPLE AVE', 'PEORIA, IL 61602']),
@@ -143,6 +152,7 @@ test.each([
   `S 10°05'00" W 88.1250'`,
   '20 FT ACCESS ROAD',
   'RIM 82.50 INV 76.25',
+  'PROTECT CURBS, ROADWAYS, OR',
   'LAT 95.12345 LONG 10.12345',
   'N 5000.00 E 5000.00',
 ])('finds nothing in "%s"', (text) => {

@@ -27,6 +27,8 @@ const STATE_AND_ZIP_CODE = new RegExp(
 const STATE_AT_END = new RegExp(String.raw`[a-z], ?(${STATE_PATTERN})\.?$`, 'i');
 const TOWN_AT_END =
   /(?:^|[,:\d•|] ?| - |\b(?:IN|OF|AT) )([A-Z][A-Z.'’-]*(?: [A-Z][A-Z.'’-]*){0,3})$/i;
+/** A wrapped note can end in these: "CURBS, ROADWAYS, OR". */
+const WORD_LIKE_STATE = /^(OR|IN)$/i;
 const MUNICIPALITY =
   /\b(?:CITY(?: AND COUNTY)?|TOWN|VILLAGE|BOROUGH|TOWNSHIP) OF ((?:(?:ST|MT|FT)\. )?[A-Z][A-Z'’ -]+)/i;
 const WORDS_AFTER_TOWN =
@@ -71,7 +73,12 @@ function readTownLine(lines, line) {
     .trim()
     .match(TOWN_AT_END)?.[1]
     .replace(/^.* OF /i, '');
-  if (!town) return null;
+  const isSentenceBreak =
+    !zipCode &&
+    !foundOnLine &&
+    WORD_LIKE_STATE.test(state) &&
+    textBefore.replace(/^.*: ?/, '') !== town;
+  if (!town || isSentenceBreak) return null;
 
   const locality = `${town}, ${state}${zipCode ? ` ${zipCode}` : ''}`;
   const fields = { locality, stateName: getStateName(state) };

@@ -12,6 +12,7 @@ import {
   SymbolLayer,
 } from '@rnmapbox/maps';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { lightTheme } from '../../constants/theme';
 import { toFeatureCollection } from './toFeatureCollection';
 
 const FILL = { flex: 1 };
@@ -31,7 +32,7 @@ const LAYER_STYLES = {
   label: {
     textField: ['get', 'text'],
     textSize: 13,
-    textColor: COLOR,
+    textColor: lightTheme.colors.text,
     textHaloColor: 'white',
     textHaloWidth: 2,
     textOffset: [0, -1.3],

@@ -31,9 +31,7 @@ export function toFeatureCollection({ shapes, markers, labels }) {
       ...markers.map(({ point, color }) =>
         createFeature('Point', point, { role: 'marker', color }),
       ),
-      ...labels.map(({ point, text, color }) =>
-        createFeature('Point', point, { role: 'label', text, color }),
-      ),
+      ...labels.map(({ point, text }) => createFeature('Point', point, { role: 'label', text })),
     ],
   };
 }

@@ -12,8 +12,8 @@ import {
   tapButton,
   test,
 } from './support/app';
-import { tapCanvas } from './support/canvas';
-import { enterMapPoint, goToCoordinates, tapMap } from './support/map';
+import { sendTouches, tapCanvas } from './support/canvas';
+import { enterMapPoint, getMapPoint, goToCoordinates, tapMap } from './support/map';
 
 const PAGE_SIZE = [1224, 792];
 
@@ -115,4 +115,31 @@ test('a candidate becomes a pin only on Confirm, with its corrected text', async
   expect(await readRecords(page, 'locationPins')).toMatchObject([
     { lat: 39.79838, lng: -89.65403, sourcePage: 1 },
   ]);
+});
+
+test('a vertex follows a drag after the map has panned', async ({ page }) => {
+  const dragMap = async (...offsets) =>
+    sendTouches(
+      page,
+      await Promise.all(offsets.map(async (offset) => [await getMapPoint(page, offset)])),
+    );
+  await openMap(page, buildProject());
+  await tapButton(page, 'Line');
+  await goToCoordinates(page, '0, 30');
+  await tapMap(page);
+  await dragMap([0, 100], [-30, 100], [-60, 100], [-90, 100]);
+  await tapMap(page);
+  await expect(page.getByRole('button', { name: 'Done' })).toBeEnabled();
+
+  await dragMap([0, 0], [0, -30], [0, -60], [0, -100]);
+  await tapButton(page, 'Done');
+
+  // At zoom 17, 100 points north of the equator is 360° × 100 / (512 × 2¹⁷).
+  const [
+    {
+      coords: [start, end],
+    },
+  ] = await readRecords(page, 'mapMeasures');
+  expect(end[0]).toBeGreaterThan(start[0]);
+  expect(end[1] - start[1]).toBeCloseTo(0.000536, 4);
 });

@@ -30,7 +30,7 @@ function EditButtons({ name, onRename, onDelete }) {
     <>
       <IconButton
         isOutlined
-        icon="pencil-outline"
+        icon="create-outline"
         label="Rename"
         color="text"
         onPress={() => setIsRenaming(true)}
@@ -74,7 +74,7 @@ export function MeasurePanel({ measure, drawing, canEditShape, onClose }) {
     <Panel
       caption={name}
       title={formatMapValue({ kind, valueFt: computeMapValue(kind, drawing.shape.coords) }, units)}
-      note={canEditShape && 'Hold and drag a point to move it, or a small one to add one.'}
+      note={canEditShape && 'Hold and drag any point to reshape it.'}
       onClose={onClose}
     >
       <Row>

@@ -5,15 +5,12 @@ import { DiscardGuard } from '../../../components/DiscardGuard';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { Fill } from '../../../components/Stack';
-import { DrawingBar } from '../../../components/takeoff/DrawingBar';
 import { ToolBar } from '../../../components/ToolBar';
 import { useProject, useProjectStore } from '../../../contexts/useProject';
-import { useSetting } from '../../../contexts/useSettings';
 import { useIsWideLayout, useStyles } from '../../../contexts/useTheme';
-import { formatMapValue } from '../../../lib/geodesy/formatMapValue';
-import { computeMapValue } from '../../../lib/geodesy/mapMeasure';
 import { getMapFocus } from '../../../store/map/getMapFocus';
 import { listLocationPins, listMapMeasures, listPlacedSheets } from '../../../store/map/selectors';
+import { DraftBar } from '../components/DraftBar';
 import { SavedList } from '../components/SavedList';
 import {
   MeasurePanel,
@@ -29,15 +26,10 @@ const DRAWING_TOOLS = [
   { id: 'line', label: 'Line', icon: 'length' },
   { id: 'polygon', label: 'Area', icon: 'area' },
 ];
-const DRAWING_HINTS = {
-  line: 'Tap the map along the line',
-  polygon: 'Tap each corner of the area',
-};
 
 function MapWorkspace({ navigation, initialId }) {
   const styles = useStyles(createStyles);
   const store = useProjectStore();
-  const units = useSetting('units');
   const isWide = useIsWideLayout();
   const isMapReady = useMapStatus() === 'ready';
   const projectName = useProject((project) => project.info.name);
@@ -51,7 +43,7 @@ function MapWorkspace({ navigation, initialId }) {
     ({ placement }) => placement.id === selectedId,
   );
   const drawing = useMapDrawing(measure);
-  const { draftKind, shape } = drawing;
+  const { draftKind } = drawing;
   const isListInline = isWide || !isMapReady;
 
   function select(id) {
@@ -104,17 +96,7 @@ function MapWorkspace({ navigation, initialId }) {
   const panel = (
     <>
       {draftKind && (
-        <DrawingBar
-          caption={DRAWING_HINTS[draftKind]}
-          quantityText={formatMapValue(
-            { kind: draftKind, valueFt: computeMapValue(draftKind, shape.coords) },
-            units,
-          )}
-          canUndo={drawing.canUndo}
-          canFinish={drawing.canFinish}
-          onUndo={drawing.undo}
-          onDone={() => select(drawing.closeDraft().mapMeasureId)}
-        />
+        <DraftBar drawing={drawing} onDone={() => select(drawing.closeDraft().mapMeasureId)} />
       )}
       {measure && (
         <MeasurePanel

@@ -26,3 +26,21 @@ export async function enterMapPoint(page, text) {
   await tapButton(page, 'Use coordinates');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
+
+/** Returns the services that scanPlan takes. Each call runs in the page, without its options. */
+export function createPageServices(page) {
+  const forwardCall =
+    (serviceName, methodName) =>
+    (...args) =>
+      page.evaluate(
+        ([service, method, values]) => globalThis.tallyrod.services[service][method](...values),
+        [serviceName, methodName, args.slice(0, -1)],
+      );
+  return {
+    sheetDocuments: {
+      request: forwardCall('sheetDocuments', 'request'),
+      getTextItems: forwardCall('sheetDocuments', 'getTextItems'),
+    },
+    textRecognizer: { recognizeText: forwardCall('textRecognizer', 'recognizeText') },
+  };
+}

@@ -28,18 +28,15 @@ export async function createTypesetter(output) {
     return (measuringContext.measureText(text).width * size) / RASTER_FONT_SIZE;
   }
 
-  /** Returns the lines of text, broken at spaces, or inside a word that is wider than maxWidth. */
-  function wrapText(text, size, maxWidth) {
-    const doesFit = (line) => measureText(line.trimEnd(), size) <= maxWidth;
-    return text.split(/\r?\n/).flatMap((paragraph) => {
-      const words = paragraph.replace(/\s/g, ' ').match(/\S+ */g) ?? [];
-      const lines = [''];
-      for (const token of words.flatMap((word) => (doesFit(word) ? word : Array.from(word)))) {
-        if (doesFit(lines.at(-1) + token)) lines[lines.length - 1] += token;
-        else lines.push(token);
-      }
-      return lines.map((line) => line.trimEnd());
-    });
+  /** Returns text as one line, shortened with an ellipsis when it is wider than maxWidth. */
+  function truncateText(text, size, maxWidth) {
+    const characters = Array.from(text.replace(/\s+/g, ' '));
+    let line = characters.join('');
+    while (characters.length > 0 && measureText(line, size) > maxWidth) {
+      characters.pop();
+      line = `${characters.join('').trimEnd()}…`;
+    }
+    return line;
   }
 
   async function rasterizeText(text, { red, green, blue }) {
@@ -63,5 +60,5 @@ export async function createTypesetter(output) {
     page.drawImage(image, { x, y: y - DESCENT * size, ...image.scale(size / RASTER_FONT_SIZE) });
   }
 
-  return { measureText, wrapText, drawText };
+  return { measureText, truncateText, drawText };
 }

@@ -39,8 +39,7 @@ export async function drawLegend({ page, sizeFactor, typesetter, bottom }, legen
     [left, baseline],
     { maxWidth, fontSize = FONT_SIZE, color = TEXT_COLOR },
   ) {
-    const [firstLine, ...cutLines] = typesetter.wrapText(text, fontSize, maxWidth);
-    const line = cutLines.length > 0 ? `${firstLine}…` : firstLine;
+    const line = typesetter.truncateText(text, fontSize, maxWidth);
     return typesetter.drawText(page, line, {
       ...toPage(left, baseline),
       size: fontSize * sizeFactor,

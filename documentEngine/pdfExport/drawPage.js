@@ -16,7 +16,7 @@ import { tracePath } from './paths';
 /** PDF readers refuse pages over 200 inches (14,400 points). This leaves room for a legend. */
 const MAX_DRAWING_SIZE = [14_400, 12_000];
 /** Markups have their nominal size on a sheet whose shorter side is this many points. */
-const NOMINAL_SHEET_SIZE = 1200;
+const NOMINAL_SHEET_SIZE = 1500;
 /** Keeps labels legible on small pages, and markups modest on a roll plot as tall as many sheets. */
 const SIZE_FACTOR_RANGE = [0.6, 2.5];
 

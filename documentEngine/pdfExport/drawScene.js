@@ -15,6 +15,7 @@ import {
   setStrokingColor,
   stroke,
 } from 'pdf-lib';
+import { LINE_HEIGHT } from '../../lib/takeoff/wrapText';
 import { parseHexColor, tracePath } from './paths';
 
 // Sizes are those of the canvas in screen points. sizeFactor converts them to PDF points.
@@ -22,7 +23,10 @@ const STROKE_WIDTH = 2;
 const DASH_PATTERN = [8, 6];
 const FILL_OPACITY = 0.22;
 const MARKER_RADIUS = 7;
-const LABEL = { fontSize: 10, lineHeight: 13, paddingX: 5, paddingY: 2.5, maxWidth: 220 };
+const LABEL_FONT_SIZE = 13;
+const LABEL_PADDING = 6;
+/** The distance from the middle of a label down to its baseline, in font sizes. */
+const BASELINE_DROP = 0.35;
 const WHITE = rgb(1, 1, 1);
 
 function createRegularPolygon(sideCount, radius, startTurns = 0) {
@@ -102,25 +106,23 @@ function fitSpan(center, length, minimum, maximum) {
   return Math.max(minimum, Math.min(center - length / 2, maximum - length));
 }
 
-async function drawLabel({ page, toPage, sizeFactor, typesetter, bottom }, label) {
-  const [size, lineHeight, paddingX, paddingY, maxWidth] = [
-    LABEL.fontSize,
-    LABEL.lineHeight,
-    LABEL.paddingX,
-    LABEL.paddingY,
-    LABEL.maxWidth,
-  ].map((value) => value * sizeFactor);
-  const lines = typesetter.wrapText(label.text, size, maxWidth);
-  const width = Math.max(...lines.map((line) => typesetter.measureText(line, size))) + 2 * paddingX;
-  const height = lines.length * lineHeight + 2 * paddingY;
+/** A label is one line. The scene has already wrapped a note into one label for each line. */
+function drawLabel({ page, toPage, sizeFactor, typesetter, bottom }, label) {
+  const text = label.text.replace(/\s+/g, ' ');
+  const [size, padding, height] = [LABEL_FONT_SIZE, LABEL_PADDING, LINE_HEIGHT].map(
+    (value) => value * sizeFactor,
+  );
+  const width = typesetter.measureText(text, size) + 2 * padding;
   const [centerX, centerY] = toPage(label.point);
   const x = fitSpan(centerX, width, 0, page.getWidth());
   const y = fitSpan(centerY - (label.offsetY ?? 0) * sizeFactor, height, bottom, page.getHeight());
   page.drawRectangle({ x, y, width, height, color: parseHexColor(label.color) });
-  for (const [index, line] of lines.entries()) {
-    const baseline = y + height - paddingY - size - index * lineHeight;
-    await typesetter.drawText(page, line, { x: x + paddingX, y: baseline, size, color: WHITE });
-  }
+  return typesetter.drawText(page, text, {
+    x: x + padding,
+    y: y + height / 2 - BASELINE_DROP * size,
+    size,
+    color: WHITE,
+  });
 }
 
 /**

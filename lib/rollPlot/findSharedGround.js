@@ -1,13 +1,10 @@
-import polygonClipping from 'polygon-clipping';
 import { transformPoint } from '../geometry/affine';
+import { intersectPolygons } from '../geometry/clipPolygons';
 import { computeBoundingBox, computeDistance, doBoxesIntersect } from '../geometry/points';
-import {
-  computeMultiPolygonArea,
-  computePolygonPerimeter,
-  subtractCutouts,
-} from '../geometry/polygon';
+import { subtractCutouts } from '../geometry/polygon';
 import { computeDistanceToSegment, projectOntoSegment } from '../geometry/segments';
 import { getOutlinePoints } from '../takeoff/quantities';
+import { computeMeanWidth } from './computeMeanWidth';
 
 /** How far apart two tracings of one thing can be, after a join and two placements by finger. */
 const TOLERANCE_PX = 4;
@@ -41,13 +38,9 @@ function doAreasOverlap(first, second) {
   const [firstPolygons, secondPolygons] = [first, second].map(({ points, cutouts }) =>
     subtractCutouts(points, cutouts),
   );
-  return polygonClipping
-    .intersection(firstPolygons, secondPolygons)
-    .some(
-      (rings) =>
-        (2 * computeMultiPolygonArea([rings])) / computePolygonPerimeter(rings[0]) >
-        TOLERANCE_PX / 2,
-    );
+  return intersectPolygons(firstPolygons, secondPolygons).some(
+    (rings) => computeMeanWidth(rings) > TOLERANCE_PX / 2,
+  );
 }
 
 function doCountsOverlap(first, second) {

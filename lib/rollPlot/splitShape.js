@@ -1,6 +1,6 @@
-import polygonClipping from 'polygon-clipping';
 import { AppError } from '../AppError';
 import { transformPoint } from '../geometry/affine';
+import { intersectPolygons, subtractPolygons } from '../geometry/clipPolygons';
 import {
   computeBoundingBox,
   computeDistance,
@@ -8,20 +8,15 @@ import {
   interpolatePoint,
   removeRepeatedPoints,
 } from '../geometry/points';
-import {
-  computeMultiPolygonArea,
-  isPointInPolygon,
-  isSimplePolygon,
-  normalizeRing,
-} from '../geometry/polygon';
+import { isPointInPolygon, isSimplePolygon, normalizeRing } from '../geometry/polygon';
 import { findSegmentIntersection } from '../geometry/segments';
 import { getLabelPoint } from '../takeoff/getLabelPoint';
+import { computeMeanWidth } from './computeMeanWidth';
 import { listEdges } from './layout';
 import { computeDistanceToRing, sortLayersByDistance } from './listNearestLayers';
 
-/** Shorter pieces and smaller areas are rounding noise along a join. */
+/** Shorter or narrower pieces are rounding noise along a join. */
 const MIN_PIECE_LENGTH_PX = 0.01;
-const MIN_PIECE_AREA_PX = 0.5;
 
 function createOffSheetError() {
   return new AppError('shapeOffSheets', 'part of the shape is on no layer of the roll plot');
@@ -92,7 +87,7 @@ function computeCutLength(partRing, drawnRing) {
 }
 
 function isSignificant(rings) {
-  return computeMultiPolygonArea([rings]) >= MIN_PIECE_AREA_PX;
+  return computeMeanWidth(rings) >= MIN_PIECE_LENGTH_PX;
 }
 
 /** Gives each of layers in turn what getRegion(layer) covers of polygons. Returns the rest too. */
@@ -100,10 +95,10 @@ function distributePolygons(polygons, layers, getRegion) {
   const pieces = [];
   let remainder = polygons;
   for (const layer of layers) {
-    const region = [getRegion(layer)];
-    for (const rings of polygonClipping.intersection(remainder, region).filter(isSignificant))
+    const region = [[getRegion(layer)]];
+    for (const rings of intersectPolygons(remainder, region).filter(isSignificant))
       pieces.push({ layer, rings });
-    remainder = polygonClipping.difference(remainder, region).filter(isSignificant);
+    remainder = subtractPolygons(remainder, region).filter(isSignificant);
   }
   return { pieces, remainder };
 }
@@ -127,12 +122,9 @@ function splitPolygon(layers, points) {
     pieces.push(...gapPieces);
   }
   if (pieces.length === 0) throw createOffSheetError();
-  return layers.flatMap((layer) => {
-    const polygons = pieces.filter((piece) => piece.layer === layer).map(({ rings }) => rings);
-    return polygonClipping.union(polygons).map((rings) => {
-      const [outerRing, ...cutouts] = rings.map(normalizeRing);
-      return { layer, points: outerRing, cutouts, cutLength: computeCutLength(outerRing, points) };
-    });
+  return pieces.map(({ layer, rings }) => {
+    const [outerRing, ...cutouts] = rings.map(normalizeRing);
+    return { layer, points: outerRing, cutouts, cutLength: computeCutLength(outerRing, points) };
   });
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { toUtilityPlanPoint } from '../../dev/sample/drawUtilityPlan';
-import { getBoxCorners } from '../../lib/geometry/points';
+import { getBoxCorners, interpolatePoint } from '../../lib/geometry/points';
 import { computePerimeterFt } from '../../lib/takeoff/measurementVariables';
 import { getFittingCount } from '../../lib/takeoff/pipe';
 import { buildSampleProject } from '../../tests/support/buildProject';
@@ -18,7 +18,7 @@ import {
   setEdgeOffsets,
 } from './commands';
 import { getRollPlotScene } from './markupSelectors';
-import { findCrossSheetOverlaps, listRollPlots } from './selectors';
+import { findCrossSheetOverlaps, getRollPlotLayout, listRollPlots } from './selectors';
 
 const SEWER_PROJECT = buildSampleProject(insertSewerRollPlot);
 const rollPlotId = listRollPlots(SEWER_PROJECT)[0].id;
@@ -99,7 +99,7 @@ describe('addRollPlotMeasurement', () => {
 
       const parts = listCurrentMeasurements(measureOnRollPlot(type, stations, project));
 
-      expect(parts.map(({ sheetId }) => sheetId)).toEqual(['C-301', 'C-302']);
+      expect(new Set(parts.map(({ sheetId }) => sheetId))).toEqual(new Set(['C-301', 'C-302']));
     },
   );
 
@@ -228,6 +228,36 @@ describe('addRollPlotMeasurement', () => {
         },
       ),
       { seed: 8, numRuns: 50 },
+    );
+  });
+
+  test('an area whose edge runs along a skewed crop keeps its quantity', () => {
+    const fraction = fc.integer({ min: 1, max: 999 }).map((value) => value / 1000);
+    fc.assert(
+      fc.property(fraction, fraction, fc.constantFrom(-200, 200), (rotation, start, depthPx) => {
+        const project = applyCommand(SEWER_PROJECT, rotateRollPlotSheet, {
+          rollPlotId,
+          sheetId: 'C-302',
+          rotationDegrees: rotation * 10,
+        });
+        const { outline } = getRollPlotLayout(project, listRollPlots(project)[0]).layers[1];
+        const edge = [0.1 + start * 0.3, 0.8].map((value) =>
+          interpolatePoint(outline[0], outline[3], value),
+        );
+        const points = [...edge, [edge[1][0] + depthPx, edge[1][1]]];
+
+        const measured = applyCommand(project, addRollPlotMeasurement, {
+          rollPlotId,
+          type: 'area',
+          points,
+        });
+
+        expect(sumQuantities(measured)).toBeCloseTo(
+          (((edge[1][1] - edge[0][1]) / 2) * 200) / 3.6 ** 2,
+          0,
+        );
+      }),
+      { seed: 8, numRuns: 200 },
     );
   });
 

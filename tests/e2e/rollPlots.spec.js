@@ -73,6 +73,18 @@ test('dragging a sheet sets its edge offsets', async ({ page }) => {
     .toMatchObject({ offsetX: expect.closeTo(-600, -2), offsetY: expect.closeTo(400, -2) });
 });
 
+test('a tap on the position strip moves the view to that sheet', async ({ page }) => {
+  await openSewerSheets(page, 'RollPlot');
+  await zoomCanvasTo(page, [0, 0, 500, 500]);
+  const strip = page.getByRole('slider', { name: 'Position on the roll plot' });
+  await expect(strip).toHaveAttribute('aria-valuetext', 'C-301');
+  const { width, height } = await strip.boundingBox();
+
+  await strip.tap({ position: { x: width * 0.65, y: height / 2 } });
+
+  await expect(strip).toHaveAttribute('aria-valuetext', 'C-302');
+});
+
 test('dragging a row reorders the sheets', async ({ page }) => {
   await openSewerSheets(page, 'RollPlotOrder');
   const handle = page.getByTestId('dragHandle-C-301');

@@ -1,5 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { Banner } from '../../../components/Banner';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
@@ -14,7 +15,6 @@ import { listTappedMeasurements } from '../../../lib/takeoff/measurementIndex';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { getRollPlotScene, listRollPlotMarkups } from '../../../store/rollPlots/markupSelectors';
 import { findRollPlotOverlaps } from '../../../store/rollPlots/selectors';
-import { DiscardGuard } from '../components/DiscardGuard';
 import { LayoutNotice } from '../components/LayoutNotice';
 import { MeasureBar } from '../components/MeasureBar';
 import { MeasurementSummary } from '../components/MeasurementSummary';

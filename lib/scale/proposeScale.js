@@ -1,4 +1,4 @@
-import { computeDistance } from '../geometry/points';
+import { computeDistance, interpolatePoint } from '../geometry/points';
 import {
   checkScale,
   findConsensus,
@@ -15,10 +15,6 @@ const SAME_SCALE_TOLERANCE = 0.03;
 
 export function isSameScale(first, second) {
   return computeRelativeDifference(first, second) <= SAME_SCALE_TOLERANCE;
-}
-
-function getBoxCenter([minX, minY, maxX, maxY]) {
-  return [(minX + maxX) / 2, (minY + maxY) / 2];
 }
 
 function findViewAt({ views }, point) {
@@ -109,7 +105,8 @@ export function listScaleOffers(analysis) {
  * none of them covers. When the scale changes, a covering region takes its proposal's scale.
  */
 export function mergeRegions(sheet, proposals, scaleFtPerPx) {
-  const findOwnRegion = ({ box }) => findScaleRegion(sheet, getBoxCenter(box));
+  const findOwnRegion = ({ box }) =>
+    findScaleRegion(sheet, interpolatePoint(box.slice(0, 2), box.slice(2), 0.5));
   const isScaleKept = isSameScale(scaleFtPerPx, sheet.scaleFtPerPx ?? scaleFtPerPx);
   const ownRegions = sheet.scaleRegions.map((region) => {
     const proposal = proposals.find((other) => findOwnRegion(other) === region);

@@ -1,9 +1,14 @@
 import Flatbush from 'flatbush';
 
-/** Shorter segments go in a second layer, so that stipple and lettering cannot crowd out walls. */
-export const MIN_MAJOR_LENGTH_PX = 8;
-const MIN_MINOR_LENGTH_PX = 0.5;
-const NODE_SIZE = 4;
+/**
+ * Segments are indexed in three layers that are searched separately, so that diagonal hatching,
+ * stipple and lettering cannot crowd walls and grid lines out of a query's nearest segments.
+ */
+export const LAYERS = { orthogonal: 0, diagonal: 1, short: 2 };
+export const MAX_SHORT_LENGTH_PX = 8;
+const MIN_LENGTH_PX = 0.5;
+const MAX_ORTHOGONAL_DRIFT_PX = 1;
+const NODE_SIZE = 8;
 
 /** Returns a Flatbush of the bounding boxes of the segments in coordinates, which is not empty. */
 export function buildSegmentTree(coordinates) {
@@ -33,24 +38,28 @@ function buildLayer(segments, segmentIndexes) {
   return { coordinates, curveFlags, tree: buildSegmentTree(coordinates) };
 }
 
+function getLayerIndex(width, height) {
+  if (Math.hypot(width, height) < MAX_SHORT_LENGTH_PX) return LAYERS.short;
+  return Math.min(width, height) <= MAX_ORTHOGONAL_DRIFT_PX ? LAYERS.orthogonal : LAYERS.diagonal;
+}
+
 /**
- * Returns the snap index of segments ({ coordinates, curveFlags }, see readSegments): an array of
- * up to two layers { coordinates, curveFlags, tree }, without duplicate or vanishing segments.
+ * Returns the snap index of segments ({ coordinates, curveFlags }, see readSegments), without
+ * duplicates: for each of LAYERS, { coordinates, curveFlags, tree }, or nothing when it is empty.
  */
 export function buildSnapIndex(segments) {
-  const majorIndexes = [];
-  const minorIndexes = [];
+  const indexesByLayer = Object.values(LAYERS).map(() => []);
   const segmentKeys = new Set();
   for (let index = 0; index < segments.curveFlags.length; index += 1) {
     const [startX, startY, endX, endY] = segments.coordinates.subarray(index * 4, index * 4 + 4);
-    const lengthPx = Math.hypot(endX - startX, endY - startY);
-    if (!Number.isFinite(lengthPx) || lengthPx < MIN_MINOR_LENGTH_PX) continue;
+    const [width, height] = [Math.abs(endX - startX), Math.abs(endY - startY)];
+    if (!Number.isFinite(width + height) || Math.hypot(width, height) < MIN_LENGTH_PX) continue;
     const key = [`${startX},${startY}`, `${endX},${endY}`].sort().join();
     if (segmentKeys.has(key)) continue;
     segmentKeys.add(key);
-    (lengthPx >= MIN_MAJOR_LENGTH_PX ? majorIndexes : minorIndexes).push(index);
+    indexesByLayer[getLayerIndex(width, height)].push(index);
   }
-  return [majorIndexes, minorIndexes]
-    .filter((indexes) => indexes.length > 0)
-    .map((indexes) => buildLayer(segments, indexes));
+  return indexesByLayer.map((indexes) =>
+    indexes.length > 0 ? buildLayer(segments, indexes) : null,
+  );
 }

@@ -1,9 +1,9 @@
 import { computeDistance, interpolatePoint } from '../geometry/points';
 import { projectOntoSegment } from '../geometry/segments';
-import { MIN_MAJOR_LENGTH_PX } from './buildSnapIndex';
+import { LAYERS, MAX_SHORT_LENGTH_PX } from './buildSnapIndex';
 
 /** The nearest segments taken from each layer. The limits bound a query's cost on any sheet. */
-const MAX_SEGMENT_COUNTS = [12, 4];
+const MAX_SEGMENT_COUNTS = [8, 6, 4];
 /**
  * A candidate costs its distance, in tolerances, plus its penalty; the cheapest wins. A junction
  * has no penalty: a dimension line overshoots its tick, which must beat the free ends around it.
@@ -113,9 +113,9 @@ export function findDrawingSnap(snapIndex, point, tolerancePx) {
   }
 
   snapIndex.forEach((layer, layerIndex) => {
-    // Zoomed out, short segments are specks, and matter only where there is nothing else.
-    if (bestSnap && getSizePenalty(MIN_MAJOR_LENGTH_PX) > 0) return;
-    const radiusPx = Math.min(1, bestCost) * tolerancePx;
+    const minPenalty = layerIndex === LAYERS.short ? getSizePenalty(MAX_SHORT_LENGTH_PX) : 0;
+    const radiusPx = Math.min(1, bestCost - minPenalty) * tolerancePx;
+    if (!layer || radiusPx <= 0) return;
     for (const index of listNearestIndexes(layer, point, MAX_SEGMENT_COUNTS[layerIndex], radiusPx))
       considerSegment(readSegment(layer, index));
   });

@@ -53,6 +53,17 @@ test('stipple does not hide a wall’s corner', () => {
   expect(snapTo([WALL, [200, 0, 200, 80], ...stipple], [195, 4])).toEqual(['endpoint', 200, 0]);
 });
 
+test('diagonal hatching does not hide a wall’s corner', () => {
+  const hatching = Array.from({ length: 30 }, (_, index) => [
+    150 + index / 5,
+    55,
+    250 + index / 5,
+    -45,
+  ]);
+
+  expect(snapTo([WALL, [200, 0, 200, 80], ...hatching], [199, 2])).toEqual(['endpoint', 200, 0]);
+});
+
 test('the joints between the chords of a curve are not end points', () => {
   expect(
     snapTo(

@@ -6,7 +6,9 @@ const CHUNK_BYTE_LENGTH = 48 * 1024;
 
 /** Calls emitChunk with each { layerIndex, field, byteLength, byteOffset, base64 } of snapIndex. */
 export function encodeSnapIndex(snapIndex, emitChunk) {
-  snapIndex.forEach(({ coordinates, curveFlags, tree }, layerIndex) => {
+  snapIndex.forEach((layer, layerIndex) => {
+    if (!layer) return;
+    const { coordinates, curveFlags, tree } = layer;
     const buffers = {
       coordinates: coordinates.buffer,
       curveFlags: curveFlags.buffer,

@@ -15,6 +15,10 @@ export function getCostedQuantity(line) {
   return quantity ?? 0;
 }
 
+export function isCostedOnOwnerQuantity(line) {
+  return line.quantityBasis === 'owner' && line.ownerQty !== null;
+}
+
 export function hasRates(line) {
   return Boolean(line.laborRate || line.materialRate || line.equipmentRate || line.subcontractRate);
 }

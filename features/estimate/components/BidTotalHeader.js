@@ -1,12 +1,15 @@
 import { useWindowDimensions, View } from 'react-native';
 import { ColorSwatch } from '../../../components/ColorSwatch';
-import { Row, Stack } from '../../../components/Stack';
+import { Fill, Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/theme';
 import { useMoney } from '../hooks/useMoney';
 
-/** Below this window height the cost bar would leave too little room for the lines. */
+// Below these window heights, each part would leave too little room for the lines.
+const MIN_HEIGHT_FOR_FIGURE = 480;
 const MIN_HEIGHT_FOR_COST_BAR = 640;
+
+const SHORT_HEADER = { paddingRight: SPACING.gutter };
 const HEADER = { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs };
 const BAR = { flexDirection: 'row', gap: 2 };
 const LEGEND = { flexWrap: 'wrap', columnGap: SPACING.gutter, rowGap: 0 };
@@ -59,21 +62,41 @@ function CostBar({ parts }) {
   );
 }
 
-export function BidTotalHeader({ totals }) {
+/** The bid total, with children (the tabs) below it, or beside it in a short window. */
+export function BidTotalHeader({ totals, children }) {
   const { formatAmount } = useMoney();
-  const hasRoomForBar = useWindowDimensions().height >= MIN_HEIGHT_FOR_COST_BAR;
+  const { height } = useWindowDimensions();
+  const label = (
+    <Text variant="caption" color="muted">
+      {totals.alternates.length > 0 ? 'Base bid total' : 'Bid total'}
+    </Text>
+  );
+  const renderTotal = (variant) => (
+    <Text testID="bid-total" variant={variant} isNumeric numberOfLines={1} adjustsFontSizeToFit>
+      {formatAmount(totals.bidTotal)}
+    </Text>
+  );
+
+  if (height < MIN_HEIGHT_FOR_FIGURE) {
+    return (
+      <Row style={SHORT_HEADER}>
+        <Fill>{children}</Fill>
+        {label}
+        {renderTotal('heading')}
+      </Row>
+    );
+  }
   const parts = listCostParts(totals);
   return (
-    <Stack gap="sm" style={HEADER}>
-      <View>
-        <Text variant="caption" color="muted">
-          {totals.alternates.length > 0 ? 'Base bid total' : 'Bid total'}
-        </Text>
-        <Text testID="bid-total" variant="figure" isNumeric numberOfLines={1} adjustsFontSizeToFit>
-          {formatAmount(totals.bidTotal)}
-        </Text>
-      </View>
-      {hasRoomForBar && parts.length > 0 && <CostBar parts={parts} />}
-    </Stack>
+    <>
+      <Stack gap="sm" style={HEADER}>
+        <View>
+          {label}
+          {renderTotal('figure')}
+        </View>
+        {height >= MIN_HEIGHT_FOR_COST_BAR && parts.length > 0 && <CostBar parts={parts} />}
+      </Stack>
+      {children}
+    </>
   );
 }

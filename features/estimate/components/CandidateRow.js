@@ -27,8 +27,7 @@ export function CandidateRow({ candidate, selection }) {
       <Fill>
         <CheckRow
           title={description}
-          subtitle={`${describeEvidence(evidence)}${isReviewed ? '' : ' · Not reviewed'}`}
-          value={formatEvidenceQuantities(evidence, units)}
+          subtitle={`${formatEvidenceQuantities(evidence, units)}${isReviewed ? '' : ' · Not reviewed'}\n${describeEvidence(evidence)}`}
           isChecked={selection.isSelected(candidate)}
           onChange={(isChecked) => selection.setSelected([candidate], isChecked)}
         />

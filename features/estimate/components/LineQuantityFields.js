@@ -3,7 +3,7 @@ import { Text } from '../../../components/Text';
 import { useCommands } from '../../../components/useCommands';
 import { updateLineItem } from '../../../store/estimate/commands';
 import { setTypedQuantity } from '../../../store/estimate/quantityCommands';
-import { Columns, QuantityField } from './fields';
+import { FieldColumns, QuantityField } from './fields';
 
 /** A line's two quantities. With autoFocus, the one that is costed takes the focus. */
 export function LineQuantityFields({ line, autoFocus = false }) {
@@ -11,7 +11,7 @@ export function LineQuantityFields({ line, autoFocus = false }) {
   const isOwnerCosted = line.quantityBasis === 'owner';
   return (
     <Stack gap="xs">
-      <Columns>
+      <FieldColumns>
         <QuantityField
           label="Takeoff quantity"
           value={line.takeoffQty}
@@ -26,7 +26,7 @@ export function LineQuantityFields({ line, autoFocus = false }) {
             runCommand(updateLineItem, { lineItemId: line.id, changes: { ownerQty } })
           }
         />
-      </Columns>
+      </FieldColumns>
       {line.quantityMode === 'takeoff' && (
         <Text variant="caption" color="muted">
           Typing a takeoff quantity stops this line from following its measurements.

@@ -1,14 +1,16 @@
 import { Children, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { NumberField } from '../../../components/AutosaveFields';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Calculator } from '../../../components/calculator/Calculator';
 import { IconButton } from '../../../components/IconButton';
-import { Fill, Row } from '../../../components/Stack';
+import { Fill, Row, Stack } from '../../../components/Stack';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useToast } from '../../../components/useToast';
 import { roundQuantity } from '../../../lib/estimate/lineQuantity';
 import { useMoney } from '../hooks/useMoney';
+
+const MIN_WIDTH_FOR_FIELD_COLUMNS = 350;
 
 export const UNIT_KEYBOARD = { autoCapitalize: 'characters', autoCorrect: false };
 
@@ -21,6 +23,13 @@ export function Columns({ children }) {
       ))}
     </Row>
   );
+}
+
+/** Columns of fields, which stack where a small screen or large text would clip their values. */
+export function FieldColumns({ children }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FIELD_COLUMNS;
+  return isNarrow ? <Stack gap="sm">{children}</Stack> : <Columns>{children}</Columns>;
 }
 
 /** A field's trailing button. onUseResult(quantity) may throw an AppError to reject the result. */

@@ -42,7 +42,7 @@ export function AddTakeoffLinesScreen({ navigation }) {
   const units = useSetting('units');
   const scopes = useProject(listScopes);
   const { tryCommand } = useCommands();
-  const selection = useCandidateSelection();
+  const selection = useCandidateSelection((candidate) => candidate.isReviewed);
   const { candidates, selectedKeys } = selection;
 
   if (candidates.length === 0)

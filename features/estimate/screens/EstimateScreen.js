@@ -92,14 +92,13 @@ export function EstimateScreen({ navigation, route }) {
       }
       headerContent={
         estimate && (
-          <>
-            <BidTotalHeader totals={totals} />
+          <BidTotalHeader totals={totals}>
             <UnderlineTabs
               options={TABS}
               value={tab}
               onChange={afterCommit((value) => navigation.setParams({ tab: value }))}
             />
-          </>
+          </BidTotalHeader>
         )
       }
     >

@@ -7,6 +7,7 @@ import { useProject } from '../../../contexts/useProject';
 import { useSetting } from '../../../contexts/useSettings';
 import { formatLineQuantity, getLineTitle } from '../../../lib/estimate/lineLabels';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
+import { isCostedOnOwnerQuantity } from '../../../lib/pricing/priceLine';
 import { formatNumber } from '../../../lib/units/formatNumber';
 import { getTakeoffStatus } from '../../../store/estimate/evidence';
 import { addLinesFromTakeoffs, refreshQuantities } from '../../../store/estimate/quantityCommands';
@@ -21,8 +22,12 @@ function refreshAndAddLines(draft, { candidateKeys, units }) {
 
 function describeChange({ line, error, isEvidenceGone }) {
   if (error) return `Left as it is. ${getErrorMessage(error)}`;
-  const previousText = `Was ${formatLineQuantity(line.takeoffQty, line.unit)}`;
-  return isEvidenceGone ? `${previousText} · Its measurements are gone` : previousText;
+  const notes = [
+    `Was ${formatLineQuantity(line.takeoffQty, line.unit)}`,
+    isEvidenceGone && 'Its measurements are gone',
+    isCostedOnOwnerQuantity(line) && 'Stays costed on the owner’s quantity',
+  ];
+  return notes.filter(Boolean).join(' · ');
 }
 
 function listItems(quantityChanges, candidates) {
@@ -43,7 +48,7 @@ function listItems(quantityChanges, candidates) {
 export function RefreshQuantitiesScreen({ navigation }) {
   const units = useSetting('units');
   const { quantityChanges } = useProject(getTakeoffStatus);
-  const selection = useCandidateSelection();
+  const selection = useCandidateSelection(() => false);
   const { tryCommand } = useCommands();
   const items = listItems(quantityChanges, selection.candidates);
 

@@ -4,7 +4,7 @@ import { Card, Divider, RowCard } from '../../../../components/Card';
 import { ListRow } from '../../../../components/ListRow';
 import { ScrollBody } from '../../../../components/Screen';
 import { Section } from '../../../../components/Section';
-import { Fill, Row } from '../../../../components/Stack';
+import { Fill, Row, Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { useCommands } from '../../../../components/useCommands';
 import { ValueRow } from '../../../../components/ValueRow';
@@ -17,33 +17,28 @@ import { useMoney } from '../../hooks/useMoney';
 import { PercentField } from '../fields';
 import { IndirectCostSheet } from './IndirectCostSheet';
 
-const PERCENT_COLUMN = { width: 84 };
-const AMOUNT_COLUMN = { minWidth: 96 };
+const PERCENT_COLUMN = { maxWidth: 128 };
+const AMOUNT_COLUMN = { marginLeft: 'auto' };
 
 function MarkupRow({ label, basis, field, estimate, amount }) {
   const { runCommand } = useCommands();
   const { formatAmount } = useMoney();
   return (
-    <Row>
-      <Fill>
-        <Text color="secondary">{label}</Text>
-        <Text variant="caption" color="muted">
-          {basis}
-        </Text>
-      </Fill>
-      <Row style={PERCENT_COLUMN}>
-        <Fill>
+    <Stack gap="xs">
+      <Text variant="caption" color="secondary">{`${label} on ${basis}`}</Text>
+      <Row>
+        <Fill style={PERCENT_COLUMN}>
           <PercentField
             aria-label={`${label} %`}
             value={estimate[field]}
             onSave={(percent) => runCommand(updateEstimate, { changes: { [field]: percent } })}
           />
         </Fill>
+        <Text align="right" isNumeric style={AMOUNT_COLUMN}>
+          {formatAmount(amount)}
+        </Text>
       </Row>
-      <Text align="right" isNumeric style={AMOUNT_COLUMN}>
-        {formatAmount(amount)}
-      </Text>
-    </Row>
+    </Stack>
   );
 }
 
@@ -79,14 +74,14 @@ export function MarkupsTab({ estimate, totals }) {
         <ValueRow isTotal label="Direct cost" value={formatAmount(totals.directCost)} />
         <MarkupRow
           label="Sales tax"
-          basis="On material"
+          basis="material"
           field="salesTaxPct"
           estimate={estimate}
           amount={totals.salesTax}
         />
         <MarkupRow
           label="Indirect"
-          basis="On direct cost"
+          basis="direct cost"
           field="indirectPct"
           estimate={estimate}
           amount={totals.indirect}
@@ -96,14 +91,14 @@ export function MarkupsTab({ estimate, totals }) {
         <ValueRow isTotal label="Total cost" value={formatAmount(totals.totalCost)} />
         <MarkupRow
           label="Profit"
-          basis="On total cost"
+          basis="total cost"
           field="profitPct"
           estimate={estimate}
           amount={totals.profit}
         />
         <MarkupRow
           label="Bond"
-          basis="On cost and profit"
+          basis="cost and profit"
           field="bondPct"
           estimate={estimate}
           amount={totals.bond}

@@ -13,7 +13,7 @@ import { COST_TYPE_LABELS } from '../../../../lib/codebook/rateLabels';
 import { COST_TYPES } from '../../../../lib/pricing/priceLine';
 import { updateLineItem } from '../../../../store/estimate/commands';
 import { useMoney } from '../../hooks/useMoney';
-import { Columns, PercentField, RateField } from '../fields';
+import { FieldColumns, PercentField, RateField } from '../fields';
 
 function RateSourceNote({ costType, line }) {
   const { formatUnitRate } = useMoney();
@@ -56,7 +56,7 @@ export function RatesSection({ line }) {
 
   return (
     <Section title="Rates" actionLabel="From codebook" onAction={openRatePicker}>
-      <Columns>
+      <FieldColumns>
         <RateField label="Labor" suffix={laborBasis} {...bindField('laborRate')} />
         <NumberField
           label="Production"
@@ -64,7 +64,7 @@ export function RatesSection({ line }) {
           suffix={`${unit} per hour`}
           {...bindField('productionPerHour')}
         />
-      </Columns>
+      </FieldColumns>
       {line.needsLaborConfirmation && (
         <Banner
           isInset
@@ -79,14 +79,14 @@ export function RatesSection({ line }) {
           }
         />
       )}
-      <Columns>
+      <FieldColumns>
         <RateField label="Material" suffix={`per ${unit}`} {...bindField('materialRate')} />
         <RateField label="Equipment" suffix={`per ${unit}`} {...bindField('equipmentRate')} />
-      </Columns>
-      <Columns>
+      </FieldColumns>
+      <FieldColumns>
         <PercentField label="Material waste" {...bindField('wastePct')} />
         <RateField label="Subcontract" suffix={`per ${unit}`} {...bindField('subcontractRate')} />
-      </Columns>
+      </FieldColumns>
       {COST_TYPES.map((costType) => (
         <RateSourceNote key={costType} costType={costType} line={line} />
       ))}

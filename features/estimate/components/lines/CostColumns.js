@@ -7,8 +7,8 @@ import { formatNumber } from '../../../../lib/units/formatNumber';
 import { useMoney } from '../../hooks/useMoney';
 
 const COLUMN_TITLES = ['Labor', 'Material', 'Equipment', 'Subs', 'Production'];
-const COLUMN = { width: 76 };
-export const TOTAL_COLUMN = { width: 116 };
+const COLUMN = { minWidth: 80 };
+export const TOTAL_COLUMN = { minWidth: 112 };
 
 /** The rate cells of a line, in the wide layout. */
 export function CostCells({ line }) {

@@ -13,18 +13,22 @@ import {
   formatOwnerDifference,
 } from '../../../../lib/estimate/compareOwnerQuantity';
 import { formatLineQuantity } from '../../../../lib/estimate/lineLabels';
+import { isCostedOnOwnerQuantity } from '../../../../lib/pricing/priceLine';
 import { isLineAwaitingReview, isLineUnpriced } from '../../../../store/estimate/selectors';
 import { useMoney } from '../../hooks/useMoney';
 import { LineQuantityFields } from '../LineQuantityFields';
 import { LineTitle } from '../LineTitle';
 import { CostCells, TOTAL_COLUMN } from './CostColumns';
 
-function describeQuantities({ quantityMode, takeoffQty, ownerQty, unit }) {
+function describeQuantities(line) {
+  const { quantityMode, takeoffQty, ownerQty, unit } = line;
   if (quantityMode === 'lumpSum' && (ownerQty ?? takeoffQty) === 1) return 'Lump sum';
   if (takeoffQty === null)
     return ownerQty === null ? 'No quantity' : `Owner ${formatLineQuantity(ownerQty, unit)}`;
   const takeoffText = `${quantityMode === 'takeoff' ? 'Takeoff' : 'Typed'} ${formatLineQuantity(takeoffQty, unit)}`;
-  return ownerQty === null ? takeoffText : `${takeoffText} · Owner ${formatLineQuantity(ownerQty)}`;
+  if (ownerQty === null) return takeoffText;
+  const basisNote = isCostedOnOwnerQuantity(line) && ownerQty !== takeoffQty ? ' (costed)' : '';
+  return `${takeoffText} · Owner ${formatLineQuantity(ownerQty)}${basisNote}`;
 }
 
 function getDifferenceTone({ difference, isFlagged }) {

@@ -140,12 +140,16 @@ export function LinesTab({ estimate, totals }) {
 
   return (
     <>
-      <TakeoffBanner status={takeoffStatus} />
       {isWide && <CostColumnTitles />}
       <RowList
         items={items}
         renderRow={renderRow}
-        header={searchField || null}
+        header={
+          <>
+            <TakeoffBanner status={takeoffStatus} />
+            {searchField}
+          </>
+        }
         footer={
           items.length === 0 ? (
             <ListNote>No line matches your search.</ListNote>

@@ -1,0 +1,134 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addLineItems } from '../../../store/estimate/commands';
+import { getBidForm, getEstimate, listLineItems } from '../../../store/estimate/selectors';
+import { saveEstimateSnapshot } from '../../../store/estimate/snapshotCommands';
+import { buildProject } from '../../../tests/support/buildProject';
+import { renderApp } from '../../../tests/support/renderApp';
+
+const PIPE = { id: 'pipe', description: 'Pipe', unit: 'LF', takeoffQty: 10, laborRate: 2 };
+
+const buildEstimate = (...lines) => buildProject((draft) => addLineItems(draft, { lines }));
+const pressButton = (name) => pressRole('button', name);
+const typeText = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function pressRole(role, name) {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
+}
+
+async function renderEstimateTab(project) {
+  const app = await renderApp({ project });
+  await pressRole('tab', 'Estimate');
+  return app;
+}
+
+test('an inline quantity edit changes the bid total', async () => {
+  await renderEstimateTab(buildEstimate(PIPE));
+
+  await pressButton('Edit quantity of Pipe');
+  await typeText('Takeoff quantity', '1,250');
+  await pressButton('Done editing quantity');
+
+  expect(screen.getByTestId('bid-total')).toHaveTextContent('$2,500.00');
+});
+
+test('a typed owner item is costed on the owner quantity, and the item number advances', async () => {
+  const { getProject } = await renderApp({
+    project: buildProject(),
+    route: 'NewLine',
+    params: { isOwnerItem: true },
+  });
+
+  await typeText('Item number', '009');
+  await typeText('Description', 'Curb');
+  await typeText('Owner quantity', '742');
+  await typeText('Unit', 'lin ft');
+  await pressButton('Add and next');
+
+  expect(listLineItems(getProject())).toMatchObject([
+    { ownerQty: 742, unit: 'LF', quantityBasis: 'owner' },
+  ]);
+  expect(screen.getByLabelText('Item number')).toHaveDisplayValue('010');
+});
+
+test('leaving a half-typed line asks first', async () => {
+  await renderEstimateTab(buildProject());
+  await pressButton(/Add a line/);
+
+  await typeText('Description', 'Curb');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a production rate asks to confirm the labor rate as hourly', async () => {
+  await renderApp({
+    project: buildEstimate(PIPE),
+    route: 'LineEditor',
+    params: { lineItemId: 'pipe' },
+  });
+
+  await typeText('Production', '25');
+  await act(async () => fireEvent(screen.getByLabelText('Production'), 'blur'));
+
+  expect(screen.getByText(/Labor now means \$2.00 per hour/)).toBeOnTheScreen();
+});
+
+test('"Use my takeoff" costs the line on its takeoff', async () => {
+  const project = buildEstimate({ ...PIPE, ownerQty: 100, quantityBasis: 'owner' });
+  const { getProject } = await renderApp({
+    project,
+    route: 'LineEditor',
+    params: { lineItemId: 'pipe' },
+  });
+
+  await pressButton('Use my takeoff');
+
+  expect(getProject().lineItems.pipe.total).toBe(20);
+});
+
+test('the bid form moves its difference into the chosen lump sum', async () => {
+  const { getProject } = await renderEstimateTab(
+    buildEstimate(
+      { ...PIPE, takeoffQty: 3000, laborRate: 100, productionPerHour: 30 },
+      { description: 'Mobilization', unit: 'LS', laborRate: 500 },
+    ),
+  );
+  await pressRole('tab', 'Bid form');
+  expect(await screen.findByText('The form is $10.00 below the estimate.')).toBeOnTheScreen();
+
+  await pressButton('Move difference to: No item');
+  await pressRole('radio', /Mobilization/);
+
+  expect(getBidForm(getProject()).rows[1].unitPrice).toBe('510.00');
+});
+
+test('History compares a snapshot with the current estimate and restores it', async () => {
+  const project = buildProject((draft) => {
+    addLineItems(draft, { lines: [PIPE] });
+    saveEstimateSnapshot(draft, { reason: 'named', name: 'First pass' });
+    addLineItems(draft, { lines: [{ description: 'Manhole' }] });
+  });
+  const { getProject } = await renderEstimateTab(project);
+
+  await pressButton('History');
+  await pressButton(/^First pass/);
+  expect(await screen.findByText('Added')).toBeOnTheScreen();
+  await pressButton('Restore “First pass”');
+
+  expect(listLineItems(getProject())).toMatchObject([{ id: 'pipe' }]);
+});
+
+test('an external document is added to the estimate', async () => {
+  const { getProject } = await renderApp({
+    project: buildEstimate(PIPE),
+    route: 'ExternalDocuments',
+  });
+
+  await pressButton('Add a document');
+  await typeText('Name, link or location', 'Soils report');
+  await pressButton('Add');
+
+  expect(getEstimate(getProject()).externalDocRefs).toEqual(['Soils report']);
+});

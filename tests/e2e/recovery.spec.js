@@ -1,3 +1,4 @@
+import { createSamplePlanSet, SAMPLE_FILE_NAME } from '../../dev/sample/createSamplePlanSet';
 import { updateEstimate } from '../../store/estimate/commands';
 import { listCurrentMeasurements } from '../../store/measurements/selectors';
 import { deleteSheet } from '../../store/sheets/commands';
@@ -120,7 +121,12 @@ test('a zip without source files imports as a copy, and its plans are reattached
   await tapButton(page, 'Reattach source files');
 
   await tapRow(page, 'Missing');
-  await tapButton(page, 'Sample plan set');
+  const buffer = Buffer.from(await createSamplePlanSet());
+  await chooseFiles(page, () => tapButton(page, 'Choose files'), {
+    name: SAMPLE_FILE_NAME,
+    mimeType: 'application/pdf',
+    buffer,
+  });
   await expect(getVisibleText(page, 'Every source file is attached.')).toBeVisible();
 });
 

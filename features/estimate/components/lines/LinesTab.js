@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ActionMenu } from '../../../../components/ActionMenu';
 import { Banner } from '../../../../components/Banner';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../../../components/FloatingButton';
@@ -27,6 +27,7 @@ import { ScopeBand, ScopeSheet } from './ScopeBand';
 import { StartEstimate } from './StartEstimate';
 
 const MIN_ITEM_COUNT_FOR_SEARCH = 15;
+const MIN_HEIGHT_FOR_PINNED_HEADER = 640;
 const SEARCH = { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm };
 const TOTALS = {
   padding: SPACING.gutter,
@@ -101,6 +102,7 @@ function TotalsFooter({ estimate, totals }) {
 export function LinesTab({ estimate, totals }) {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
+  const { height } = useWindowDimensions();
   const sections = useProject(listLineSections);
   const takeoffStatus = useFocusedProject(getTakeoffStatus);
   const [query, setQuery] = useState('');
@@ -137,19 +139,22 @@ export function LinesTab({ estimate, totals }) {
       <SearchField placeholder="Search lines" value={query} onChangeText={setQuery} />
     </View>
   );
+  const header = (
+    <>
+      <TakeoffBanner status={takeoffStatus} />
+      {searchField}
+      {isWide && <CostColumnTitles />}
+    </>
+  );
+  const isHeaderPinned = isWide && height >= MIN_HEIGHT_FOR_PINNED_HEADER;
 
   return (
     <>
-      {isWide && <CostColumnTitles />}
+      {isHeaderPinned && header}
       <RowList
         items={items}
         renderRow={renderRow}
-        header={
-          <>
-            <TakeoffBanner status={takeoffStatus} />
-            {searchField}
-          </>
-        }
+        header={isHeaderPinned ? null : header}
         footer={
           items.length === 0 ? (
             <ListNote>No line matches your search.</ListNote>

@@ -13,7 +13,7 @@ const services = {
   ...createCloudServices(deviceServices),
   ...createMapServices(deviceServices),
   ...createPortableServices(deviceServices),
-  ...createModelServices(deviceServices),
+  ...createModelServices(),
   ...createAssistantServices(deviceServices),
 };
 

@@ -20,6 +20,7 @@ const TRIGGER = {
 /** A field that shows valueText and opens renderContent(close) in a Dropdown. */
 export function DropdownField({
   label,
+  accessibilityLabel = label,
   hint,
   error,
   valueText,
@@ -43,7 +44,7 @@ export function DropdownField({
     <View ref={anchorRef} collapsable={false}>
       <FieldFrame label={label} hint={hint} error={error} isFocused={isOpen}>
         <Touchable
-          aria-label={`${label}: ${valueText ?? placeholder}`}
+          aria-label={`${accessibilityLabel}: ${valueText ?? placeholder}`}
           aria-expanded={isOpen}
           style={TRIGGER}
           onPress={openDropdown}

@@ -23,7 +23,7 @@ export function startPhone() {
     ...createDevPhoneCloudServices(deviceServices),
     ...createDevPhoneMapServices(deviceServices),
     ...createPortableServices(deviceServices),
-    ...createModelServices(deviceServices),
+    ...createModelServices(),
     ...createAssistantServices(deviceServices),
     filePicker: offerSamplePlans(deviceServices, chooseOption),
   };

@@ -1,3 +1,4 @@
+/** Jest has no GL context, so the view stays empty. */
 export function createFakeModelServices() {
-  return {};
+  return { GlView: () => null };
 }

@@ -6,7 +6,7 @@ import { createSettingsStore } from '../../store/settings/createSettingsStore';
 import { createPreviewAssistantServices } from '../assistant/createPreviewAssistantServices';
 import { createPreviewCloudServices } from '../cloud/createPreviewCloudServices';
 import { createPreviewMapServices } from '../map/createPreviewMapServices';
-import { createPreviewModelServices } from '../model3d/createPreviewModelServices';
+import { createModelServices } from '../../services/model3d/createModelServices';
 import { createPreviewPortableServices } from '../portable/createPreviewPortableServices';
 import { createBrowserServices } from './createBrowserServices';
 
@@ -18,7 +18,7 @@ export function createPreviewApp() {
     ...createPreviewCloudServices(browserServices),
     ...createPreviewMapServices(browserServices),
     ...createPreviewPortableServices(browserServices),
-    ...createPreviewModelServices(browserServices),
+    ...createModelServices(),
     ...createPreviewAssistantServices(browserServices),
   };
   const navigationRef = createNavigationContainerRef();

@@ -1,3 +1,5 @@
+import { GLView } from 'expo-gl';
+
 export function createModelServices() {
-  return {};
+  return { GlView: GLView };
 }

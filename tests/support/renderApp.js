@@ -20,7 +20,7 @@ export function createTestServices() {
     ...createFakeCloudServices(memoryServices),
     ...createFakeMapServices(memoryServices),
     ...createFakePortableServices(memoryServices),
-    ...createFakeModelServices(memoryServices),
+    ...createFakeModelServices(),
     ...createFakeAssistantServices(memoryServices),
     DocumentEngineHost: () => null,
     BottomSheetInput: TextInput,

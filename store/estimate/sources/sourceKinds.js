@@ -1,3 +1,4 @@
+import { modelElementSourceKind, modelGroupSourceKind } from '../../model3d/quantitySources';
 import { mapMeasureSourceKind } from './mapMeasureSources';
 import { groupSourceKind, measurementSourceKind, scopeSourceKind } from './measurementSources';
 
@@ -20,4 +21,6 @@ export const SOURCE_KINDS = {
   scope: scopeSourceKind,
   measurement: measurementSourceKind,
   mapMeasure: mapMeasureSourceKind,
+  modelGroup: modelGroupSourceKind,
+  modelElement: modelElementSourceKind,
 };

@@ -1,0 +1,137 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { SelectField } from '../../../components/SelectField';
+import { Fill, Row } from '../../../components/Stack';
+import { SPACING } from '../../../constants/theme';
+import { useProject } from '../../../contexts/useProject';
+import { useIsWideLayout, useStyles } from '../../../contexts/useTheme';
+import { ElementEditor } from './ElementEditor';
+import { ElementList } from './ElementList';
+import { ModelViewport } from './ModelViewport';
+import { PlanPane } from './PlanPane';
+
+const SELECTION_COLOR = '#60A5FA';
+const ALL_SHEETS = 'all';
+const PANEL_HEIGHT_FRACTION = 0.42;
+
+/** Sheets share no origin, so the model shows one sheet's elements unless the user stacks them all. */
+function useSheetChoice(solids, selectedSolid) {
+  const [choice, setChoice] = useState(null);
+  const options = [
+    ...new Map(
+      solids.map(({ sheetId, sheetName }) => [sheetId, { value: sheetId, label: sheetName }]),
+    ).values(),
+  ];
+  const chosenSheetId =
+    selectedSolid?.sheetId ?? (options.find(({ value }) => value === choice) ?? options[0]).value;
+  if (choice !== ALL_SHEETS && choice !== chosenSheetId) setChoice(chosenSheetId);
+  const sheet = useProject((project) => project.sheets[chosenSheetId]);
+  const allOption = {
+    value: ALL_SHEETS,
+    label: 'All sheets',
+    description: 'Stacked by their top left corners',
+  };
+  return {
+    sheet,
+    showsAllSheets: choice === ALL_SHEETS,
+    fieldProps: options.length > 1 && {
+      options: [...options, allOption],
+      value: choice,
+      onChange: setChoice,
+    },
+  };
+}
+
+/** The model and the plan, with the element list or the editor below or beside them. */
+export function ModelWorkspace({ solids, selectedId, showsPlan, onSelect, onAdd, onSaveVersion }) {
+  const styles = useStyles(createStyles);
+  const isWide = useIsWideLayout();
+  const { width, height } = useWindowDimensions();
+  const [hiddenGroupIds, setHiddenGroupIds] = useState([]);
+  const selectedSolid = solids.find(({ id }) => id === selectedId);
+  const { sheet, showsAllSheets, fieldProps } = useSheetChoice(solids, selectedSolid);
+  const visibleSolids = useMemo(
+    () =>
+      solids.filter(
+        (solid) =>
+          (showsAllSheets || solid.sheetId === sheet.id) && !hiddenGroupIds.includes(solid.groupId),
+      ),
+    [solids, showsAllSheets, sheet.id, hiddenGroupIds],
+  );
+  const getHighlightColor = useCallback(
+    (solid) => (solid.id === selectedId ? SELECTION_COLOR : null),
+    [selectedId],
+  );
+  const toggleGroup = (groupId) =>
+    setHiddenGroupIds(
+      hiddenGroupIds.includes(groupId)
+        ? hiddenGroupIds.filter((id) => id !== groupId)
+        : [...hiddenGroupIds, groupId],
+    );
+
+  const isPanelBeside = isWide && width > height;
+  const editor = selectedSolid && (
+    <ElementEditor solid={selectedSolid} onClose={() => onSelect(null)} />
+  );
+  return (
+    <View style={[styles.fill, isPanelBeside && styles.row]}>
+      <View style={[styles.fill, styles.row, styles.panes]}>
+        {(isWide || !showsPlan) && (
+          <ModelViewport
+            solids={visibleSolids}
+            groundSheet={sheet}
+            selectedId={selectedId}
+            getHighlightColor={getHighlightColor}
+            onSelect={onSelect}
+          />
+        )}
+        {(isWide || showsPlan) && (
+          <PlanPane
+            sheet={sheet}
+            solids={visibleSolids}
+            selectedSolid={selectedSolid}
+            onSelect={onSelect}
+          />
+        )}
+        {fieldProps && !selectedSolid && (
+          <View style={styles.sheetField}>
+            <SelectField accessibilityLabel="Sheet shown" {...fieldProps} />
+          </View>
+        )}
+      </View>
+      <View
+        style={[
+          styles.panel,
+          isPanelBeside ? styles.sidePanel : { height: height * PANEL_HEIGHT_FRACTION },
+        ]}
+      >
+        <Fill>
+          {(isWide && editor) || (
+            <ElementList
+              solids={solids}
+              hiddenGroupIds={hiddenGroupIds}
+              onToggleGroup={toggleGroup}
+              onSelect={onSelect}
+            />
+          )}
+        </Fill>
+        <Row style={styles.buttons}>
+          <Button variant="secondary" icon="add" label="Add" onPress={onAdd} />
+          <Button label="Save version" style={styles.fill} onPress={onSaveVersion} />
+        </Row>
+      </View>
+      {!isWide && editor}
+    </View>
+  );
+}
+
+const createStyles = (colors) => ({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  panes: { gap: 1, backgroundColor: colors.inputBorder },
+  panel: { backgroundColor: colors.surface },
+  sidePanel: { width: 360 },
+  sheetField: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, width: 132 },
+  buttons: { padding: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
+});

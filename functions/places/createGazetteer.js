@@ -10,6 +10,8 @@ const NEARNESS_RANGE_KM = 250;
 const WEIGHTS = { nameMatch: 10, nearness: 3 };
 const MAX_FUZZY_SCORE_GAP = 1.5;
 const STREET_ONLY = /^\d+ .* (st|street|ave|avenue|rd|road|blvd|dr|drive|ln|lane|way)\W*$/i;
+/** An address or an intersection before a comma. */
+const LEADING_STREET = /^(\d+ |[^,]*&)[^,]*,/;
 const TERM_QUALITY = { exact: 1, prefix: 0.85, fuzzy: 0.7 };
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],
@@ -48,7 +50,7 @@ function computeNearness(town, near) {
 
 /** Returns 0 to 1: how much of the town's name the query covers, and how exactly. */
 function computeNameMatch(town, match, queryTerms) {
-  const nameTerms = splitTerms(town.name);
+  const { nameTerms } = town;
   let totalQuality = 0;
   for (const term of nameTerms.filter((nameTerm) => Object.hasOwn(match, nameTerm))) {
     if (queryTerms.includes(term)) totalQuality += TERM_QUALITY.exact;
@@ -70,6 +72,7 @@ function createGazetteer({ regionNames, towns: townRows, zipCodes }) {
     lat,
     lng,
     population,
+    nameTerms: splitTerms(name),
     regionLabel: regions.get(regionCode).label,
     region: regions.get(regionCode).searchText,
   }));
@@ -125,7 +128,7 @@ function createGazetteer({ regionNames, towns: townRows, zipCodes }) {
     if (zipCode) return [zipCode];
     if (STREET_ONLY.test(query)) return [];
     // The data has no streets, so leading terms are dropped until the rest names a town.
-    const terms = splitTerms(query)
+    const terms = splitTerms(query.replace(LEADING_STREET, ''))
       .filter((term) => !/\d/.test(term))
       .slice(-MAX_TOWN_TERM_COUNT);
     const minTermCount = terms.length > 1 && terms.at(-1).length <= 2 ? 2 : 1;

@@ -2,7 +2,7 @@ import { useAppState, useAppStore } from '../contexts/useAppStore';
 import { describeSync } from '../lib/quotes/describeSync';
 import { createAccountStore } from '../store/account/createAccountStore';
 import { createQuoteStore } from '../store/quotes/createQuoteStore';
-import { getQuoteData } from '../store/quotes/selectors';
+import { countWaitingChanges, getQuoteData } from '../store/quotes/selectors';
 import { Banner } from './Banner';
 
 const ROUTINE_TONES = ['success', 'info'];
@@ -23,7 +23,11 @@ export function QuoteSyncBanner({ showsProgress, isInset }) {
       />
     );
   }
-  const { message, tone, canRetry } = describeSync(state.syncStatus, getQuoteData(state));
+  const { message, tone, canRetry } = describeSync(
+    state.syncStatus,
+    countWaitingChanges(state),
+    getQuoteData(state).refusedIds.size,
+  );
   if (!user || (!showsProgress && ROUTINE_TONES.includes(tone))) return null;
   return (
     <Banner

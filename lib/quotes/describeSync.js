@@ -1,14 +1,14 @@
 import { formatCount } from '../units/formatNumber';
 
 /** Returns { message, tone, canRetry } for a signed-in user's sync. */
-export function describeSync(syncStatus, { waitingCount, refusedIds }) {
+export function describeSync(syncStatus, waitingCount, refusedCount) {
   const waiting =
     waitingCount > 0
       ? ` ${formatCount(waitingCount, 'change')} saved on this phone will sync later.`
       : '';
-  if (refusedIds.size > 0)
+  if (refusedCount > 0)
     return {
-      message: `${formatCount(refusedIds.size, 'item')} not synced. The server refused the change.`,
+      message: `${formatCount(refusedCount, 'item')} not synced. The server refused the change.`,
       tone: 'danger',
       canRetry: true,
     };

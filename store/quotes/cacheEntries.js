@@ -38,11 +38,24 @@ export function toQueuedEntry(entry, deviceTime, clockOffsetMs) {
   return { ...entry, record: { ...entry.record, updatedAt }, syncState: 'queued' };
 }
 
+function isSameRecord(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** True when entry differs from previousEntry only in that the server has now stored it. */
+export function isAcknowledgement(entry, previousEntry) {
+  return (
+    entry.syncState === 'synced' &&
+    previousEntry?.syncState === 'queued' &&
+    isSameRecord(entry.record, previousEntry.record)
+  );
+}
+
 /** On a tie the server's version wins, so that all devices converge. */
 function isRemoteRecordWinning(record, entry) {
   if (!entry) return true;
   if (record.updatedAt !== entry.record.updatedAt) return record.updatedAt > entry.record.updatedAt;
-  return entry.syncState !== 'synced' || JSON.stringify(record) !== JSON.stringify(entry.record);
+  return entry.syncState !== 'synced' || !isSameRecord(record, entry.record);
 }
 
 /** Returns entries for the documents that replace local records. It skips an invalid document. */

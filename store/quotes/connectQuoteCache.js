@@ -16,11 +16,12 @@ const isRefusal = (error) => error.code === 'cloudRefused';
 
 /**
  * One connection between cache and the server: it measures the clock, merges the server's records,
- * and then writes the queue and each later edit. It calls onConnected after the merge, and onError
+ * and then writes the queue and each later edit. It calls onConnected once it is live, and onError
  * on a failure, after which the caller disconnects. Returns the function that disconnects.
  */
 export function connectQuoteCache({ cache, uid, quoteBackend, clock, onConnected, onError }) {
-  const subscriptions = [];
+  const serverSubscriptions = [];
+  let unsubscribeFromCache = null;
   let isClosed = false;
   let isMerged = false;
   let isWriting = false;
@@ -68,15 +69,19 @@ export function connectQuoteCache({ cache, uid, quoteBackend, clock, onConnected
     }
   }
 
-  async function drainQueue() {
-    if (isWriting || !isMerged) return;
-    isWriting = true;
+  async function writeQueuedEntries() {
     while (!isClosed) {
       await yieldToEventLoop();
       const batch = listEntriesInState(cache.getEntries(), 'queued').slice(0, WRITE_BATCH_SIZE);
-      if (batch.length === 0) break;
+      if (batch.length === 0) return;
       await writeEntries(batch);
     }
+  }
+
+  async function drainQueue() {
+    if (isWriting || !isMerged) return;
+    isWriting = true;
+    await writeQueuedEntries();
     isWriting = false;
   }
 
@@ -85,7 +90,7 @@ export function connectQuoteCache({ cache, uid, quoteBackend, clock, onConnected
     const listRemoteEntries = (documents) =>
       listWinningRemoteEntries(cache.getEntries(), collectionName, documents);
     return new Promise((resolve) => {
-      subscriptions.push(
+      serverSubscriptions.push(
         quoteBackend.subscribe(uid, collectionName, {
           onLoad(documents, serverIds) {
             cache.updateEntries(
@@ -99,6 +104,22 @@ export function connectQuoteCache({ cache, uid, quoteBackend, clock, onConnected
         }),
       );
     });
+  }
+
+  async function subscribeToServer() {
+    if (!isClosed) await Promise.all(QUOTE_COLLECTION_NAMES.map(mergeCollection));
+  }
+
+  function unsubscribeFromServer() {
+    serverSubscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Listeners process each write twice and slow every batch, so a backlog is written without them. */
+  async function replayBacklog() {
+    if (listEntriesInState(cache.getEntries(), 'queued').length <= WRITE_BATCH_SIZE) return;
+    unsubscribeFromServer();
+    await writeQueuedEntries();
+    await subscribeToServer();
   }
 
   async function purgeExpiredTombstones() {
@@ -124,13 +145,12 @@ export function connectQuoteCache({ cache, uid, quoteBackend, clock, onConnected
     if (isClosed) return;
     clockOffsetMs = Math.abs(measuredOffsetMs) > CLOCK_TOLERANCE_MS ? measuredOffsetMs : 0;
     queueEditedEntries();
-    subscriptions.push(
-      cache.subscribe(() => {
-        queueEditedEntries();
-        drainQueue().catch(reportError);
-      }),
-    );
-    await Promise.all(QUOTE_COLLECTION_NAMES.map(mergeCollection));
+    unsubscribeFromCache = cache.subscribe(() => {
+      queueEditedEntries();
+      drainQueue().catch(reportError);
+    });
+    await subscribeToServer();
+    await replayBacklog();
     if (isClosed) return;
     isMerged = true;
     onConnected();
@@ -141,6 +161,7 @@ export function connectQuoteCache({ cache, uid, quoteBackend, clock, onConnected
   openConnection().catch(reportError);
   return () => {
     isClosed = true;
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribeFromCache?.();
+    unsubscribeFromServer();
   };
 }

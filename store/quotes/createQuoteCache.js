@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { yieldToEventLoop } from '../../lib/yieldToEventLoop';
 import { assertSupportedVersion, SCHEMA_VERSION } from '../migrations/schemaVersion';
 import { createSaver } from '../persistence/createSaver';
-import { createEditedEntry } from './cacheEntries';
+import { createEditedEntry, isAcknowledgement } from './cacheEntries';
 import { cacheEntrySchema } from './schema';
 
 const READ_BATCH_SIZE = 200;
@@ -20,12 +20,18 @@ function parseStoredEntry(text) {
 
 /**
  * One owner's offline copy and write queue. Each entry is one stored value, so a record and its
- * queue state are written atomically. State: { entries, saveError }. Edit only after whenLoaded.
+ * queue state are written atomically. Edit only after whenLoaded.
+ * State: { entries, displayedEntries, saveError }. displayedEntries keeps its identity across
+ * acknowledgements, so that replaying a long queue does not rebuild the lists on screen.
  */
 export function createQuoteCache(keyValueStore, ownerId, clock) {
   const keyPrefix = `quotes/${ownerId}/`;
   let savedEntries = {};
-  const store = createStore(() => ({ entries: savedEntries, saveError: null }));
+  const store = createStore(() => ({
+    entries: savedEntries,
+    displayedEntries: savedEntries,
+    saveError: null,
+  }));
   const getEntries = () => store.getState().entries;
 
   const { flush } = createSaver({
@@ -63,15 +69,18 @@ export function createQuoteCache(keyValueStore, ownerId, clock) {
       }
     }
     savedEntries = entries;
-    store.setState({ entries });
+    store.setState({ entries, displayedEntries: entries });
   }
 
   function updateEntries(changedEntries, removedIds = []) {
     if (changedEntries.length + removedIds.length === 0) return;
     const entries = { ...getEntries() };
+    const isDisplayUnchanged =
+      removedIds.length === 0 &&
+      changedEntries.every((entry) => isAcknowledgement(entry, entries[entry.record.id]));
     for (const entry of changedEntries) entries[entry.record.id] = entry;
     for (const id of removedIds) delete entries[id];
-    store.setState({ entries });
+    store.setState(isDisplayUnchanged ? { entries } : { entries, displayedEntries: entries });
     flush();
   }
 

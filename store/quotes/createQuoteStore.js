@@ -13,6 +13,7 @@ const EMPTY_STATE = {
   isLoaded: false,
   loadError: null,
   entries: {},
+  displayedEntries: {},
   saveError: null,
   syncStatus: 'off',
 };

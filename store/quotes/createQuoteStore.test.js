@@ -73,6 +73,18 @@ test('the last user’s quotes load before Firebase restores the session', async
   expect(quotes.listVendorNames()).toEqual(['Valley Pipe']);
 });
 
+test('an acknowledgement does not change the displayed data', async () => {
+  const quotes = await createQuoteServices();
+  await quotes.signIn(FIRST_EMAIL);
+  await quotes.waitForSync();
+  quotes.runCommand(saveVendor, VENDOR);
+  const queuedData = quotes.getData();
+
+  await quotes.waitForSync();
+
+  expect(quotes.getData()).toBe(queuedData);
+});
+
 test('a write that timed out stays queued and is retried', async () => {
   const { quoteBackend } = createFakeCloudServices();
   jest

@@ -14,12 +14,10 @@ const indexEntries = memoizeByReference((entries) => {
     quoteReplies: new Map(),
     repliesByRequestId: new Map(),
     refusedIds: new Set(),
-    waitingCount: 0,
   };
   for (const { collectionName, record, syncState } of Object.values(entries)) {
     if (!record.isDeleted) data[collectionName].set(record.id, record);
     if (syncState === 'refused') data.refusedIds.add(record.id);
-    else if (syncState !== 'synced') data.waitingCount += 1;
   }
   for (const reply of data.quoteReplies.values()) {
     data.repliesByRequestId.set(
@@ -30,9 +28,16 @@ const indexEntries = memoizeByReference((entries) => {
   return data;
 });
 
-/** Takes the quote store's state. Returns each collection's live records as a Map by id, and the queue's size. */
-export function getQuoteData({ entries }) {
-  return indexEntries(entries);
+/** Takes the quote store's state. Returns each collection's live records as a Map by id, with refusedIds. */
+export function getQuoteData({ displayedEntries }) {
+  return indexEntries(displayedEntries);
+}
+
+/** Takes the quote store's state. Counts the changes that the server has neither stored nor refused. */
+export function countWaitingChanges({ entries }) {
+  return Object.values(entries).filter(
+    ({ syncState }) => syncState === 'edited' || syncState === 'queued',
+  ).length;
 }
 
 /** Newest first. */

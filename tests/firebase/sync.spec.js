@@ -19,6 +19,21 @@ test('a live edit reaches the other device', async () => {
   await expect.poll(second.getVendorNames).toEqual({ a: 'Valley Pipe' });
 });
 
+test('after a backlog is replayed, live edits arrive again', async () => {
+  const user = await createUser();
+  const [first, second] = [await createDevice(user), await createDevice(user)];
+  for (let index = 0; index < 120; index += 1)
+    first.runCommand(saveVendor, { name: `Vendor ${index}` });
+  await first.syncQueue();
+  await second.syncQueue();
+
+  second.runCommand(saveVendor, { name: 'Valley Pipe' });
+
+  await expect
+    .poll(() => [first, second].map((device) => device.getData().vendors.size))
+    .toEqual([121, 121]);
+});
+
 test('updatedAt is on the server clock when the device clock is a day fast', async () => {
   const user = await createUser();
   const device = await createDevice(user, { clock: { now: () => Date.now() + DAY_MS } });

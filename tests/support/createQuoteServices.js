@@ -3,7 +3,7 @@ import { TEST_LOGIN } from '../../dev/cloud/settings';
 import { createMemoryServices } from '../../dev/fakes/createMemoryServices';
 import { getStore } from '../../store/getStore';
 import { createQuoteStore } from '../../store/quotes/createQuoteStore';
-import { getQuoteData, listVendors } from '../../store/quotes/selectors';
+import { countWaitingChanges, getQuoteData, listVendors } from '../../store/quotes/selectors';
 
 /** Resolves once predicate(state) holds for a zustand store. */
 export function waitForState(store, predicate) {
@@ -32,7 +32,8 @@ export async function createQuoteServices(overrides) {
     waitForSync: () =>
       waitForState(
         store,
-        ({ syncStatus }) => syncStatus === 'connected' && getData().waitingCount === 0,
+        ({ syncStatus }) =>
+          syncStatus === 'connected' && countWaitingChanges(store.getState()) === 0,
       ),
   };
 }

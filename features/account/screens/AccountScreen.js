@@ -9,13 +9,12 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useAppState } from '../../../contexts/useAppStore';
 import { createAccountStore } from '../../../store/account/createAccountStore';
 import { createQuoteStore } from '../../../store/quotes/createQuoteStore';
-import { getQuoteData } from '../../../store/quotes/selectors';
+import { countWaitingChanges, getQuoteData } from '../../../store/quotes/selectors';
 import { DeleteAccountDialog } from '../components/DeleteAccountDialog';
 import { SignedOutState } from '../components/SignedOutState';
 
 function hasUnsyncedChanges(state) {
-  const { waitingCount, refusedIds } = getQuoteData(state);
-  return waitingCount + refusedIds.size > 0;
+  return countWaitingChanges(state) + getQuoteData(state).refusedIds.size > 0;
 }
 
 function SignedInAccount({ user, navigation }) {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createMemoryServices } from '../../../dev/fakes/createMemoryServices';
 import { createQuoteStore } from '../../../store/quotes/createQuoteStore';
-import { getQuoteData } from '../../../store/quotes/selectors';
+import { countWaitingChanges, getQuoteData } from '../../../store/quotes/selectors';
 import { createClient } from './emulators';
 
 const POLLING = { intervals: [25], timeout: 60_000 };
@@ -38,7 +38,7 @@ export async function createDevice(user, { clock = Date, adaptBackend = () => ({
     async syncQueue() {
       network.setOnline(true);
       await expect
-        .poll(() => [store.getState().syncStatus, getData().waitingCount], POLLING)
+        .poll(() => [store.getState().syncStatus, countWaitingChanges(store.getState())], POLLING)
         .toEqual(['connected', 0]);
     },
 

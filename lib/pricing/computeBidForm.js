@@ -8,105 +8,106 @@ import {
   hasRates,
   sumCostCents,
 } from './priceLine';
+import { roundFraction } from './roundFraction';
 
 const DEFAULT_DECIMAL_COUNT = 2;
 
-/** Holds only frozen lines, as the store's are. */
+/** The latest row of each frozen line, as the store's are. */
 const pricedRowsByLine = new WeakMap();
-
-/** Returns divide(dividend, divisor), which rounds half up to decimalCount in one step. */
-function createDivider(decimalCount) {
-  const RoundingBig = Big();
-  RoundingBig.DP = decimalCount;
-  return (dividend, divisor) => new RoundingBig(dividend).div(divisor);
-}
-
-const divideToInteger = createDivider(0);
 
 /** The factor from cost to price, as a fraction, so that only the final division rounds. */
 function getMarkupRatio({ bidTotal, directCost }) {
-  const hasDirectCost = Number(directCost) !== 0;
-  return {
-    numerator: new Big(hasDirectCost ? bidTotal : 1),
-    denominator: new Big(hasDirectCost ? directCost : 1),
-  };
+  const denominator = toCents(directCost);
+  return denominator === 0
+    ? { numerator: 1, denominator: 1 }
+    : { numerator: toCents(bidTotal), denominator };
 }
 
-/** Returns the cost that the unit price recovers, and the quantity that it is spread over. */
-function getPriceBasis(line, bidQuantity) {
+/**
+ * Returns what the markups do not affect: the bidQuantity, the costCents that the unit price
+ * recovers, and the spreadQuantity that they are spread over.
+ */
+function getPriceBasis(line) {
   const costedQuantity = getCostedQuantity(line);
+  const bidQuantity = line.ownerQty ?? costedQuantity;
   const paidQuantity = line.paymentBasis === 'plan' ? bidQuantity : costedQuantity;
   const lineCents = sumCostCents(getCostCents(line));
-  if (costedQuantity === 0 || paidQuantity === 0) {
-    return { lineCents, cost: computeUnitCost(line), quantity: 1, isQuantityZero: true };
-  }
-  return {
-    lineCents,
-    cost: new Big(toDecimalString(lineCents)),
-    quantity: paidQuantity,
-    isQuantityZero: false,
-  };
-}
-
-function getWarning(unitPrice, isQuantityZero) {
-  if (isQuantityZero) return 'zeroQuantity';
-  return unitPrice.eq(0) ? 'roundsToZero' : null;
-}
-
-/** Avoids decimal arithmetic for the lines of a schedule that has just been imported. */
-function createUnpricedRow(line, quantity) {
-  const prices = { unitPrice: '0', computedUnitPrice: '0', extension: '0.00' };
-  const row = {
-    line,
-    quantity,
-    ...prices,
-    isOverridden: false,
-    isBalancing: false,
-    warning: 'unpriced',
-  };
-  return { row, extensionCents: 0, quantityCents: 0, overrideCents: 0 };
-}
-
-/** Returns the row of line, and the cents that its quantity and its override add to the form. */
-function priceRow(line, { numerator, denominator }, dividePrice) {
-  const quantity = line.ownerQty ?? getCostedQuantity(line);
   const isOverridden = typeof line.unitPriceOverride === 'number';
-  if (!isOverridden && !hasRates(line)) return createUnpricedRow(line, quantity);
+  const isPriced = isOverridden || hasRates(line);
+  const isQuantityZero = isPriced && (costedQuantity === 0 || paidQuantity === 0);
+  return {
+    bidQuantity,
+    lineCents,
+    isOverridden,
+    isPriced,
+    isQuantityZero,
+    costCents: isQuantityZero ? computeUnitCost(line).times(100).toFixed() : lineCents,
+    spreadQuantity: isQuantityZero ? 1 : paidQuantity,
+  };
+}
 
-  const basis = getPriceBasis(line, quantity);
-  const dividend = basis.cost.times(numerator);
-  const divisor = denominator.times(basis.quantity);
-  const computedPrice = dividePrice(dividend, divisor);
-  const unitPrice = isOverridden ? new Big(line.unitPriceOverride) : computedPrice;
-  const extensionCents = toCents(unitPrice.times(quantity));
+function getWarning({ isOverridden, isPriced, isQuantityZero }, unitPrice) {
+  if (isOverridden) return null;
+  if (!isPriced) return 'unpriced';
+  if (isQuantityZero) return 'zeroQuantity';
+  return unitPrice === '0' ? 'roundsToZero' : null;
+}
 
-  const computeQuantityCents = () =>
-    divideToInteger(dividend.times(quantity).times(100), divisor)
-      .minus(divideToInteger(numerator.times(basis.lineCents), denominator))
-      .toNumber();
+function roundToInteger(factors, divisors = []) {
+  return Number(roundFraction(factors, divisors, 0));
+}
+
+function computeUnitPrice(
+  { isPriced, costCents, spreadQuantity },
+  { numerator, denominator },
+  decimalCount,
+) {
+  return isPriced
+    ? roundFraction([costCents, numerator], [100, denominator, spreadQuantity], decimalCount)
+    : '0';
+}
+
+/** Returns the cents that the form gains because a line is bid on another quantity than its cost. */
+function computeQuantityCents(basis, { numerator, denominator }) {
+  const { isPriced, isQuantityZero, costCents, lineCents, spreadQuantity, bidQuantity } = basis;
+  if (!isPriced || (!isQuantityZero && spreadQuantity === bidQuantity)) return 0;
+  return (
+    roundToInteger([costCents, numerator, bidQuantity], [denominator, spreadQuantity]) -
+    roundToInteger([lineCents, numerator], [denominator])
+  );
+}
+
+/** Returns the row of line, and the cents that it and its override add to the form. */
+function createPricedRow(line, basis, computedUnitPrice) {
+  const { bidQuantity, isOverridden } = basis;
+  const extendToCents = (price) => roundToInteger([price, bidQuantity, 100]);
+  const unitPrice = isOverridden ? new Big(line.unitPriceOverride).toFixed() : computedUnitPrice;
+  const extensionCents = extendToCents(unitPrice);
   return {
     row: {
       line,
-      quantity,
-      unitPrice: unitPrice.toFixed(),
-      computedUnitPrice: computedPrice.toFixed(),
+      quantity: bidQuantity,
+      unitPrice,
+      computedUnitPrice,
       extension: toDecimalString(extensionCents),
       isOverridden,
       isBalancing: false,
-      warning: isOverridden ? null : getWarning(unitPrice, basis.isQuantityZero),
+      warning: getWarning(basis, unitPrice),
     },
+    basis,
     extensionCents,
-    quantityCents: basis.isQuantityZero || basis.quantity !== quantity ? computeQuantityCents() : 0,
-    overrideCents: isOverridden ? extensionCents - toCents(computedPrice.times(quantity)) : 0,
+    overrideCents: isOverridden ? extensionCents - extendToCents(computedUnitPrice) : 0,
   };
 }
 
-/** An edit of one unit price leaves the markups alone, so the other rows are reused. */
-function getPricedRow(line, pricing) {
-  const cached = pricedRowsByLine.get(line);
-  if (cached?.pricingKey === pricing.key) return cached.pricedRow;
-  const pricedRow = priceRow(line, pricing.ratio, pricing.dividePrice);
-  if (Object.isFrozen(line)) pricedRowsByLine.set(line, { pricingKey: pricing.key, pricedRow });
+/** An edit of one line seldom moves the rounded price of another, whose row is then reused. */
+function getPricedRow(line, ratio, decimalCount) {
+  const cachedRow = pricedRowsByLine.get(line);
+  const basis = cachedRow?.basis ?? getPriceBasis(line);
+  const computedUnitPrice = computeUnitPrice(basis, ratio, decimalCount);
+  if (cachedRow?.row.computedUnitPrice === computedUnitPrice) return cachedRow;
+  const pricedRow = createPricedRow(line, basis, computedUnitPrice);
+  if (Object.isFrozen(line)) pricedRowsByLine.set(line, pricedRow);
   return pricedRow;
 }
 
@@ -134,18 +135,17 @@ function balanceRows(rows, balancingLineId, differenceCents) {
 }
 
 function computeSection(lines, totals, decimalCount, balancingLineId) {
-  const pricing = {
-    key: `${totals.bidTotal} ${totals.directCost} ${decimalCount}`,
-    ratio: getMarkupRatio(totals),
-    dividePrice: createDivider(decimalCount),
-  };
-  const pricedRows = lines.map((line) => getPricedRow(line, pricing));
+  const ratio = getMarkupRatio(totals);
+  const pricedRows = lines.map((line) => getPricedRow(line, ratio, decimalCount));
   const sumField = (field) => pricedRows.reduce((sum, pricedRow) => sum + pricedRow[field], 0);
   const rows = pricedRows.map(({ row }) => row);
 
   const estimateCents = toCents(totals.bidTotal);
   const differenceCents = sumField('extensionCents') - estimateCents;
-  const quantities = sumField('quantityCents');
+  const quantities = pricedRows.reduce(
+    (sum, { basis }) => sum + computeQuantityCents(basis, ratio),
+    0,
+  );
   const overrides = sumField('overrideCents');
   const unspreadMarkups = Number(totals.directCost) === 0 ? -estimateCents : 0;
   const rounding = differenceCents - quantities - overrides - unspreadMarkups;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton';
+import { PointCanvas } from '../../../components/PointCanvas';
 import { Screen } from '../../../components/Screen';
 import { DrawingBar } from '../../../components/takeoff/DrawingBar';
 import { useCommands } from '../../../components/useCommands';
 import { cropRollPlotSheet } from '../../../store/rollPlots/commands';
 import { buildOutlineScene } from '../components/outlineScene';
-import { PointCanvas } from '../components/PointCanvas';
 import { UnavailableScreen } from '../components/UnavailableScreen';
 import { useRollPlot } from '../hooks/useRollPlot';
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { PointCanvas } from '../../../components/PointCanvas';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SheetPicker } from '../../../components/SheetPicker';
@@ -15,7 +16,6 @@ import { useStyles } from '../../../contexts/useTheme';
 import { formatDimension } from '../../../lib/units/formatQuantity';
 import { joinRollPlotSheets } from '../../../store/rollPlots/commands';
 import { buildOutlineScene, GUIDE_COLOR } from '../components/outlineScene';
-import { PointCanvas } from '../components/PointCanvas';
 import { UnavailableScreen } from '../components/UnavailableScreen';
 import { useRollPlot } from '../hooks/useRollPlot';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
-import { useDrawingSnap } from '../../../components/useDrawingSnap';
+import { SheetCanvas } from './sheetCanvas/SheetCanvas';
+import { useDrawingSnap } from './useDrawingSnap';
 
 /**
  * One whole sheet on which up to maxPointCount points are placed and dragged, with snapping.

@@ -5,7 +5,7 @@ import { getInvertDatum } from './solid';
 /** Each batch is two draw calls: its faces and its edges. */
 const MAX_BATCH_COUNT = 12;
 const MIN_BATCH_SIZE = 64;
-const FACE_WHITENESS = 0.55;
+const FACE_WHITENESS = 0.3;
 const WHITE = new Color('white');
 
 function concatenateArrays(arrays) {

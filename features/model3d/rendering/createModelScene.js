@@ -22,7 +22,7 @@ import {
 } from 'three';
 import { createMeshBatcher, findBatchSolidId } from '../../../lib/model3d/createMeshBatcher';
 
-const DIMENSION_COLOR = '#0F172A';
+const DIMENSION_COLOR = '#64748B';
 
 function createGeometry(positions, colors) {
   const geometry = new BufferGeometry().setAttribute('position', new BufferAttribute(positions, 3));

@@ -55,15 +55,20 @@ function listCostRows(costs, currency) {
 
 function listQuantityRows({ groups, elements }, units, onSelect) {
   const changedElements = elements.filter(({ status }) => status !== 'unchanged');
+  const groupRows = groups
+    .map(({ name, difference }) => ({
+      row: { title: name, subtitle: formatDifference(difference, units) },
+    }))
+    .filter(({ row }) => row.subtitle);
   const describeSize = ({ before, solid }) =>
     [...new Set([before ?? solid, solid].map((version) => formatSolidSize(version, units)))].join(
       ' → ',
     );
   return [
     { band: { title: 'By group' } },
-    ...groups.map(({ name, difference }) => ({
-      row: { title: name, subtitle: formatDifference(difference, units) || 'No difference' },
-    })),
+    ...(groupRows.length > 0
+      ? groupRows
+      : [{ row: { title: 'No quantity differs', color: 'muted' } }]),
     {
       band: {
         title: 'By element',

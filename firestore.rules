@@ -21,7 +21,7 @@ service cloud.firestore {
     }
 
     function hasFields(data, fields) {
-      let expected = fields.concat(['id', 'updatedAt', 'isDeleted']);
+      let expected = fields.concat(['id', 'updatedAt', 'syncedAt', 'isDeleted']);
       return data.keys().hasOnly(expected) && data.keys().hasAll(expected);
     }
 
@@ -69,6 +69,8 @@ service cloud.firestore {
 
       function isValid(data) {
         return data.id == id && id.size() <= 64
+          // Devices listen for documents after the last syncedAt that they have read.
+          && data.syncedAt == request.time
           // A time in the future would win over every later edit.
           && data.updatedAt is int && data.updatedAt >= 0
           && data.updatedAt <= (request.time + duration.value(5, 'm')).toMillis()

@@ -12,6 +12,8 @@ const MAX_FUZZY_SCORE_GAP = 1.5;
 const STREET_ONLY = /^\d+ .* (st|street|ave|avenue|rd|road|blvd|dr|drive|ln|lane|way)\W*$/i;
 /** An address or an intersection before a comma. */
 const LEADING_STREET = /^(\d+ |[^,]*&)[^,]*,/;
+/** Five digits followed by a word are a house number. */
+const TRAILING_ZIP_CODE = /\b(\d{5})(-\d{4})?\W*$/;
 const TERM_QUALITY = { exact: 1, prefix: 0.85, fuzzy: 0.7 };
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],
@@ -80,12 +82,21 @@ function createGazetteer({ regionNames, towns: townRows, zipCodes }) {
   const index = new MiniSearch({ fields: ['name', 'region'], tokenize: splitTerms });
   index.addAll(towns);
 
+  /** Returns { place, isContradicted }, or null. The words before the code can name another place. */
   function findZipCode(query) {
-    // Five digits followed by a word are a house number.
-    const row = zipCodeRows.get(query.match(/\b(\d{5})(-\d{4})?\W*$/)?.[1]);
+    const match = query.match(TRAILING_ZIP_CODE);
+    const row = zipCodeRows.get(match?.[1]);
     if (!row) return null;
     const [code, town, stateCode, lat, lng] = row;
-    return { kind: 'zipCode', name: `${town}, ${stateCode} ${code}`, lat, lng };
+    const placeTerms = splitTerms(
+      `${town} ${describeRegion(`US.${stateCode}`, regionNames).searchText}`,
+    );
+    const termsBefore = splitTerms(query.slice(0, match.index).replace(LEADING_STREET, ''));
+    const namesTown = termsBefore.length > 0 && !/\d/.test(termsBefore[0]);
+    return {
+      place: { kind: 'zipCode', name: `${town}, ${stateCode} ${code}`, lat, lng },
+      isContradicted: namesTown && !termsBefore.some((term) => placeTerms.includes(term)),
+    };
   }
 
   function findTowns(terms, near) {
@@ -125,7 +136,8 @@ function createGazetteer({ regionNames, towns: townRows, zipCodes }) {
   function findPlaces(fullQuery, near) {
     const query = fullQuery.replace(/[,\s]+(usa?|united states)\W*$/i, '');
     const zipCode = findZipCode(query);
-    if (zipCode) return [zipCode];
+    // A foreign postal code, or a digit that OCR misread, can be another town's ZIP code.
+    if (zipCode && !zipCode.isContradicted) return [zipCode.place];
     if (STREET_ONLY.test(query)) return [];
     // The data has no streets, so leading terms are dropped until the rest names a town.
     const terms = splitTerms(query.replace(LEADING_STREET, ''))
@@ -136,7 +148,7 @@ function createGazetteer({ regionNames, towns: townRows, zipCodes }) {
       const places = findTowns(terms.slice(startIndex), near);
       if (places.length > 0) return places;
     }
-    return [];
+    return zipCode ? [zipCode.place] : [];
   }
 
   return { findPlaces };

@@ -98,3 +98,12 @@ export function compareQuotes(replies, lines, options) {
     },
   };
 }
+
+/** A line keeps a rate's source after the rate is cleared, so a rate of zero does not count. */
+export function isReplyInEstimate(reply, lines) {
+  return lines.some((line) =>
+    Object.entries(line.rateSources).some(
+      ([field, { referenceId }]) => referenceId === reply.id && line[field] !== 0,
+    ),
+  );
+}

@@ -1,16 +1,93 @@
 import { getIdTokenResult } from 'firebase/auth';
-import { collection, deleteDoc, doc, onSnapshot, setDoc, writeBatch } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDocs,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  startAfter,
+  writeBatch,
+} from 'firebase/firestore';
+import { AppError } from '../../lib/AppError';
 import { runCloudCall, toAppError } from './runCloudCall';
 
+/** The SDK processes a result in one task, so the page size bounds how long it blocks the UI. */
+const PAGE_SIZE = 100;
 const SNAPSHOT_OPTIONS = { includeMetadataChanges: true };
 /** A token's issue time is truncated to the second. */
 const HALF_SECOND_MS = 500;
 
+/** syncedAt orders documents by arrival. updatedAt cannot: an offline edit arrives with an old one. */
+const toDocument = (record) => ({ ...record, syncedAt: serverTimestamp() });
+
+function toRecord(snapshot) {
+  const { syncedAt, ...record } = snapshot.data();
+  return record;
+}
+
 /** Leaves out this client's unacknowledged writes, which Firestore includes in snapshots. */
-function listAcknowledgedRecords(documents) {
-  return documents
-    .filter(({ metadata }) => !metadata.hasPendingWrites)
-    .map((snapshot) => snapshot.data());
+function listAcknowledged(documents) {
+  return documents.filter(({ metadata }) => !metadata.hasPendingWrites);
+}
+
+const listRecords = (documents) => listAcknowledged(documents).map(toRecord);
+const listIds = (documents) => documents.map(({ id }) => id);
+
+async function fetchPage(remainingQuery) {
+  const snapshot = await runCloudCall(() => getDocs(query(remainingQuery, limit(PAGE_SIZE))));
+  if (snapshot.metadata.fromCache)
+    throw new AppError('cloudUnreachable', 'getDocs answered from its cache');
+  return listAcknowledged(snapshot.docs);
+}
+
+/** Reads the collection page by page in order of arrival, and then listens from the last page on. */
+function subscribeToCollection(collectionReference, { onLoad, onChange, onError }) {
+  const orderedQuery = query(collectionReference, orderBy('syncedAt'));
+  const pagedIds = [];
+  let isLoaded = false;
+  let isClosed = false;
+  let stopListening = null;
+
+  function handleSnapshot(snapshot) {
+    if (isLoaded) {
+      const changes = snapshot
+        .docChanges(SNAPSHOT_OPTIONS)
+        .filter(({ type }) => type !== 'removed');
+      onChange(listRecords(changes.map((change) => change.doc)));
+    } else if (!snapshot.metadata.fromCache) {
+      isLoaded = true;
+      onLoad(listRecords(snapshot.docs), [...pagedIds, ...listIds(snapshot.docs)]);
+    }
+  }
+
+  function handleError(error) {
+    if (!isClosed) onError(toAppError(error));
+  }
+
+  async function readAndListen() {
+    let remainingQuery = orderedQuery;
+    let page;
+    do {
+      page = await fetchPage(remainingQuery);
+      if (isClosed) return;
+      if (page.length > 0) remainingQuery = query(orderedQuery, startAfter(page.at(-1)));
+      pagedIds.push(...listIds(page));
+      onChange(page.map(toRecord));
+    } while (page.length === PAGE_SIZE);
+    if (!isClosed)
+      stopListening = onSnapshot(remainingQuery, SNAPSHOT_OPTIONS, handleSnapshot, handleError);
+  }
+
+  readAndListen().catch(handleError);
+  return () => {
+    isClosed = true;
+    stopListening?.();
+  };
 }
 
 /** The quote documents under users/{uid}. A write is { collectionName, record }. */
@@ -26,40 +103,20 @@ export function createQuoteBackend(firestore, auth) {
     },
 
     /**
-     * Calls onLoad(records, ids) with the server's whole collection, and afterwards
-     * onChange(records) with changed documents. Returns the function that unsubscribes.
+     * Calls onChange(records) with each page of the collection, onLoad(records, ids) with the rest
+     * and every id, and afterwards onChange with changed documents. Returns the function that unsubscribes.
      */
-    subscribe(uid, collectionName, { onLoad, onChange, onError }) {
-      let isLoaded = false;
-      function handleSnapshot(snapshot) {
-        if (isLoaded) {
-          const changes = snapshot
-            .docChanges(SNAPSHOT_OPTIONS)
-            .filter(({ type }) => type !== 'removed');
-          onChange(listAcknowledgedRecords(changes.map((change) => change.doc)));
-        } else if (!snapshot.metadata.fromCache) {
-          isLoaded = true;
-          onLoad(
-            listAcknowledgedRecords(snapshot.docs),
-            snapshot.docs.map(({ id }) => id),
-          );
-        }
-      }
-      return onSnapshot(
-        collection(firestore, 'users', uid, collectionName),
-        SNAPSHOT_OPTIONS,
-        handleSnapshot,
-        (error) => onError(toAppError(error)),
-      );
-    },
+    subscribe: (uid, collectionName, handlers) =>
+      subscribeToCollection(collection(firestore, 'users', uid, collectionName), handlers),
 
-    writeRecord: (uid, write) => runCloudCall(() => setDoc(getReference(uid, write), write.record)),
+    writeRecord: (uid, write) =>
+      runCloudCall(() => setDoc(getReference(uid, write), toDocument(write.record))),
 
     /** Atomic: when the rules refuse one write, none is applied. */
     writeRecords: (uid, writes) =>
       runCloudCall(() => {
         const batch = writeBatch(firestore);
-        writes.forEach((write) => batch.set(getReference(uid, write), write.record));
+        writes.forEach((write) => batch.set(getReference(uid, write), toDocument(write.record)));
         return batch.commit();
       }),
 

@@ -1,3 +1,4 @@
+import { isReplyInEstimate } from '../../lib/quotes/compareQuotes';
 import { buildProject } from '../../tests/support/buildProject';
 import {
   buildLineRates,
@@ -40,6 +41,19 @@ test('a subcontract quote replaces the own rates', () => {
     laborRate: 0,
     total: 40_150,
   });
+});
+
+test('a material quote is no longer in use once a subcontract replaces it', () => {
+  const subcontractReply = { ...ratedReply, id: 'subcontract' };
+
+  const lines = listLineItems(
+    applyQuote(subcontractReply, 'subcontract', applyQuote(ratedReply, 'material')),
+  );
+
+  expect([ratedReply, subcontractReply].map((reply) => isReplyInEstimate(reply, lines))).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test('an excluded line is unchanged', () => {

@@ -7,6 +7,7 @@ import {
 } from '@firebase/rules-unit-testing';
 import { test } from '@playwright/test';
 import { setLogLevel } from 'firebase/app';
+import { serverTimestamp } from 'firebase/firestore';
 import { LOOPBACK_HOST, PORTS } from '../../dev/cloud/settings';
 import { buildReply, buildRequest, buildVendor } from '../support/buildQuotes';
 
@@ -55,12 +56,14 @@ const getOwnerDocument = (path) => databases['the owner'].doc(path);
 const buildTombstone = (id, ageDays) => ({
   id,
   updatedAt: Date.now() - ageDays * DAY_MS,
+  syncedAt: serverTimestamp(),
   isDeleted: true,
 });
 
-for (const [collectionName, buildRecord] of Object.entries(BUILDERS)) {
+for (const [collectionName, buildFields] of Object.entries(BUILDERS)) {
   test.describe(collectionName, () => {
     const collectionPath = `users/owner/${collectionName}`;
+    const buildRecord = (fields) => buildFields({ syncedAt: serverTimestamp(), ...fields });
     let id;
     let path;
     const storeAsOwner = (record) => getOwnerDocument(path).set(record);
@@ -105,11 +108,14 @@ for (const [collectionName, buildRecord] of Object.entries(BUILDERS)) {
     test('an updatedAt in the future is denied', () =>
       assertFails(storeAsOwner(buildRecord({ id, updatedAt: Date.now() + DAY_MS }))));
 
+    test('a syncedAt that the server did not set is denied', () =>
+      assertFails(storeAsOwner(buildRecord({ id, syncedAt: new Date(0) }))));
+
     test('an id that differs from the path is denied', () =>
       assertFails(storeAsOwner(buildRecord({ id: 'different' }))));
 
     test('a missing field is denied', () =>
-      assertFails(storeAsOwner({ id, updatedAt: 1, isDeleted: false })));
+      assertFails(storeAsOwner({ ...buildTombstone(id, 0), isDeleted: false })));
 
     test('a wrong type or size is denied', async () => {
       for (const fields of INVALID_FIELDS[collectionName])

@@ -1,8 +1,9 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import { deleteVendor, saveVendor } from '../../store/quotes/commands';
+import { buildVendor } from '../support/buildQuotes';
 import { createDevice } from './support/createDevice';
-import { admin, closeClients, createUser, readCollection } from './support/emulators';
+import { admin, closeClients, createClient, createUser, readCollection } from './support/emulators';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -34,6 +35,44 @@ test('after a backlog is replayed, live edits arrive again', async () => {
     .toEqual([121, 121]);
 });
 
+test('a late offline edit reaches a device that is already listening', async () => {
+  const user = await createUser();
+  const [first, second] = [await createDevice(user), await createDevice(user)];
+  first.runCommand(saveVendor, { id: 'older', name: 'Valley Pipe' });
+  second.runCommand(saveVendor, { id: 'newer', name: 'Ridge Supply' });
+  await second.syncQueue();
+  await second.restart();
+  await second.syncQueue();
+
+  await first.syncQueue();
+
+  await expect.poll(second.getVendorNames).toEqual({ older: 'Valley Pipe', newer: 'Ridge Supply' });
+});
+
+test('a large collection is read in pages of at most 100 documents', async () => {
+  const user = await createUser();
+  const batch = admin.firestore.batch();
+  const syncedAt = new Date();
+  for (let index = 0; index < 250; index += 1)
+    batch.set(
+      admin.firestore.doc(`users/${user.uid}/vendors/${index}`),
+      buildVendor({ id: String(index), syncedAt }),
+    );
+  await batch.commit();
+  const { quoteBackend } = await createClient(user);
+  const pageSizes = [];
+
+  const ids = await new Promise((resolve, reject) => {
+    quoteBackend.subscribe(user.uid, 'vendors', {
+      onChange: (records) => pageSizes.push(records.length),
+      onLoad: (records, allIds) => resolve(allIds),
+      onError: reject,
+    });
+  });
+
+  expect([pageSizes, new Set(ids).size]).toEqual([[100, 100, 50], 250]);
+});
+
 test('updatedAt is on the server clock when the device clock is a day fast', async () => {
   const user = await createUser();
   const device = await createDevice(user, { clock: { now: () => Date.now() + DAY_MS } });
@@ -48,7 +87,9 @@ test('updatedAt is on the server clock when the device clock is a day fast', asy
 test('a refused write is marked and does not block the queue', async () => {
   const user = await createUser();
   // The device skips this malformed document, and the rules then refuse its older write.
-  await admin.firestore.doc(`users/${user.uid}/vendors/b`).set({ updatedAt: Date.now() + DAY_MS });
+  await admin.firestore
+    .doc(`users/${user.uid}/vendors/b`)
+    .set({ updatedAt: Date.now() + DAY_MS, syncedAt: new Date() });
   const device = await createDevice(user);
   for (const id of ['a', 'b', 'c']) device.runCommand(saveVendor, { id, name: id });
 
@@ -68,7 +109,7 @@ test('a tombstone is purged after 30 days and not before', async () => {
     const id = `age${ageDays}`;
     await admin.firestore
       .doc(`users/${user.uid}/vendors/${id}`)
-      .set({ id, updatedAt: Date.now() - ageDays * DAY_MS, isDeleted: true });
+      .set({ id, updatedAt: Date.now() - ageDays * DAY_MS, syncedAt: new Date(), isDeleted: true });
   }
 
   await (await createDevice(user)).syncQueue();

@@ -29,7 +29,8 @@ const MAX_LISTED_RATE_COUNT = 6;
 
 const sumLineTotals = (lines) => sumCents(lines.map(({ total }) => toCents(total))) / 100;
 
-function describeCoverage({ isLumpSum, lineRates }, lines) {
+function describeCoverage({ isLumpSum, lineRates }, lines, costType) {
+  const subcontractedCount = lineRates.filter(({ line }) => line.subcontractRate > 0).length;
   const unchangedCount = lines.length - lineRates.length;
   if (isLumpSum && lineRates.length === 0)
     return 'This lump sum is added to the scope as a new line.';
@@ -38,6 +39,9 @@ function describeCoverage({ isLumpSum, lineRates }, lines) {
       'This lump sum is divided among the lines by your own costs, or equally if a line has none.',
     unchangedCount > 0 &&
       `${formatCount(unchangedCount, 'line')} that this quote doesn’t cover will stay as priced.`,
+    costType === 'material' &&
+      subcontractedCount > 0 &&
+      `The subcontract rate on ${formatCount(subcontractedCount, 'line')} stays. Check that it doesn’t already include this material.`,
   ];
   return notes.filter(Boolean).join(' ');
 }
@@ -56,7 +60,7 @@ export function UseQuoteSheet({
   const lines = listScopeLines(project, scope.code);
   const plan = planQuoteRates(reply, lines, costType);
   const canApply = plan.isLumpSum || plan.lineRates.length > 0;
-  const coverage = describeCoverage(plan, lines);
+  const coverage = describeCoverage(plan, lines, costType);
   const input = { reply, vendorName, scope, costType };
   const nextProject = canApply ? applyCommand(project, applyQuoteToEstimate, input) : project;
 

@@ -8,7 +8,7 @@ import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useProject } from '../../../contexts/useProject';
-import { compareQuotes } from '../../../lib/quotes/compareQuotes';
+import { compareQuotes, isReplyInEstimate } from '../../../lib/quotes/compareQuotes';
 import { isRequestOpen, sortByUrgency } from '../../../lib/quotes/requestStatus';
 import { formatCount } from '../../../lib/units/formatNumber';
 import {
@@ -47,12 +47,6 @@ function compareScope(data, project, scopeCode, options) {
       ),
     ),
   };
-}
-
-function isReplyInEstimate(reply, lines) {
-  return lines.some(({ rateSources }) =>
-    Object.values(rateSources).some((source) => source.referenceId === reply.id),
-  );
 }
 
 /** Params: { scopeCode }. */

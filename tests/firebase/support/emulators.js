@@ -68,13 +68,13 @@ export function closeClients() {
 }
 
 /** The emulator starts a function's process on its first call, which can outlast the app's timeout. */
-export function warmUpFunctions(names) {
+export function warmUpFunctions(names, data = {}) {
   return Promise.all(
     names.map((name) =>
       fetch(`http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1/${name}`, {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
-        body: '{"data":{}}',
+        body: JSON.stringify({ data }),
       }),
     ),
   );

@@ -1,17 +1,21 @@
-import { applyPatches, enablePatches, produceWithPatches } from 'immer';
+import { applyPatches, createDraft, enablePatches, finishDraft, produceWithPatches } from 'immer';
+import { toSynchronous } from '../lib/steps';
 import { diffProjects } from './diffProjects';
 import { projectInfoSchema } from './project/schema';
-import { parseRecord } from './records';
+import { isKnownValidRecord, parseRecord } from './records';
 
 enablePatches();
 
 /** A record that fails its schema would make the saved project unreadable. */
-function validateChanges(before, after) {
+function* validateChangesInSteps(before, after) {
   if (before.info !== after.info) parseRecord(projectInfoSchema, after.info);
   for (const { collection, record } of diffProjects(before, after)) {
-    if (record) parseRecord(collection.schema, record);
+    if (record && !isKnownValidRecord(record)) parseRecord(collection.schema, record);
+    yield;
   }
 }
+
+const validateChanges = toSynchronous(validateChangesInSteps);
 
 /**
  * Runs command(draft, input) and returns { project, result, patches, inversePatches }.
@@ -24,6 +28,19 @@ export function executeCommand(project, command, input) {
   });
   validateChanges(project, nextProject);
   return { project: nextProject, result, patches, inversePatches };
+}
+
+/** Like executeCommand, for a command that is a generator function. */
+export function* executeCommandInSteps(project, commandInSteps, input) {
+  const draft = createDraft(project);
+  const result = yield* commandInSteps(draft, input);
+  let undoStep;
+  const nextProject = finishDraft(draft, (patches, inversePatches) => {
+    undoStep = { patches, inversePatches };
+  });
+  yield;
+  yield* validateChangesInSteps(project, nextProject);
+  return { project: nextProject, result, ...undoStep };
 }
 
 /** Returns project after an undo or redo step's patches. Throws when they no longer apply. */

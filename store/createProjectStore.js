@@ -2,7 +2,8 @@ import { freeze } from 'immer';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../lib/AppError';
 import { parseName } from '../lib/parseName';
-import { applyCommand, executeCommand, replayPatches } from './applyCommand';
+import { runInSlices, toSynchronous } from '../lib/steps';
+import { applyCommand, executeCommand, executeCommandInSteps, replayPatches } from './applyCommand';
 import { createSaver } from './persistence/createSaver';
 import { createTaskQueue } from './persistence/createTaskQueue';
 import {
@@ -75,14 +76,35 @@ export function createProjectStore({ keyValueStore }) {
     saver.flush();
   }
 
-  /** Applies command(draft, input) to the open project and returns the command's result. */
-  function runCommand(command, input, { isUndoable = true } = {}) {
+  function getOpenProject(command) {
+    const { project } = getState();
+    if (!project) throw new AppError('noOpenProject', `${command.name} needs an open project`);
+    return project;
+  }
+
+  function commitExecution({ project, result, ...step }, { isUndoable = true } = {}) {
     const { project: openProject, history } = getState();
-    if (!openProject) throw new AppError('noOpenProject', `${command.name} needs an open project`);
-    const { project, result, ...step } = executeCommand(openProject, command, input);
     if (project !== openProject)
       commitProject(project, isUndoable ? recordStep(history, step) : history);
     return result;
+  }
+
+  /** Applies command(draft, input) to the open project and returns the command's result. */
+  function runCommand(command, input, options) {
+    return commitExecution(executeCommand(getOpenProject(command), command, input), options);
+  }
+
+  /** Like runCommand, for a generator function. Nothing changes when options.signal aborts. */
+  async function runCommandInSlices(commandInSteps, input, options = {}) {
+    const project = getOpenProject(commandInSteps);
+    const steps = executeCommandInSteps(project, commandInSteps, input);
+    const execution = await runInSlices(steps, options.signal);
+    const latestProject = getOpenProject(commandInSteps);
+    if (latestProject === project) return commitExecution(execution, options);
+    if (latestProject.info.id !== project.info.id)
+      throw new AppError('noOpenProject', `project ${project.info.id} is no longer open`);
+    // Another edit came between two slices. A run without pauses cannot be overtaken again.
+    return runCommand(toSynchronous(commandInSteps), input, options);
   }
 
   function replayStep(patches, nextHistory) {
@@ -117,6 +139,7 @@ export function createProjectStore({ keyValueStore }) {
 
   const actions = {
     runCommand,
+    runCommandInSlices,
     undo,
     redo,
     addProject,

@@ -1,13 +1,24 @@
 import { COLLECTIONS } from './collections';
+import { listRecordValues } from './records';
 
 function diffPartition(changes, collection, before = {}, after = {}) {
   if (before === after) return;
-  for (const id in after) {
-    if (before[id] !== after[id])
-      changes.push({ collection, id, record: after[id], previousRecord: before[id] ?? null });
-  }
-  for (const id in before) {
-    if (!after[id]) changes.push({ collection, id, record: null, previousRecord: before[id] });
+  const beforeRecords = listRecordValues(before);
+  const afterRecords = listRecordValues(after);
+  // Most records keep their index, which is faster to compare than a lookup by id.
+  for (let index = 0; index < Math.max(beforeRecords.length, afterRecords.length); index += 1) {
+    const record = afterRecords[index];
+    const previousRecord = beforeRecords[index];
+    if (record === previousRecord) continue;
+    if (record && before[record.id] !== record)
+      changes.push({
+        collection,
+        id: record.id,
+        record,
+        previousRecord: before[record.id] ?? null,
+      });
+    if (previousRecord && !after[previousRecord.id])
+      changes.push({ collection, id: previousRecord.id, record: null, previousRecord });
   }
 }
 

@@ -1,4 +1,4 @@
-import { current, isDraft, original } from 'immer';
+import { current, freeze, isDraft, original } from 'immer';
 import { AppError } from '../lib/AppError';
 import { createId } from '../lib/createId';
 import { COLLECTIONS, COLLECTIONS_BY_NAME } from './collections';
@@ -6,6 +6,9 @@ import { memoizeByReference } from './memoizeByReference';
 import { projectInfoSchema } from './project/schema';
 
 const NO_RECORDS = Object.freeze({});
+
+/** Parsed and then frozen, so they are known to match their schema. */
+const validRecords = new WeakSet();
 
 /** Returns value with defaults applied. Throws invalidRecord when it does not match schema. */
 export function parseRecord(schema, value) {
@@ -36,8 +39,11 @@ export function listAllRecords(project, collectionName) {
   return values.flatMap((partition) => Object.values(partition));
 }
 
+/** Returns the values of one { [id]: record } object. Enumerating a large object is slow. */
+export const listRecordValues = memoizeByReference(Object.values);
+
 const listActive = memoizeByReference((recordsById) =>
-  Object.values(recordsById).filter((record) => !record.deletedAt),
+  listRecordValues(recordsById).filter((record) => !record.deletedAt),
 );
 
 /** Returns the records of one { [id]: record } object that are not deleted. */
@@ -59,7 +65,11 @@ function findPartition(project, collectionName, id) {
 /** Returns the record with id, deleted or not, or null. In a command the result is a draft. */
 export function findRecord(project, collectionName, id) {
   const partition = findPartition(project, collectionName, id);
-  return partition && Object.hasOwn(partition, id) ? partition[id] : null;
+  if (!partition || !Object.hasOwn(partition, id)) return null;
+  // immer makes no draft of a value that the running command assigned, so a frozen one is copied.
+  if (isDraft(partition) && validRecords.has(partition[id]))
+    partition[id] = parseRecord(COLLECTIONS_BY_NAME[collectionName].schema, partition[id]);
+  return partition[id];
 }
 
 export function getRecord(project, collectionName, id) {
@@ -80,15 +90,34 @@ export function putRecord(project, collectionName, record) {
   records[record[partitionField]][record.id] = record;
 }
 
-/** Validates fields, applies the schema's defaults and returns the new record's id. */
-export function insertRecord(draft, collectionName, fields) {
-  const record = parseRecord(COLLECTIONS_BY_NAME[collectionName].schema, {
+function createRecord(collectionName, fields) {
+  return parseRecord(COLLECTIONS_BY_NAME[collectionName].schema, {
     id: createId(),
     createdAt: new Date().toISOString(),
     ...fields,
   });
+}
+
+/** Validates fields, applies the schema's defaults and returns the new record's id. */
+export function insertRecord(draft, collectionName, fields) {
+  const record = createRecord(collectionName, fields);
   putRecord(draft, collectionName, record);
   return record.id;
+}
+
+/**
+ * Like insertRecord, for a bulk insert. Freezing the record now saves validating it again, and
+ * freezing all such records in one step, when the command ends. Edit it only through getRecord.
+ */
+export function insertFrozenRecord(draft, collectionName, fields) {
+  const record = freeze(createRecord(collectionName, fields), true);
+  validRecords.add(record);
+  putRecord(draft, collectionName, record);
+  return record.id;
+}
+
+export function isKnownValidRecord(record) {
+  return validRecords.has(record);
 }
 
 /** Moves a record to Trash. */

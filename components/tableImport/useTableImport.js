@@ -1,20 +1,23 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
-import { assertNotCancelled, isCancellationError } from '../../lib/cancellation';
-import { readWorksheets } from '../../lib/tables/readWorksheets';
+import { isCancellationError } from '../../lib/cancellation';
+import { runInSlices } from '../../lib/steps';
+import { readWorksheetsInSteps } from '../../lib/tables/readWorksheets';
 import { assertTableSize } from '../../lib/tables/tableLimits';
-import { yieldToEventLoop } from '../../lib/yieldToEventLoop';
+
 import { useTask } from '../useTask';
 import { useToast } from '../useToast';
 
 /**
  * Picks a CSV or a workbook and keeps its preview. table is null or { file, worksheets, worksheet,
- * overrides, content }, where content is extractContent(worksheet, overrides).
+ * overrides, content }, where content is the result of extractInSteps(worksheet, overrides).
  */
-export function useTableImport(chooseWorksheet, extractContent) {
+export function useTableImport(chooseWorksheetInSteps, extractInSteps) {
   const { filePicker } = useServices();
   const { progress, runTask } = useTask();
+
   const { showError } = useToast();
+  const previewController = useRef(null);
   const [table, setTable] = useState(null);
   const [error, setError] = useState(null);
 
@@ -22,12 +25,10 @@ export function useTableImport(chooseWorksheet, extractContent) {
     onProgress({ message: file.name });
     assertTableSize(file.size);
     const bytes = await filePicker.readBytes(file.uri);
-    await yieldToEventLoop();
-    const worksheets = readWorksheets(bytes);
-    await yieldToEventLoop();
-    assertNotCancelled(signal);
-    const worksheet = chooseWorksheet(worksheets);
-    return { file, worksheets, worksheet, overrides: {}, content: extractContent(worksheet, {}) };
+    const worksheets = await runInSlices(readWorksheetsInSteps(bytes), signal);
+    const worksheet = await runInSlices(chooseWorksheetInSteps(worksheets), signal);
+    const content = await runInSlices(extractInSteps(worksheet, {}), signal);
+    return { file, worksheets, worksheet, overrides: {}, content };
   }
 
   function showFileError(fileError) {
@@ -38,20 +39,37 @@ export function useTableImport(chooseWorksheet, extractContent) {
 
   async function pickFile() {
     const [file] = (await filePicker.pickDocuments('table').catch(showFileError)) ?? [];
-    if (file) await runTask('Reading the file', (context) => readTable(file, context).then(setTable, showFileError));
+    if (file)
+      await runTask('Reading the file', (context) =>
+        readTable(file, context).then(setTable, showFileError),
+      );
   }
 
-  function updatePreview(worksheet, overrides) {
+  /** It opens no dialog, because the column picker may be open. A later choice cancels it. */
+  async function updatePreview(worksheet, overrides) {
+    previewController.current?.abort();
+    previewController.current = new AbortController();
+    const { signal } = previewController.current;
     try {
-      setTable({ ...table, worksheet, overrides, content: extractContent(worksheet, overrides) });
+      const content = await runInSlices(extractInSteps(worksheet, overrides), signal);
+      setTable({ ...table, worksheet, overrides, content });
     } catch (extractError) {
-      showError(extractError);
+      if (!isCancellationError(extractError)) showError(extractError);
     }
   }
 
   return {
-    table, error, progress, pickFile, runTask,
-    selectWorksheet: (name) => updatePreview(table.worksheets.find((worksheet) => worksheet.name === name), {}),
-    changeOverrides: (changes) => updatePreview(table.worksheet, { ...table.overrides, ...changes }),
+    table,
+    error,
+    progress,
+    pickFile,
+    runTask,
+    selectWorksheet: (name) =>
+      updatePreview(
+        table.worksheets.find((worksheet) => worksheet.name === name),
+        {},
+      ),
+    changeOverrides: (changes) =>
+      updatePreview(table.worksheet, { ...table.overrides, ...changes }),
   };
 }

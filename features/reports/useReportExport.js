@@ -3,12 +3,11 @@ import { useTask } from '../../components/useTask';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../contexts/useAppStore';
 import { useProjectStore } from '../../contexts/useProject';
-import { assertNotCancelled } from '../../lib/cancellation';
-import { renderReportCsv } from '../../lib/reports/renderReportCsv';
-import { renderReportHtml } from '../../lib/reports/renderReportHtml';
-import { yieldToEventLoop } from '../../lib/yieldToEventLoop';
-import { saveEstimateSnapshot } from '../../store/estimate/snapshotCommands';
-import { buildProjectReport } from '../../store/reports/selectors';
+import { renderReportCsvInSteps } from '../../lib/reports/renderReportCsv';
+import { renderReportHtmlInSteps } from '../../lib/reports/renderReportHtml';
+import { runInSlices } from '../../lib/steps';
+import { saveEstimateSnapshotInSteps } from '../../store/estimate/snapshotCommands';
+import { buildProjectReportInSteps } from '../../store/reports/selectors';
 import { createSettingsStore } from '../../store/settings/createSettingsStore';
 
 /** Returns exportReport(kind, format), with format 'PDF' or 'CSV', and the progress of the export. */
@@ -19,22 +18,17 @@ export function useReportExport() {
   const { progress, runTask } = useTask();
 
   async function shareReport(kind, format, signal) {
-    await yieldToEventLoop();
-    const report = buildProjectReport(
-      projectStore.getState().project,
-      kind,
-      settingsStore.getState().value,
-    );
-    await yieldToEventLoop();
-    const text = format === 'PDF' ? renderReportHtml(report) : renderReportCsv(report);
-    await yieldToEventLoop();
-    assertNotCancelled(signal);
+    const { project } = projectStore.getState();
+    const settings = settingsStore.getState().value;
+    const report = await runInSlices(buildProjectReportInSteps(project, kind, settings), signal);
+    const renderInSteps = format === 'PDF' ? renderReportHtmlInSteps : renderReportCsvInSteps;
+    const text = await runInSlices(renderInSteps(report), signal);
 
     // The snapshot comes first, because the system may end the app while the share sheet is open.
-    projectStore.actions.runCommand(
-      saveEstimateSnapshot,
+    await projectStore.actions.runCommandInSlices(
+      saveEstimateSnapshotInSteps,
       { reason: 'export', name: `${report.title} ${format}` },
-      { isUndoable: false },
+      { isUndoable: false, signal },
     );
     const fileName = `${report.title} - ${report.projectName}.${format.toLowerCase()}`;
     if (format === 'PDF') await sharing.shareHtmlAsPdf({ fileName, html: text });

@@ -1,10 +1,11 @@
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../constants/limits';
 import { COST_TYPES, RATE_FIELDS } from '../pricing/priceLine';
+import { forEachInSteps, toSynchronous } from '../steps';
 import { parseCellNumber } from '../tables/cellNumbers';
 import { getCellText, isBlankRow, listRowTexts } from '../tables/cells';
 import { CODE_HEADERS, DESCRIPTION_HEADERS, UNIT_HEADERS } from '../tables/headerPatterns';
-import { chooseWorksheet } from '../tables/readWorksheets';
-import { detectLayout, hasShiftedCells } from '../tables/tableLayout';
+import { chooseWorksheetInSteps } from '../tables/readWorksheets';
+import { detectLayoutInSteps, hasShiftedCells } from '../tables/tableLayout';
 import { createRowLimitError, MAX_ITEM_COUNT } from '../tables/tableLimits';
 import { writeCsv } from '../tables/writeCsv';
 import { normalizeUnit } from '../units/bidUnits';
@@ -106,15 +107,15 @@ function readRateRow(row, { columns, headers, decimalSeparator }, delimiter) {
 }
 
 /**
- * Reads the rate items of one worksheet, with the overrides of detectLayout. Returns { layout,
+ * Reads the rate items of one worksheet, with the overrides of detectLayoutInSteps. Returns { layout,
  * items: [{ code, description, unit, costType, rate }], skippedRows, warnings }.
  */
-export function extractRates(worksheet, overrides) {
-  const layout = detectLayout(worksheet, RATE_FORMAT, overrides);
+export function* extractRatesInSteps(worksheet, overrides) {
+  const layout = yield* detectLayoutInSteps(worksheet, RATE_FORMAT, overrides);
   const itemsByKey = new Map();
   const skippedRows = [];
   const warnings = [];
-  worksheet.rows.forEach((row, rowIndex) => {
+  yield* forEachInSteps(worksheet.rows, (row, rowIndex) => {
     if (isBlankRow(row)) return;
     const describeRow = (reason) => ({
       rowNumber: rowIndex + 1,
@@ -137,9 +138,11 @@ export function extractRates(worksheet, overrides) {
   return { layout, items: [...itemsByKey.values()], skippedRows, warnings };
 }
 
-export function chooseRateWorksheet(worksheets) {
-  return chooseWorksheet(worksheets, (worksheet) => {
-    const { headers, firstRowIndex } = detectLayout(worksheet, RATE_FORMAT);
+export const extractRates = toSynchronous(extractRatesInSteps);
+
+export function chooseRateWorksheetInSteps(worksheets) {
+  return chooseWorksheetInSteps(worksheets, function* (worksheet) {
+    const { headers, firstRowIndex } = yield* detectLayoutInSteps(worksheet, RATE_FORMAT);
     return headers.length > 0 && firstRowIndex < worksheet.rows.length;
   });
 }

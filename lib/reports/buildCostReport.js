@@ -8,6 +8,7 @@ import {
   hasRates,
   sumCostCents,
 } from '../pricing/priceLine';
+import { flatMapInSteps, mapInSteps } from '../steps';
 import { formatNumber } from '../units/formatNumber';
 import { buildLineColumns, buildReportHeading, getLineCells } from './reportBlocks';
 
@@ -91,7 +92,7 @@ function toCostRow(line, currency) {
   };
 }
 
-function listSectionRows({ scope, lines }, currency) {
+function* listSectionRowsInSteps({ scope, lines }, currency) {
   const sumCostType = (costType) =>
     lines.reduce((sum, line) => sum + getCostCents(line)[costType], 0);
   const costCents = Object.fromEntries(
@@ -99,7 +100,7 @@ function listSectionRows({ scope, lines }, currency) {
   );
   return [
     { heading: getScopeName(scope) + (scope?.isAlternate ? ' (alternate)' : '') },
-    ...lines.map((line) => toCostRow(line, currency)),
+    ...(yield* mapInSteps(lines, (line) => toCostRow(line, currency))),
     { style: 'total', cells: { description: 'Scope total', ...toCostCells(costCents) } },
   ];
 }
@@ -131,7 +132,7 @@ function buildSummaryTable(title, totals, estimate, indirectCosts) {
 }
 
 /** Builds the internal report of every cost, rate and markup. totals is computeEstimateTotals' result. */
-export function buildCostReport({ estimate, sections, totals, bidForm, ...context }) {
+export function* buildCostReportInSteps({ estimate, sections, totals, bidForm, ...context }) {
   const alternateTables = sections
     .filter(({ scope }) => scope?.isAlternate)
     .map(({ scope }) =>
@@ -157,7 +158,9 @@ export function buildCostReport({ estimate, sections, totals, bidForm, ...contex
       {
         title: 'Direct costs by line',
         columns: buildCostColumns(sections),
-        rows: sections.flatMap((section) => listSectionRows(section, context.currency)),
+        rows: yield* flatMapInSteps(sections, (section) =>
+          listSectionRowsInSteps(section, context.currency),
+        ),
       },
     ],
   };

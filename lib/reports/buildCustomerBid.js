@@ -1,4 +1,5 @@
 import { getScopeName } from '../estimate/lineLabels';
+import { flatMapInSteps, mapInSteps } from '../steps';
 import { buildLineColumns, buildReportHeading, getLineCells, splitLines } from './reportBlocks';
 
 const COLUMNS = [
@@ -17,13 +18,15 @@ function toBidRow({ line, quantity, unitPrice, extension }) {
   };
 }
 
-function buildPriceTable(title, totalLabel, { rows: formRows, total }, sections) {
+function* buildPriceTableInSteps(title, totalLabel, { rows: formRows, total }, sections) {
   const formRowsByLine = new Map(formRows.map((row) => [row.line, row]));
   const ownSections = sections.filter(({ lines }) => formRowsByLine.has(lines[0]));
-  const rows = ownSections.flatMap(({ scope, lines }) => [
-    ...(ownSections.length > 1 ? [{ heading: scope ? scope.name : 'Other work' }] : []),
-    ...lines.map((line) => toBidRow(formRowsByLine.get(line))),
-  ]);
+  const rows = yield* flatMapInSteps(ownSections, function* ({ scope, lines }) {
+    return [
+      ...(ownSections.length > 1 ? [{ heading: scope ? scope.name : 'Other work' }] : []),
+      ...(yield* mapInSteps(lines, (line) => toBidRow(formRowsByLine.get(line)))),
+    ];
+  });
   return {
     title,
     columns: COLUMNS,
@@ -35,18 +38,25 @@ function buildPriceTable(title, totalLabel, { rows: formRows, total }, sections)
  * Builds the bid for the customer from the bid form's prices. It holds no cost, rate or markup.
  * sections is groupLinesByScope's result. Its other inputs are those of buildReportHeading.
  */
-export function buildCustomerBid({ estimate, sections, bidForm, addendumNames, ...context }) {
-  const alternateTables = sections
-    .filter(({ scope }) => scope?.isAlternate)
-    .map(({ scope }) => {
-      const alternate = bidForm.alternates.find(({ scopeCode }) => scopeCode === scope.code);
-      return buildPriceTable(
+export function* buildCustomerBidInSteps({
+  estimate,
+  sections,
+  bidForm,
+  addendumNames,
+  ...context
+}) {
+  const alternateTables = [];
+  for (const { scope } of sections.filter((section) => section.scope?.isAlternate)) {
+    const alternate = bidForm.alternates.find(({ scopeCode }) => scopeCode === scope.code);
+    alternateTables.push(
+      yield* buildPriceTableInSteps(
         getScopeName(scope),
         'Alternate total, not in the base bid',
         alternate,
         sections,
-      );
-    });
+      ),
+    );
+  }
   const textBlocks = [
     { title: 'Inclusions', lines: splitLines(estimate.inclusions) },
     { title: 'Exclusions', lines: splitLines(estimate.exclusions) },
@@ -57,7 +67,7 @@ export function buildCustomerBid({ estimate, sections, bidForm, addendumNames, .
     title: 'Bid proposal',
     figures: [{ label: 'Base bid', amount: bidForm.total }],
     blocks: [
-      buildPriceTable('Base bid', 'Base bid total', bidForm, sections),
+      yield* buildPriceTableInSteps('Base bid', 'Base bid total', bidForm, sections),
       ...alternateTables,
       ...textBlocks.filter(({ lines }) => lines.length > 0),
     ],

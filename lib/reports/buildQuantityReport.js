@@ -6,6 +6,7 @@ import {
 import { formatEvidenceQuantities } from '../estimate/formatEvidence';
 import { FORMULA_PRESETS } from '../estimate/formulaPresets';
 import { getScopeName } from '../estimate/lineLabels';
+import { flatMapInSteps, mapInSteps } from '../steps';
 import { formatCount } from '../units/formatNumber';
 import { buildLineColumns, buildReportHeading, getLineCells } from './reportBlocks';
 
@@ -70,15 +71,19 @@ function listLineRows(line, { listEvidence, staleLines, units }) {
   ];
 }
 
+function* listSectionRowsInSteps({ scope, lines }, context) {
+  const rowsByLine = yield* mapInSteps(lines, (line) => listLineRows(line, context));
+  return [{ heading: getScopeName(scope) }, ...rowsByLine.flat()];
+}
+
 /**
  * Builds the report of quantities, which holds no price. listEvidence(line) returns the takeoffs
  * behind a line, and staleLines is the Set of lines that a refresh would change.
  */
-export function buildQuantityReport({ sections, ...context }) {
-  const rows = sections.flatMap(({ scope, lines }) => [
-    { heading: getScopeName(scope) },
-    ...lines.flatMap((line) => listLineRows(line, context)),
-  ]);
+export function* buildQuantityReportInSteps({ sections, ...context }) {
+  const rows = yield* flatMapInSteps(sections, (section) =>
+    listSectionRowsInSteps(section, context),
+  );
   return {
     ...buildReportHeading(context),
     title: 'Quantity report',

@@ -1,20 +1,21 @@
 import Big from 'big.js';
-import { writeCsv } from '../tables/writeCsv';
+import { flatMapInSteps, mapInSteps, toSynchronous } from '../steps';
+import { writeCsvInSteps } from '../tables/writeCsv';
 
 function toCsvCell(value, { type }) {
   if (value === undefined || value === null || !type) return value;
   return { decimalText: new Big(value).toFixed(type === 'money' ? 2 : undefined) };
 }
 
-function listBlockRows({ title, lines, columns, rows }) {
+function* listBlockRowsInSteps({ title, lines, columns, rows }) {
   if (lines) return [[], [title], ...lines.map((line) => [line])];
   const toCsvRow = ({ heading, cells }) =>
     heading ? [heading] : columns.map((column) => toCsvCell(cells[column.key], column));
-  return [[], [title], columns.map(({ label }) => label), ...rows.map(toCsvRow)];
+  return [[], [title], columns.map(({ label }) => label), ...(yield* mapInSteps(rows, toCsvRow))];
 }
 
 /** Returns report (see reportBlocks.js) as CSV text, with plain numbers that a spreadsheet can sum. */
-export function renderReportCsv({
+export function* renderReportCsvInSteps({
   title,
   projectName,
   dateText,
@@ -31,8 +32,10 @@ export function renderReportCsv({
     currency && `Amounts in ${currency}`,
     notice,
   ];
-  return writeCsv([
+  return yield* writeCsvInSteps([
     ...titleLines.filter(Boolean).map((line) => [line]),
-    ...blocks.flatMap(listBlockRows),
+    ...(yield* flatMapInSteps(blocks, listBlockRowsInSteps)),
   ]);
 }
+
+export const renderReportCsv = toSynchronous(renderReportCsvInSteps);

@@ -1,4 +1,5 @@
 import { groupByKey } from '../groupByKey';
+import { flatMapInSteps, mapInSteps, toSynchronous } from '../steps';
 import { formatMoney, formatRate } from '../units/formatMoney';
 import { formatNumber } from '../units/formatNumber';
 import { estimateLineCount, PAGE_WIDTH, paginate } from './paginate';
@@ -102,7 +103,7 @@ function buildRow(row, columns, currency) {
   };
 }
 
-function listTablePieces({ columns: allColumns, rows }, currency) {
+function listTablePiecesInSteps({ columns: allColumns, rows }, currency) {
   const columns = allColumns.filter(({ widthPct }) => widthPct);
   const headHtml = columns
     .map(
@@ -111,7 +112,7 @@ function listTablePieces({ columns: allColumns, rows }, currency) {
     )
     .join('');
   const table = { headHtml };
-  return rows.map((row, index) => ({
+  return mapInSteps(rows, (row, index) => ({
     ...buildRow(row, columns, currency),
     table,
     repeatedHeight: TABLE_HEAD_HEIGHT,
@@ -119,7 +120,7 @@ function listTablePieces({ columns: allColumns, rows }, currency) {
   }));
 }
 
-function listBlockPieces(block, currency) {
+function* listBlockPiecesInSteps(block, currency) {
   const titleHeight =
     estimateLineCount(block.title, PAGE_WIDTH * 0.7, METRICS.fontSize) * METRICS.titleLineHeight +
     METRICS.titleSpacing;
@@ -128,7 +129,7 @@ function listBlockPieces(block, currency) {
     height: titleHeight + (block.rows ? TABLE_HEAD_HEIGHT : 0),
     keepsWithNext: true,
   };
-  if (block.rows) return [titlePiece, ...listTablePieces(block, currency)];
+  if (block.rows) return [titlePiece, ...(yield* listTablePiecesInSteps(block, currency))];
   return [
     titlePiece,
     ...block.lines.map((line) => ({
@@ -149,10 +150,12 @@ function renderPieces(pieces) {
 }
 
 /** Returns report (see reportBlocks.js) as an HTML document of numbered US Letter pages. */
-export function renderReportHtml(report) {
+export function* renderReportHtmlInSteps(report) {
   const pieces = [
     buildHeaderPiece(report),
-    ...report.blocks.flatMap((block) => listBlockPieces(block, report.currency)),
+    ...(yield* flatMapInSteps(report.blocks, (block) =>
+      listBlockPiecesInSteps(block, report.currency),
+    )),
   ];
   if (report.hasSignature) {
     pieces.at(-1).keepsWithNext = true;
@@ -162,9 +165,13 @@ export function renderReportHtml(report) {
     });
   }
   const documentTitle = escapeHtml(`${report.title} · ${report.projectName}`);
-  const pagesHtml = paginate(pieces).map(
-    (pagePieces, index, pages) =>
+  const pages = paginate(pieces);
+  const pagesHtml = yield* mapInSteps(
+    pages,
+    (pagePieces, index) =>
       `<section class="page"><div class="running"><span>${documentTitle}</span><span>Page ${index + 1} of ${pages.length}</span></div>${renderPieces(pagePieces)}</section>`,
   );
   return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${documentTitle}</title><style>${REPORT_STYLES}</style></head><body>${pagesHtml.join('\n')}</body></html>`;
 }
+
+export const renderReportHtml = toSynchronous(renderReportHtmlInSteps);

@@ -1,4 +1,5 @@
-const ALTERNATE = /\b(alternates?|alternatives?|alt\d*|additives?|deductives?|bid option|option (no\b|#?\d+|[a-z])|optional (items?|work))\b/i;
+const ALTERNATE =
+  /\b(alternates?|alternatives?|alt\d*|additives?|deductives?|bid option|option (no\b|#?\d+|[a-z])|optional (items?|work))\b/i;
 const BASE_BID = /^base\b|\bbase (bid|proposal)\b/i;
 
 export function isAlternateName(name) {
@@ -13,7 +14,11 @@ function splitOutlineNumber(number) {
 function containsNumber(parentNumber, childNumber) {
   const parentParts = splitOutlineNumber(parentNumber);
   const childParts = splitOutlineNumber(childNumber);
-  return parentParts.length > 0 && childParts.length > parentParts.length && parentParts.every((part, index) => part === childParts[index]);
+  return (
+    parentParts.length > 0 &&
+    childParts.length > parentParts.length &&
+    parentParts.every((part, index) => part === childParts[index])
+  );
 }
 
 /**
@@ -31,8 +36,12 @@ export function createSectionTracker() {
   function qualifyName(heading, ancestors) {
     const alternate = ancestors.findLast(({ name }) => isAlternateName(name)) ?? parentAlternate;
     if (alternate && !isAlternateName(heading.name)) return `${alternate.name}: ${heading.name}`;
-    const isNameTaken = headingsByName.has(heading.name) && headingsByName.get(heading.name).number !== heading.number;
-    return isNameTaken && ancestors.length > 0 ? `${ancestors.at(-1).name}: ${heading.name}` : heading.name;
+    const isNameTaken =
+      headingsByName.has(heading.name) &&
+      headingsByName.get(heading.name).number !== heading.number;
+    return isNameTaken && ancestors.length > 0
+      ? `${ancestors.at(-1).name}: ${heading.name}`
+      : heading.name;
   }
 
   /** heading is { name, number, rowNumber }. */
@@ -43,10 +52,21 @@ export function createSectionTracker() {
       return;
     }
     if (isAlternateName(heading.name) || BASE_BID.test(heading.name)) parentAlternate = null;
-    else if (latestHeading && !latestHeading.hasItems && !latestHeading.number && isAlternateName(latestHeading.name)) parentAlternate ??= latestHeading;
+    else if (
+      latestHeading &&
+      !latestHeading.hasItems &&
+      !latestHeading.number &&
+      isAlternateName(latestHeading.name)
+    )
+      parentAlternate ??= latestHeading;
 
     const ancestors = outline.filter(({ number }) => containsNumber(number, heading.number));
-    latestHeading = { ...heading, name: qualifyName(heading, ancestors), ancestors, hasItems: false };
+    latestHeading = {
+      ...heading,
+      name: qualifyName(heading, ancestors),
+      ancestors,
+      hasItems: false,
+    };
     headingsByName.set(latestHeading.name, latestHeading);
     if (heading.number) outline = [...ancestors, latestHeading];
   }
@@ -55,7 +75,8 @@ export function createSectionTracker() {
   function assignItem(itemNumber) {
     latestItemNumber = itemNumber;
     const numberedHeading = outline.findLast(({ number }) => containsNumber(number, itemNumber));
-    const isUnderAlternate = latestHeading && !latestHeading.number && isAlternateName(latestHeading.name);
+    const isUnderAlternate =
+      latestHeading && !latestHeading.number && isAlternateName(latestHeading.name);
     const heading = isUnderAlternate ? latestHeading : (numberedHeading ?? latestHeading);
     if (heading) heading.hasItems = true;
     return heading;

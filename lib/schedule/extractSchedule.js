@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { forEachInSteps } from '../steps';
 import { isBlankRow, listRowTexts } from '../tables/cells';
-import { detectLayout, hasShiftedCells, matchHeader } from '../tables/tableLayout';
+import { detectLayoutInSteps, hasShiftedCells, matchHeader } from '../tables/tableLayout';
 import { createRowLimitError, MAX_ITEM_COUNT } from '../tables/tableLimits';
 import { classifyRow } from './classifyRow';
 import { createSectionTracker, isAlternateName } from './createSectionTracker';
@@ -21,14 +22,14 @@ function findOpeningHeading(rows, headerRowIndex) {
 }
 
 /** Returns classifyRow's result, with rowNumber, for each row that is not blank. */
-function classifyRows({ rows, delimiter }, layout) {
+function* classifyRowsInSteps({ rows, delimiter }, layout) {
   const entries = [];
   const titles = new Set(
     rows.slice(0, layout.headerRowIndex).map((row) => listRowTexts(row).join(' ')),
   );
   let table = layout;
   let firstRowIndex = layout.firstRowIndex;
-  rows.forEach((row, rowIndex) => {
+  yield* forEachInSteps(rows, (row, rowIndex) => {
     if (isBlankRow(row)) return;
     const addEntry = (entry) => entries.push({ ...entry, rowNumber: rowIndex + 1 });
     if (rowIndex < firstRowIndex)
@@ -56,12 +57,13 @@ function classifyRows({ rows, delimiter }, layout) {
 }
 
 /** Returns the items with their sections, and the row numbers of the headings in use. */
-function assignSections(entries, openingHeading) {
+function* assignSectionsInSteps(entries, openingHeading) {
   const tracker = createSectionTracker();
   const items = [];
   const sectionRowNumbers = new Set();
   if (openingHeading) tracker.addHeading(openingHeading);
   for (const { item, heading, rowNumber } of entries) {
+    yield;
     if (heading) tracker.addHeading({ ...heading, rowNumber });
     if (!item) continue;
     const previousSection = items.at(-1)?.section;
@@ -92,19 +94,22 @@ function listSections(items) {
 }
 
 /**
- * Reads the bid items of one worksheet. overrides are those of detectLayout, and ignoresHeadings,
- * with which only a section column gives sections. Every row that is not blank is in items or in
- * skippedRows. skippedRows and warnings are [{ rowNumber, reason, text }].
+ * Reads the bid items of one worksheet. overrides are those of detectLayoutInSteps, and
+ * ignoresHeadings, with which only a section column gives sections. Every row that is not blank
+ * is in items or in skippedRows. skippedRows and warnings are [{ rowNumber, reason, text }].
  */
-export function extractSchedule(worksheet, overrides = {}) {
-  const layout = detectLayout(worksheet, SCHEDULE_FORMAT, overrides);
-  const entries = classifyRows(worksheet, layout);
+export function* extractScheduleInSteps(worksheet, overrides = {}) {
+  const layout = yield* detectLayoutInSteps(worksheet, SCHEDULE_FORMAT, overrides);
+  const entries = yield* classifyRowsInSteps(worksheet, layout);
   const { items, sectionRowNumbers } = overrides.ignoresHeadings
-    ? assignSections(
+    ? yield* assignSectionsInSteps(
         entries.filter(({ item }) => item),
         null,
       )
-    : assignSections(entries, findOpeningHeading(worksheet.rows, layout.headerRowIndex));
+    : yield* assignSectionsInSteps(
+        entries,
+        findOpeningHeading(worksheet.rows, layout.headerRowIndex),
+      );
   if (items.length > MAX_ITEM_COUNT) throw createRowLimitError(items.length);
 
   const describeRow = (rowNumber, reason) => ({

@@ -31,7 +31,9 @@ function getKey(item, fields) {
 /** Repeated items pair in order only when both sides have the same numbers, or else quantities. */
 function canPairInOrder(items, entries) {
   if (items.length !== entries.length) return false;
-  const isSameItem = (item, entry) => item.itemNumber === entry.itemNumber && (item.itemNumber !== '' || item.quantity === entry.quantity);
+  const isSameItem = (item, entry) =>
+    item.itemNumber === entry.itemNumber &&
+    (item.itemNumber !== '' || item.quantity === entry.quantity);
   return items.length === 1 || items.every((item, index) => isSameItem(item, entries[index]));
 }
 
@@ -46,6 +48,7 @@ export function matchRevision(items, entries) {
   const openEntries = new Set(entries);
 
   function forEachGroup(fields, visitGroup) {
+    if (openEntries.size === 0) return;
     const entryGroups = groupByKey(openEntries, (entry) => getKey(entry, fields));
     groupByKey(openItems, (item) => getKey(item, fields)).forEach((itemGroup, key) => {
       if (entryGroups.has(key)) visitGroup(itemGroup, entryGroups.get(key));
@@ -116,8 +119,12 @@ export function resolveRevision({ pairs, questions, newItems }, entries, answers
   return {
     added,
     kept,
-    changed: kept.map((pair) => ({ ...pair, fields: listChangedFields(pair.item, pair.entry) })).filter(({ fields }) => fields.length > 0),
-    removed: entries.filter(({ id, isOwnerItem }) => isOwnerItem && !keptIds.has(id) && !pendingIds.has(id)),
+    changed: kept
+      .map((pair) => ({ ...pair, fields: listChangedFields(pair.item, pair.entry) }))
+      .filter(({ fields }) => fields.length > 0),
+    removed: entries.filter(
+      ({ id, isOwnerItem }) => isOwnerItem && !keptIds.has(id) && !pendingIds.has(id),
+    ),
     unansweredCount,
   };
 }

@@ -9,7 +9,11 @@ const FORMATS = {
 const SIGNIFICANT_DIGITS = 15;
 
 function parseNumberText(text, decimalSeparator) {
-  const signedText = text.replace(FULL_WIDTH, (character) => character.normalize('NFKC')).replace(CURRENCY, '').trim().replace(/^['+]/, '');
+  const signedText = text
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
+    .replace(CURRENCY, '')
+    .trim()
+    .replace(/^['+]/, '');
   const negative = signedText.match(NEGATIVE);
   const unsignedText = negative ? (negative[1] ?? negative[2] ?? negative[3]) : signedText;
   const digits = unsignedText.trim().replace(SPACED_THOUSANDS, '$1');
@@ -35,11 +39,12 @@ export function isNumberCell(cell) {
  * that parse in only one way decide. If there is none, fallback applies, and ambiguousText is a
  * cell such as "1.250" whose value depends on it.
  */
-export function detectDecimalSeparator(cells, fallback) {
+export function* detectDecimalSeparatorInSteps(cells, fallback) {
   let pointLead = 0;
   let ambiguousText = null;
   for (const cell of cells) {
     if (typeof cell !== 'string' || !/[.,]/.test(cell)) continue;
+    yield;
     const withPoint = parseCellNumber(cell, '.');
     const withComma = parseCellNumber(cell, ',');
     if (withPoint === withComma) continue;

@@ -1,5 +1,7 @@
 // A cell is a string, or { text, number } for a workbook's numeric cell, where text is as displayed.
 
+/** ASCII words with single spaces between them, as most cells are. */
+const CLEAN_TEXT = /^\w[\w.,"/()-]*( [\w.,"/()-]+)*$/;
 const TEXT_FORMULA = /^="(.*)"$/;
 const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
 const ESCAPED_INCH_MARK = /\\''/g;
@@ -7,7 +9,7 @@ const INVISIBLE_CHARACTERS = /[\u200B\u2060\uFEFF\u00AD]/g;
 
 /** Collapses white space, and unwraps the ="0010" and '=text forms that keep a cell as text. */
 export function cleanCellText(text) {
-  if (text === '') return text;
+  if (text === '' || CLEAN_TEXT.test(text)) return text;
   const trimmed = text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
   return trimmed
     .replace(TEXT_FORMULA, '$1')

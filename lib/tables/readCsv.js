@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
 import Papa from 'papaparse';
 import { AppError } from '../AppError';
+import { mapInSteps } from '../steps';
 import { cleanCellText, isBlankRow } from './cells';
 import { createRowLimitError, MAX_COLUMN_COUNT, MAX_READ_ROW_COUNT } from './tableLimits';
 
@@ -14,7 +15,10 @@ const ENCODING_SAMPLE_RADIUS = 4096;
 /** chardet takes seconds for each megabyte, so it gets the bytes around the first non-ASCII one. */
 function sampleBytes(bytes) {
   const index = bytes.findIndex((byte) => byte > 0x7f);
-  return bytes.subarray(Math.max(0, index - ENCODING_SAMPLE_RADIUS), index + ENCODING_SAMPLE_RADIUS);
+  return bytes.subarray(
+    Math.max(0, index - ENCODING_SAMPLE_RADIUS),
+    index + ENCODING_SAMPLE_RADIUS,
+  );
 }
 
 function decodeText(bytes) {
@@ -32,26 +36,43 @@ function scoreDelimiter(sample, delimiter) {
 }
 
 function detectDelimiter(text) {
-  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH), delimiter));
+  const scores = DELIMITERS.map((delimiter) =>
+    scoreDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH), delimiter),
+  );
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
 /** A stray quote inside a cell is harmless, unless the cell then swallows the following rows. */
 function assertQuotesClosed({ data, errors }) {
-  const quoteError = errors.find(({ code, row }) => code === 'MissingQuotes' || data[row]?.some((cell) => cell.includes('\n')));
+  const quoteError = errors.find(
+    ({ code, row }) => code === 'MissingQuotes' || data[row]?.some((cell) => cell.includes('\n')),
+  );
   if (!quoteError) return;
   const rowNumber = quoteError.row + 1;
-  throw new AppError('tableUnclosedQuote', `row ${rowNumber}: ${quoteError.message}`, { rowNumber });
+  throw new AppError('tableUnclosedQuote', `row ${rowNumber}: ${quoteError.message}`, {
+    rowNumber,
+  });
 }
 
 /** Returns the one worksheet of delimited text. */
-export function readCsv(bytes) {
+export function* readCsvInSteps(bytes) {
   const text = decodeText(bytes).replace(/\r+\n?/g, '\n');
-  if (text.includes('\0')) throw new AppError('tableUnsupportedFormat', 'text contains NUL characters');
+  if (text.includes('\0'))
+    throw new AppError('tableUnsupportedFormat', 'text contains NUL characters');
+  yield;
   const delimiter = detectDelimiter(text);
+  yield;
   const parsed = Papa.parse(text, { delimiter, newline: '\n', preview: MAX_READ_ROW_COUNT });
-  if (parsed.meta.truncated && /[\p{L}\d]/u.test(text.slice(parsed.meta.cursor))) throw createRowLimitError(parsed.data.length);
+  if (parsed.meta.truncated && /[\p{L}\d]/u.test(text.slice(parsed.meta.cursor)))
+    throw createRowLimitError(parsed.data.length);
   assertQuotesClosed(parsed);
-  const rows = parsed.data.map((row) => row.slice(0, MAX_COLUMN_COUNT).map(cleanCellText));
-  return { name: null, isHidden: false, delimiter, rows: rows.slice(0, rows.findLastIndex((row) => !isBlankRow(row)) + 1) };
+  const rows = yield* mapInSteps(parsed.data, (row) =>
+    row.slice(0, MAX_COLUMN_COUNT).map(cleanCellText),
+  );
+  return {
+    name: null,
+    isHidden: false,
+    delimiter,
+    rows: rows.slice(0, rows.findLastIndex((row) => !isBlankRow(row)) + 1),
+  };
 }

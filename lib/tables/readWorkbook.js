@@ -1,5 +1,6 @@
 import { read, SSF, utils } from '@e965/xlsx';
 import { AppError } from '../AppError';
+import { mapInSteps } from '../steps';
 import { cleanCellText, isBlankRow } from './cells';
 import { getUnzippedSize } from './getUnzippedSize';
 import {
@@ -28,8 +29,8 @@ function toCell(sourceCell) {
   return { text: isPlainInteger ? String(value) : cleanCellText(displayedText), number: value };
 }
 
-function readRows(sheet) {
-  const rows = Array.from(sheet['!data'] ?? [], (row = []) =>
+function* readRowsInSteps(sheet) {
+  const rows = yield* mapInSteps(sheet['!data'] ?? [], (row = []) =>
     Array.from(row.slice(0, MAX_COLUMN_COUNT), toCell),
   );
   const usedRowCount = rows.findLastIndex((row) => !isBlankRow(row)) + 1;
@@ -51,21 +52,23 @@ function parseWorkbook(bytes) {
   }
 }
 
-/** Returns the worksheets of an xlsx, xls or ods file. */
-export function readWorkbook(bytes) {
+/** Returns the worksheets of an xlsx, xls or ods file. The library's own parse is a single step. */
+export function* readWorkbookInSteps(bytes) {
   const unzippedSize = getUnzippedSize(bytes);
   if (unzippedSize > MAX_UNZIPPED_BYTES)
     throw new AppError('workbookTooLarge', `unzippedSize ${unzippedSize} > ${MAX_UNZIPPED_BYTES}`);
   const workbook = parseWorkbook(bytes);
-  return workbook.SheetNames.map((name, sheetIndex) => {
+  const worksheets = [];
+  for (const [sheetIndex, name] of workbook.SheetNames.entries()) {
     // The library omits a worksheet whose XML it cannot parse.
     if (!workbook.Sheets[name])
       throw new AppError('tableUnsupportedFormat', `worksheet "${name}" did not parse`);
-    return {
+    worksheets.push({
       name,
       isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
       delimiter: null,
-      rows: readRows(workbook.Sheets[name]),
-    };
-  });
+      rows: yield* readRowsInSteps(workbook.Sheets[name]),
+    });
+  }
+  return worksheets;
 }

@@ -1,6 +1,7 @@
 import { AppError } from '../AppError';
-import { readCsv } from './readCsv';
-import { readWorkbook } from './readWorkbook';
+import { toSynchronous } from '../steps';
+import { readCsvInSteps } from './readCsv';
+import { readWorkbookInSteps } from './readWorkbook';
 import { assertTableSize } from './tableLimits';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -12,18 +13,24 @@ const SIGNATURE_LENGTH = 4;
  * Returns [{ name, isHidden, delimiter, rows }] for the worksheets of bytes that are not empty.
  * The content decides the format, because file extensions are often wrong. A CSV has name null.
  */
-export function readWorksheets(bytes) {
+export function* readWorksheetsInSteps(bytes) {
   assertTableSize(bytes.length);
   const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
   if (signature === PDF_SIGNATURE) throw new AppError('tableIsPdf', 'bytes are a PDF');
   const isWorkbook = signature === ZIP_SIGNATURE || signature === COMPOUND_FILE_SIGNATURE;
-  const worksheets = (isWorkbook ? readWorkbook(bytes) : [readCsv(bytes)]).filter(({ rows }) => rows.length > 0);
+  const worksheets = (
+    isWorkbook ? yield* readWorkbookInSteps(bytes) : [yield* readCsvInSteps(bytes)]
+  ).filter(({ rows }) => rows.length > 0);
   if (worksheets.length === 0) throw new AppError('tableEmpty', 'bytes contain no rows');
   return worksheets;
 }
 
-/** Returns the first worksheet for which hasItems(worksheet) is true, preferring visible ones. */
-export function chooseWorksheet(worksheets, hasItems) {
+export const readWorksheets = toSynchronous(readWorksheetsInSteps);
+
+/** Returns the first worksheet for which hasItemsInSteps(worksheet) is true, preferring visible ones. */
+export function* chooseWorksheetInSteps(worksheets, hasItemsInSteps) {
   const candidates = [...worksheets].sort((first, second) => first.isHidden - second.isHidden);
-  return candidates.length === 1 ? candidates[0] : (candidates.find(hasItems) ?? candidates[0]);
+  if (candidates.length === 1) return candidates[0];
+  for (const worksheet of candidates) if (yield* hasItemsInSteps(worksheet)) return worksheet;
+  return candidates[0];
 }

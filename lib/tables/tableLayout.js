@@ -1,5 +1,5 @@
 import { isKnownUnit } from '../units/bidUnits';
-import { detectDecimalSeparator, isNumberCell } from './cellNumbers';
+import { detectDecimalSeparatorInSteps, isNumberCell } from './cellNumbers';
 import { getCellText, isBlankRow } from './cells';
 
 // A format is { headerPatterns, isComplete(columns), numberFields }. headerPatterns maps each field
@@ -23,7 +23,9 @@ function matchColumns(headers, { headerPatterns }) {
   const unusedHeaders = headers.map(normalizeHeader);
   const columns = {};
   for (const [field, patterns] of Object.entries(headerPatterns)) {
-    const indexes = patterns.map((pattern) => unusedHeaders.findIndex((header) => pattern.test(header)));
+    const indexes = patterns.map((pattern) =>
+      unusedHeaders.findIndex((header) => pattern.test(header)),
+    );
     columns[field] = indexes.find((index) => index >= 0) ?? null;
     if (columns[field] !== null) unusedHeaders[columns[field]] = '';
   }
@@ -41,16 +43,23 @@ export function matchHeader(rows, rowIndex, format) {
   if (countMatches(single.columns) === 0) return null;
 
   const nextRow = rows[rowIndex + 1] ?? [];
-  const joined = Array.from({ length: Math.max(headers.length, nextRow.length) }, (_, index) => `${headers[index] ?? ''} ${getCellText(nextRow[index])}`.trim());
+  const joined = Array.from({ length: Math.max(headers.length, nextRow.length) }, (_, index) =>
+    `${headers[index] ?? ''} ${getCellText(nextRow[index])}`.trim(),
+  );
   const double = { headers: joined, columns: matchColumns(joined, format), rowCount: 2 };
-  const isDouble = !nextRow.some(isNumberCell) && countMatches(double.columns) > countMatches(single.columns);
+  const isDouble =
+    !nextRow.some(isNumberCell) && countMatches(double.columns) > countMatches(single.columns);
   const header = isDouble ? double : single;
   return format.isComplete(header.columns) ? header : null;
 }
 
 function findBestColumn(rows, scoreCell) {
   const scores = [];
-  rows.forEach((row) => row.forEach((cell, index) => { scores[index] = (scores[index] ?? 0) + scoreCell(cell, index); }));
+  rows.forEach((row) =>
+    row.forEach((cell, index) => {
+      scores[index] = (scores[index] ?? 0) + scoreCell(cell, index);
+    }),
+  );
   const bestScore = Math.max(0, ...scores);
   return bestScore > 0 ? scores.indexOf(bestScore) : null;
 }
@@ -61,8 +70,12 @@ function inferColumns(rows, format) {
   const unit = findBestColumn(rows, (cell) => Number(isKnownUnit(getCellText(cell))));
   if (unit === null) return columns;
   const itemRows = rows.filter((row) => isKnownUnit(getCellText(row[unit])));
-  const description = findBestColumn(itemRows, (cell, index) => (index === unit || isNumberCell(cell) ? 0 : cell.length));
-  const number = findBestColumn(itemRows, (cell, index) => Number(Math.abs(index - unit) === 1 && isNumberCell(cell)));
+  const description = findBestColumn(itemRows, (cell, index) =>
+    index === unit || isNumberCell(cell) ? 0 : cell.length,
+  );
+  const number = findBestColumn(itemRows, (cell, index) =>
+    Number(Math.abs(index - unit) === 1 && isNumberCell(cell)),
+  );
   return { ...columns, unit, description, [format.numberFields[0]]: number };
 }
 
@@ -71,7 +84,12 @@ function findHeader(rows, format) {
     const header = isBlankRow(rows[rowIndex]) ? null : matchHeader(rows, rowIndex, format);
     if (header) return { ...header, rowIndex };
   }
-  return { headers: [], columns: inferColumns(rows.slice(0, SAMPLE_ROW_COUNT), format), rowCount: 0, rowIndex: 0 };
+  return {
+    headers: [],
+    columns: inferColumns(rows.slice(0, SAMPLE_ROW_COUNT), format),
+    rowCount: 0,
+    rowIndex: 0,
+  };
 }
 
 /**
@@ -79,15 +97,23 @@ function findHeader(rows, format) {
  * decimalSeparator, ambiguousText }. headers is empty when the columns were inferred from values.
  * overrides holds the user's choices: { columns, decimalSeparator }, both optional.
  */
-export function detectLayout({ rows, delimiter }, format, overrides = {}) {
+export function* detectLayoutInSteps({ rows, delimiter }, format, overrides = {}) {
   const header = findHeader(rows, format);
   const columns = { ...header.columns, ...overrides.columns };
   const firstRowIndex = header.rowIndex + header.rowCount;
-  const numberCells = format.numberFields.flatMap((field) => (columns[field] === null ? [] : rows.slice(firstRowIndex).map((row) => row[columns[field]])));
+  const numberCells = format.numberFields.flatMap((field) =>
+    columns[field] === null ? [] : rows.slice(firstRowIndex).map((row) => row[columns[field]]),
+  );
   const numberFormat = overrides.decimalSeparator
     ? { decimalSeparator: overrides.decimalSeparator, ambiguousText: null }
-    : detectDecimalSeparator(numberCells, delimiter === ';' ? ',' : '.');
-  return { headers: header.headers, headerRowIndex: header.rowIndex, firstRowIndex, columns, ...numberFormat };
+    : yield* detectDecimalSeparatorInSteps(numberCells, delimiter === ';' ? ',' : '.');
+  return {
+    headers: header.headers,
+    headerRowIndex: header.rowIndex,
+    firstRowIndex,
+    columns,
+    ...numberFormat,
+  };
 }
 
 /** An unquoted delimiter inside a CSV cell shifts every later cell of its row. */

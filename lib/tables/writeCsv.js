@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { mapInSteps, toSynchronous } from '../steps';
 
 /** Excel needs the byte order mark to read UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -16,6 +17,9 @@ function toCsvValue(value) {
  * Returns CSV text for rows of strings, numbers, nulls and { decimalText } amounts.
  * A string stays text in a spreadsheet.
  */
-export function writeCsv(rows) {
-  return BYTE_ORDER_MARK + Papa.unparse(rows.map((row) => row.map(toCsvValue)));
+export function* writeCsvInSteps(rows) {
+  const lines = yield* mapInSteps(rows, (row) => Papa.unparse([row.map(toCsvValue)]));
+  return BYTE_ORDER_MARK + lines.join('\r\n');
 }
+
+export const writeCsv = toSynchronous(writeCsvInSteps);

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { AppError } from '../../lib/AppError';
 import { hasRates, priceLine, RATE_FIELDS } from '../../lib/pricing/priceLine';
+import { mapInSteps, toSynchronous } from '../../lib/steps';
 import { getUnitDimension } from '../../lib/units/bidUnits';
 import { MAX_RATE_DECIMALS } from '../../lib/units/formatMoney';
 import { deleteRecord, getRecord, insertRecord, readSnapshot } from '../records';
@@ -70,8 +71,9 @@ function inferQuantityFields(fields) {
 /**
  * Appends lines, each with the fields of a LineItem (description is required), and returns their
  * ids. A line that has only ownerQty is costed on it. source applies if this starts the estimate.
+ * insertLine is insertRecord or insertFrozenRecord.
  */
-export function addLineItems(draft, { lines, source }) {
+export function* addLineItemsInSteps(draft, { lines, source }, insertLine = insertRecord) {
   const existingLines = Object.values(readSnapshot(draft.lineItems));
   const lineCount = existingLines.filter((line) => !line.deletedAt).length + lines.length;
   if (lineCount > MAX_LINE_COUNT) {
@@ -81,16 +83,18 @@ export function addLineItems(draft, { lines, source }) {
   }
   const estimateId = editEstimate(draft, source).id;
   const lastOrder = existingLines.reduce((maxOrder, { order }) => Math.max(maxOrder, order), 0);
-  return lines.map((fields, index) => {
+  return yield* mapInSteps(lines, (fields, index) => {
     const line = {
       estimateId,
       order: lastOrder + index + 1,
       ...normalizeLineFields(fields),
       ...inferQuantityFields(fields),
     };
-    return insertRecord(draft, 'lineItems', Object.assign(line, priceLine(line)));
+    return insertLine(draft, 'lineItems', Object.assign(line, priceLine(line)));
   });
 }
+
+export const addLineItems = toSynchronous(addLineItemsInSteps);
 
 function updateLaborConfirmation(line, changes) {
   if ('laborRate' in changes) {

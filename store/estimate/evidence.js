@@ -5,16 +5,16 @@ import { SOURCE_KINDS } from './sources/sourceKinds';
 
 const NO_EVIDENCE = Object.freeze([]);
 
+function indexSources(sources) {
+  const sourcesById = new Map();
+  for (const source of sources)
+    for (const id of source.aliasIds ?? [source.id]) sourcesById.set(id, source);
+  return sourcesById;
+}
+
 const buildSourceIndex = memoizeByReference((...sourceLists) =>
   Object.fromEntries(
-    Object.keys(SOURCE_KINDS).map((kind, index) => [
-      kind,
-      new Map(
-        sourceLists[index].flatMap((source) =>
-          (source.aliasIds ?? [source.id]).map((id) => [id, source]),
-        ),
-      ),
-    ]),
+    Object.keys(SOURCE_KINDS).map((kind, index) => [kind, indexSources(sourceLists[index])]),
   ),
 );
 

@@ -1,8 +1,9 @@
 import { parseName } from '../../lib/parseName';
+import { toSynchronous } from '../../lib/steps';
 import { getRecord, insertRecord, putRecord, readSnapshot, removeRecord } from '../records';
 import { editEstimate } from './commands';
 import { getEstimate, getEstimateTotals, listEstimateSnapshots, listLineItems } from './selectors';
-import { decodeSnapshot, encodeSnapshot } from './snapshotContent';
+import { decodeSnapshot, encodeSnapshotInSteps } from './snapshotContent';
 
 export const MAX_AUTOMATIC_SNAPSHOT_COUNT = 50;
 const MIN_AUTOMATIC_SNAPSHOT_COUNT = 3;
@@ -29,7 +30,7 @@ function pruneSnapshots(draft) {
  * Stores the estimate as it is, and returns the snapshot's id, or null without an estimate.
  * reason is 'refresh', 'export', 'import', 'restore' or 'named', which requires name.
  */
-export function saveEstimateSnapshot(draft, { reason, name }) {
+export function* saveEstimateSnapshotInSteps(draft, { reason, name }) {
   const project = readSnapshot(draft);
   const estimate = getEstimate(project);
   if (!estimate) return null;
@@ -39,11 +40,13 @@ export function saveEstimateSnapshot(draft, { reason, name }) {
     name: name || reason === 'named' ? parseName(name ?? '') : null,
     bidTotal: getEstimateTotals(project).bidTotal,
     lineCount: listLineItems(project).length,
-    ...encodeSnapshot(project),
+    ...(yield* encodeSnapshotInSteps(project)),
   });
   pruneSnapshots(draft);
   return snapshotId;
 }
+
+export const saveEstimateSnapshot = toSynchronous(saveEstimateSnapshotInSteps);
 
 /** Restores lines, markups and alternate flags, after a snapshot of the state that it replaces. */
 export function restoreEstimateSnapshot(draft, { snapshotId }) {

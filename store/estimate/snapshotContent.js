@@ -1,3 +1,4 @@
+import { mapInSteps } from '../../lib/steps';
 import { listScopes } from '../scopes/selectors';
 import { lineItemSchema } from './schema';
 import { getEstimate, listLineItems } from './selectors';
@@ -42,17 +43,18 @@ export function getCurrentContent(project) {
 }
 
 /** Returns the { json, referencedIds } of a snapshot of project. */
-export function encodeSnapshot(project) {
-  const content = getCurrentContent(project);
+export function* encodeSnapshotInSteps(project) {
+  const { estimate, lineItems, scopes } = getCurrentContent(project);
   const indexesById = new Map();
-  const json = JSON.stringify(
-    { ...content, lineItems: content.lineItems.map(omitDefaults) },
-    (key, value) => {
+  const stringify = (content) =>
+    JSON.stringify(content, (key, value) => {
       if (!ID_FIELDS.has(key) || value === null) return value;
       if (!indexesById.has(value)) indexesById.set(value, indexesById.size);
       return indexesById.get(value);
-    },
-  );
+    });
+  const estimateJson = stringify(estimate);
+  const lineJsons = yield* mapInSteps(lineItems, (line) => stringify(omitDefaults(line)));
+  const json = `{"estimate":${estimateJson},"lineItems":[${lineJsons.join()}],"scopes":${stringify(scopes)}}`;
   return { json, referencedIds: [...indexesById.keys()] };
 }
 

@@ -1,6 +1,7 @@
-import { buildCostReport } from '../../lib/reports/buildCostReport';
-import { buildCustomerBid } from '../../lib/reports/buildCustomerBid';
-import { buildQuantityReport } from '../../lib/reports/buildQuantityReport';
+import { buildCostReportInSteps } from '../../lib/reports/buildCostReport';
+import { buildCustomerBidInSteps } from '../../lib/reports/buildCustomerBid';
+import { buildQuantityReportInSteps } from '../../lib/reports/buildQuantityReport';
+import { toSynchronous } from '../../lib/steps';
 import { getTakeoffStatus, listLineEvidence } from '../estimate/evidence';
 import {
   getBidForm,
@@ -11,9 +12,9 @@ import {
 import { listActiveRecords } from '../records';
 
 const REPORT_BUILDERS = {
-  bid: buildCustomerBid,
-  cost: buildCostReport,
-  quantity: buildQuantityReport,
+  bid: buildCustomerBidInSteps,
+  cost: buildCostReportInSteps,
+  quantity: buildQuantityReportInSteps,
 };
 
 export function listAddendumNames(project) {
@@ -21,8 +22,13 @@ export function listAddendumNames(project) {
 }
 
 /** Builds the report of kind ('bid', 'cost' or 'quantity') for a project that has an estimate. */
-export function buildProjectReport(project, kind, { company, currency, units }, date = new Date()) {
-  return REPORT_BUILDERS[kind]({
+export function* buildProjectReportInSteps(
+  project,
+  kind,
+  { company, currency, units },
+  date = new Date(),
+) {
+  return yield* REPORT_BUILDERS[kind]({
     projectName: project.info.name,
     company,
     currency,
@@ -37,3 +43,5 @@ export function buildProjectReport(project, kind, { company, currency, units }, 
     staleLines: new Set(getTakeoffStatus(project).quantityChanges.map(({ line }) => line)),
   });
 }
+
+export const buildProjectReport = toSynchronous(buildProjectReportInSteps);

@@ -1,19 +1,26 @@
 import { AppError } from '../../lib/AppError';
-import { addLineItems, deleteLineItems, updateLineItem } from '../estimate/commands';
-import { saveEstimateSnapshot } from '../estimate/snapshotCommands';
-import { getRecord } from '../records';
+import { forEachInSteps, mapInSteps, toSynchronous } from '../../lib/steps';
+import { addLineItemsInSteps, deleteLineItems, updateLineItem } from '../estimate/commands';
+import { saveEstimateSnapshotInSteps } from '../estimate/snapshotCommands';
+import { insertFrozenRecord, putRecord, readSnapshot } from '../records';
 import { ensureScope } from '../scopes/commands';
 
 const MAX_SECTION_COUNT = 1000;
 const FIELDS_THAT_AFFECT_PRICE = ['quantity', 'unit', 'description'];
 
 /** Returns a Map from the name of each section that items use to its scope's code. */
-function ensureSectionScopes(draft, sections, items) {
+function* ensureSectionScopesInSteps(draft, sections, items) {
   if (sections.length > MAX_SECTION_COUNT) {
-    throw new AppError('scheduleTooManySections', `sections.length ${sections.length} > ${MAX_SECTION_COUNT}`);
+    throw new AppError(
+      'scheduleTooManySections',
+      `sections.length ${sections.length} > ${MAX_SECTION_COUNT}`,
+    );
   }
   const usedNames = new Set(items.map(({ section }) => section));
-  return new Map(sections.filter(({ name }) => usedNames.has(name)).map((section) => [section.name, ensureScope(draft, section)]));
+  const usedSections = sections.filter(({ name }) => usedNames.has(name));
+  return new Map(
+    yield* mapInSteps(usedSections, (section) => [section.name, ensureScope(draft, section)]),
+  );
 }
 
 function toOwnerFields({ itemNumber, code, description, unit, quantity }) {
@@ -21,37 +28,57 @@ function toOwnerFields({ itemNumber, code, description, unit, quantity }) {
 }
 
 /** Appends items as unpriced lines and returns their ids. sections is [{ name, isAlternate }]. */
-export function importSchedule(draft, { items, sections }) {
-  const scopeCodes = ensureSectionScopes(draft, sections, items);
-  const lines = items.map((item) => ({ ...toOwnerFields(item), scopeCode: scopeCodes.get(item.section) ?? null, quantityBasis: 'owner' }));
-  return addLineItems(draft, { lines, source: 'schedule' });
+export function* importScheduleInSteps(draft, { items, sections }) {
+  const scopeCodes = yield* ensureSectionScopesInSteps(draft, sections, items);
+  const lines = yield* mapInSteps(items, (item) => ({
+    ...toOwnerFields(item),
+    scopeCode: scopeCodes.get(item.section) ?? null,
+    quantityBasis: 'owner',
+  }));
+  return yield* addLineItemsInSteps(draft, { lines, source: 'schedule' }, insertFrozenRecord);
 }
 
+export const importSchedule = toSynchronous(importScheduleInSteps);
+
 /** Puts the lines in the revised file's order, in the positions that they already occupy. */
-function reorderLines(draft, placements) {
-  const lines = placements.sort((first, second) => first.rowNumber - second.rowNumber).map(({ id }) => getRecord(draft, 'lineItems', id));
+function* reorderLinesInSteps(draft, placements) {
+  placements.sort((first, second) => first.rowNumber - second.rowNumber);
+  const linesById = readSnapshot(draft.lineItems);
+  const lines = placements.map(({ id }) => linesById[id]);
   const orders = lines.map(({ order }) => order).sort((first, second) => first - second);
-  lines.forEach((line, index) => { line.order = orders[index]; });
+  yield* forEachInSteps(lines, (line, index) => {
+    if (line.order !== orders[index])
+      putRecord(draft, 'lineItems', { ...line, order: orders[index] });
+  });
 }
 
 /** Applies resolveRevision's result. Rates never change, and removed lines go to Trash. */
-export function reviseSchedule(draft, { revision: { added, changed, removed, kept }, sections }) {
-  saveEstimateSnapshot(draft, { reason: 'import' });
+export function* reviseScheduleInSteps(
+  draft,
+  { revision: { added, changed, removed, kept }, sections },
+) {
+  yield* saveEstimateSnapshotInSteps(draft, { reason: 'import' });
   deleteLineItems(draft, { lineItemIds: removed.map(({ id }) => id) });
 
-  const movedItems = changed.filter(({ fields }) => fields.includes('section')).map(({ item }) => item);
-  const scopeCodes = ensureSectionScopes(draft, sections, movedItems);
+  const movedItems = changed
+    .filter(({ fields }) => fields.includes('section'))
+    .map(({ item }) => item);
+  const scopeCodes = yield* ensureSectionScopesInSteps(draft, sections, movedItems);
   for (const { item, entry, fields } of changed) {
     const changes = toOwnerFields(item);
     if (!fields.includes('unit')) delete changes.unit;
     if (fields.includes('section')) changes.scopeCode = scopeCodes.get(item.section);
-    if (fields.some((field) => FIELDS_THAT_AFFECT_PRICE.includes(field))) changes.needsReview = true;
+    if (fields.some((field) => FIELDS_THAT_AFFECT_PRICE.includes(field)))
+      changes.needsReview = true;
     updateLineItem(draft, { lineItemId: entry.id, changes });
+    yield;
   }
 
-  const addedIds = importSchedule(draft, { items: added, sections });
-  reorderLines(draft, [
+  const addedIds = yield* importScheduleInSteps(draft, { items: added, sections });
+  yield* reorderLinesInSteps(draft, [
     ...kept.map(({ item, entry }) => ({ id: entry.id, rowNumber: item.rowNumber })),
     ...added.map(({ rowNumber }, index) => ({ id: addedIds[index], rowNumber })),
   ]);
 }
+
+export const reviseSchedule = toSynchronous(reviseScheduleInSteps);

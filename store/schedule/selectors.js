@@ -3,7 +3,11 @@ import { memoizeByReference } from '../memoizeByReference';
 
 const toEntries = memoizeByReference((lines) =>
   lines.map(({ id, itemNumber, code, description, unit, ownerQty, scopeCode }) => ({
-    id, itemNumber, code, description, unit,
+    id,
+    itemNumber,
+    code,
+    description,
+    unit,
     quantity: ownerQty,
     // A scope's code is the name that it was created with, so it survives a rename.
     section: scopeCode ?? '',

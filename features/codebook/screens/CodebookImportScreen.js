@@ -11,7 +11,7 @@ import { TableSummary } from '../../../components/tableImport/TableSummary';
 import { useTableImport } from '../../../components/tableImport/useTableImport';
 import { assertNotCancelled } from '../../../lib/cancellation';
 import { COST_TYPE_OPTIONS } from '../../../lib/codebook/rateLabels';
-import { chooseRateWorksheet, extractRates } from '../../../lib/codebook/rateTable';
+import { chooseRateWorksheetInSteps, extractRatesInSteps } from '../../../lib/codebook/rateTable';
 import { formatCount, formatNumber } from '../../../lib/units/formatNumber';
 import { yieldToEventLoop } from '../../../lib/yieldToEventLoop';
 import { importRateItems } from '../../../store/codebook/edits';
@@ -99,7 +99,7 @@ function RatePreview({ tableImport, onImported }) {
 }
 
 export function CodebookImportScreen({ navigation }) {
-  const tableImport = useTableImport(chooseRateWorksheet, extractRates);
+  const tableImport = useTableImport(chooseRateWorksheetInSteps, extractRatesInSteps);
   const { table, progress } = tableImport;
   return (
     <>

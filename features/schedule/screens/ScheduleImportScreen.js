@@ -1,12 +1,12 @@
 import { ProgressDialog } from '../../../components/Progress';
 import { ChooseTableScreen } from '../../../components/tableImport/ChooseTableScreen';
 import { useTableImport } from '../../../components/tableImport/useTableImport';
-import { extractSchedule } from '../../../lib/schedule/extractSchedule';
-import { chooseScheduleWorksheet } from '../../../lib/schedule/parseSchedule';
+import { extractScheduleInSteps } from '../../../lib/schedule/extractSchedule';
+import { chooseScheduleWorksheetInSteps } from '../../../lib/schedule/parseSchedule';
 import { SchedulePreview } from '../components/SchedulePreview';
 
 export function ScheduleImportScreen() {
-  const tableImport = useTableImport(chooseScheduleWorksheet, extractSchedule);
+  const tableImport = useTableImport(chooseScheduleWorksheetInSteps, extractScheduleInSteps);
   const { table, progress } = tableImport;
   return (
     <>

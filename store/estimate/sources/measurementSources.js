@@ -44,9 +44,15 @@ function createEvidence(parts, sheetsById, groupsById) {
   };
 }
 
+const getUnsplitEvidence = memoizeByReference((measurement, sheetsById, groupsById) =>
+  createEvidence([measurement], sheetsById, groupsById),
+);
+
 const listEvidence = memoizeByReference((measurements, sheetsById, groupsById) =>
   [...groupByKey(measurements, ({ id, spanId }) => spanId ?? id).values()].map((parts) =>
-    createEvidence(parts, sheetsById, groupsById),
+    parts.length === 1
+      ? getUnsplitEvidence(parts[0], sheetsById, groupsById)
+      : createEvidence(parts, sheetsById, groupsById),
   ),
 );
 
@@ -54,13 +60,15 @@ export function listMeasurementEvidence(project) {
   return listEvidence(listCurrentMeasurements(project), project.sheets, project.groups);
 }
 
+const getSingleSource = memoizeByReference((evidence) => ({
+  id: evidence.id,
+  aliasIds: evidence.measurementIds,
+  name: evidence.name,
+  evidence: [evidence],
+}));
+
 const listSingleSources = memoizeByReference((evidenceList) =>
-  evidenceList.map((evidence) => ({
-    id: evidence.id,
-    aliasIds: evidence.measurementIds,
-    name: evidence.name,
-    evidence: [evidence],
-  })),
+  evidenceList.map((evidence) => getSingleSource(evidence)),
 );
 
 const listGroupSources = memoizeByReference((groups, evidenceList) => {

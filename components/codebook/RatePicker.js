@@ -16,8 +16,10 @@ import {
 import { findLineItem } from '../../store/estimate/selectors';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { ListRow } from '../ListRow';
 import { UnderlineTabs } from '../UnderlineTabs';
 import { useCommands } from '../useCommands';
+import { RecordDialog } from './RecordDialog';
 import { ResourceRow } from './ResourceRow';
 import { ResourceSearch } from './ResourceSearch';
 
@@ -25,7 +27,7 @@ const TABS = [
   {
     value: 'rates',
     label: 'Rates',
-    emptyMessage: 'Your codebook is empty. Open it to add or import your rates.',
+    emptyMessage: 'Your codebook is empty. Add a rate, or open the codebook to import your rates.',
   },
   {
     value: 'assemblies',
@@ -55,7 +57,7 @@ function previewResource(resource, line, currency) {
   }
 }
 
-function ResourceTabs({ line, onSelect }) {
+function ResourceTabs({ line, onSelect, onAddRate }) {
   const currency = useSetting('currency');
   const codebook = useAppState(createCodebookStore, (state) => state);
   const library = useProject(listLibraryResources);
@@ -91,7 +93,11 @@ function ResourceTabs({ line, onSelect }) {
         resources={resources}
         emptyMessage={getEmptyMessage()}
         renderResource={renderResource}
-      />
+      >
+        {tab === 'rates' && codebook.isLoaded && (
+          <ListRow icon="add" color="accent" title="Add a rate" onPress={onAddRate} />
+        )}
+      </ResourceSearch>
     </>
   );
 }
@@ -101,7 +107,12 @@ export function RatePicker({ lineItemId, onClose }) {
   const navigation = useNavigation();
   const { tryCommand } = useCommands();
   const line = useProject((project) => findLineItem(project, lineItemId));
+  const [isAddingRate, setIsAddingRate] = useState(false);
   if (!line) return null;
+  if (isAddingRate) {
+    const record = { kind: 'rate', description: line.description, unit: line.unit };
+    return <RecordDialog record={record} onClose={() => setIsAddingRate(false)} />;
+  }
 
   function selectResource(resource) {
     onClose();
@@ -118,12 +129,10 @@ export function RatePicker({ lineItemId, onClose }) {
       title="From codebook"
       subtitle={`This line is priced per ${line.unit}`}
       isFlush
-      trailing={
-        <Button variant="link" label="Open" aria-label="Open codebook" onPress={openCodebook} />
-      }
+      trailing={<Button variant="link" label="Open codebook" onPress={openCodebook} />}
       onClose={onClose}
     >
-      <ResourceTabs line={line} onSelect={selectResource} />
+      <ResourceTabs line={line} onSelect={selectResource} onAddRate={() => setIsAddingRate(true)} />
     </BottomSheet>
   );
 }

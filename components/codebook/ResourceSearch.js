@@ -12,8 +12,8 @@ const MAX_SHOWN_COUNT = 25;
 const RESULTS = { minHeight: 280 };
 const PADDED = { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md };
 
-/** A search field and its first results, for a bottom sheet. Priced resources come first. */
-export function ResourceSearch({ resources, emptyMessage, renderResource }) {
+/** A search field, children and the first results, for a bottom sheet. Priced resources come first. */
+export function ResourceSearch({ resources, emptyMessage, renderResource, children }) {
   const [query, setQuery] = useState('');
   const matches = searchRecords(resources, query);
   const shownMatches = [
@@ -38,6 +38,7 @@ export function ResourceSearch({ resources, emptyMessage, renderResource }) {
         />
       </View>
       <View style={RESULTS}>
+        {children}
         {shownMatches.map((resource, index) => (
           <View key={`${resource.id}/${index}`}>
             <Divider />

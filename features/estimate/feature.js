@@ -1,4 +1,5 @@
 import { AddTakeoffLinesScreen } from './screens/AddTakeoffLinesScreen';
+import { ChooseLineScreen } from './screens/ChooseLineScreen';
 import { CompareEstimatesScreen } from './screens/CompareEstimatesScreen';
 import { EstimateHistoryScreen } from './screens/EstimateHistoryScreen';
 import { EstimateScreen } from './screens/EstimateScreen';
@@ -18,6 +19,7 @@ export const estimateFeature = {
     { name: 'LineEvidence', getComponent: () => LineEvidenceScreen, needsProject: true },
     { name: 'LineTakeoffs', getComponent: () => LineTakeoffsScreen, needsProject: true },
     { name: 'AddTakeoffLines', getComponent: () => AddTakeoffLinesScreen, needsProject: true },
+    { name: 'ChooseLine', getComponent: () => ChooseLineScreen, needsProject: true },
     { name: 'RefreshQuantities', getComponent: () => RefreshQuantitiesScreen, needsProject: true },
     { name: 'ProductionReview', getComponent: () => ProductionReviewScreen, needsProject: true },
     { name: 'EstimateHistory', getComponent: () => EstimateHistoryScreen, needsProject: true },

@@ -14,8 +14,11 @@ async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
-async function startExport(handleExport) {
-  const services = createTestServices();
+function emitPdfChunks(_, { onChunk }) {
+  [{ fraction: 0.5 }, { base64: 'JVBE' }, { base64: 'Rg==' }].forEach(onChunk);
+}
+
+async function startExport(handleExport, services = createTestServices()) {
   services.documentEngine.handlers.exportPdf = handleExport;
   await renderApp({
     project: PROJECT,
@@ -61,11 +64,26 @@ test('a roll plot reports its deleted sheet', async () => {
 });
 
 test('an export shares the concatenated chunks', async () => {
-  const sharedFiles = await startExport((_, { onChunk }) => {
-    [{ fraction: 0.5 }, { base64: 'JVBE' }, { base64: 'Rg==' }].forEach(onChunk);
+  const services = createTestServices();
+
+  const sharedFiles = await startExport(emitPdfChunks, services);
+
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  const bytes = await services.portableFiles.readRange(sharedFiles[0].content.sourceUri, 0, 10);
+  expect(String.fromCharCode(...bytes)).toBe('%PDF');
+});
+
+test('an export that cannot be written shows a storage error', async () => {
+  const services = createTestServices();
+  const pdfFile = services.portableFiles.createTemporaryFile();
+  jest.spyOn(services.portableFiles, 'createTemporaryFile').mockReturnValue(pdfFile);
+  jest.spyOn(pdfFile, 'append').mockImplementation(() => {
+    throw new Error('ENOSPC');
   });
 
-  await waitFor(() => expect(sharedFiles).toMatchObject([{ content: { base64: 'JVBERg==' } }]));
+  await startExport(emitPdfChunks, services);
+
+  expect(await screen.findByText(/out of storage/)).toBeTruthy();
 });
 
 test('a cancelled export shares nothing', async () => {

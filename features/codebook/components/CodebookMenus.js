@@ -1,11 +1,11 @@
 import { ActionMenu } from '../../../components/ActionMenu';
+import { useCodebookEdits } from '../../../components/codebook/useCodebookEdits';
 import { useCommands } from '../../../components/useCommands';
 import { useToast } from '../../../components/useToast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { buildRatesCsv } from '../../../lib/codebook/rateTable';
 import { removeLibraryResource } from '../../../store/codebook/commands';
 import { deleteCodebookRecord, importRateItems } from '../../../store/codebook/edits';
-import { useCodebookEdits } from '../useCodebookEdits';
 
 export function CodebookMenu({ rateItems, isEmpty, onImport, onClear, onClose }) {
   const { sharing } = useServices();

@@ -4,6 +4,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Card, Divider } from '../../../components/Card';
 import { ResourceRow } from '../../../components/codebook/ResourceRow';
 import { ResourceSearch } from '../../../components/codebook/ResourceSearch';
+import { useCodebookEdits } from '../../../components/codebook/useCodebookEdits';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen, ScrollBody } from '../../../components/Screen';
@@ -23,7 +24,6 @@ import { createCodebookStore } from '../../../store/codebook/createCodebookStore
 import { removeComponent, saveCodebookRecord, setComponent } from '../../../store/codebook/edits';
 import { listAssemblies, listRateItems } from '../../../store/codebook/selectors';
 import { CodebookBanners } from '../components/CodebookBanners';
-import { useCodebookEdits } from '../useCodebookEdits';
 
 function ComponentCard({ assembly, component }) {
   const currency = useSetting('currency');

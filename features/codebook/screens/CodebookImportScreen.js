@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { ResourceRow } from '../../../components/codebook/ResourceRow';
+import { useCodebookEdits } from '../../../components/codebook/useCodebookEdits';
 import { ProgressDialog } from '../../../components/Progress';
 import { SelectField } from '../../../components/SelectField';
 import { ChooseTableScreen } from '../../../components/tableImport/ChooseTableScreen';
@@ -15,7 +16,6 @@ import { chooseRateWorksheetInSteps, extractRatesInSteps } from '../../../lib/co
 import { formatCount, formatNumber } from '../../../lib/units/formatNumber';
 import { yieldToEventLoop } from '../../../lib/yieldToEventLoop';
 import { importRateItems } from '../../../store/codebook/edits';
-import { useCodebookEdits } from '../useCodebookEdits';
 
 const FIELD_LABELS = {
   description: 'Description',

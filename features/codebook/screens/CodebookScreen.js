@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { RecordDialog } from '../../../components/codebook/RecordDialog';
+import { useCodebookEdits } from '../../../components/codebook/useCodebookEdits';
 import { ConfirmDialog } from '../../../components/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { FloatingButton } from '../../../components/FloatingButton';
@@ -23,9 +25,7 @@ import {
 } from '../../../store/codebook/selectors';
 import { CodebookBanners } from '../components/CodebookBanners';
 import { CodebookMenu, LibraryMenu, RecordMenu } from '../components/CodebookMenus';
-import { RecordDialog } from '../components/RecordDialog';
 import { ResourceList } from '../components/ResourceList';
-import { useCodebookEdits } from '../useCodebookEdits';
 
 const SEARCH = { paddingHorizontal: SPACING.gutter };
 const TABS = {

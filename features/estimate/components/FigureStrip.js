@@ -1,4 +1,5 @@
-import { Fill, Row } from '../../../components/Stack';
+import { View } from 'react-native';
+import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { FONTS, RADIUS, SPACING } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/useTheme';
@@ -9,14 +10,14 @@ export function FigureStrip({ figures }) {
   return (
     <Row align="flex-start" style={styles.strip}>
       {figures.map(({ label, value, color }) => (
-        <Fill key={label}>
+        <View key={label} style={styles.figure}>
           <Text variant="caption" color="muted" align="center">
             {label}
           </Text>
           <Text variant="heading" color={color} align="center" isNumeric style={styles.value}>
             {value}
           </Text>
-        </Fill>
+        </View>
       ))}
     </Row>
   );
@@ -24,11 +25,14 @@ export function FigureStrip({ figures }) {
 
 const createStyles = (colors) => ({
   strip: {
+    flexWrap: 'wrap',
     padding: SPACING.md,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // A long figure takes the width it needs, so that it never breaks between digits.
+  figure: { flexGrow: 1, maxWidth: '100%' },
   value: { fontFamily: FONTS.medium },
 });

@@ -1,3 +1,4 @@
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
@@ -9,6 +10,7 @@ import { groupLinesByScope } from '../../../lib/estimate/groupLinesByScope';
 import { getScopeTitle } from '../../../lib/estimate/lineLabels';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { addLinesFromTakeoffs } from '../../../store/estimate/quantityCommands';
+import { listLineItems } from '../../../store/estimate/selectors';
 import { listCurrentMeasurements } from '../../../store/measurements/selectors';
 import { listScopes } from '../../../store/scopes/selectors';
 import { CandidateRow } from '../components/CandidateRow';
@@ -16,6 +18,9 @@ import { createBand, ListNote, RowList } from '../components/RowList';
 import { useCandidateSelection } from '../hooks/useCandidateSelection';
 
 const HEADER_LINK = { marginRight: SPACING.md };
+
+const hasUnmeasuredOwnerItem = (project) =>
+  listLineItems(project).some((line) => line.ownerQty !== null && line.takeoffQty === null);
 
 function NoCandidatesState({ navigation }) {
   const hasMeasurements = useProject(listCurrentMeasurements).length > 0;
@@ -25,6 +30,8 @@ function NoCandidatesState({ navigation }) {
         icon="checkmark-done-outline"
         title="Every takeoff is in a line"
         message="New measurements will appear here."
+        actionLabel="Done"
+        onAction={() => navigation.goBack()}
       />
     );
   return (
@@ -42,7 +49,10 @@ export function AddTakeoffLinesScreen({ navigation }) {
   const units = useSetting('units');
   const scopes = useProject(listScopes);
   const { tryCommand } = useCommands();
-  const selection = useCandidateSelection((candidate) => candidate.isReviewed);
+  const mayDuplicateOwnerItem = useProject(hasUnmeasuredOwnerItem);
+  const selection = useCandidateSelection(
+    (candidate) => candidate.isReviewed && !mayDuplicateOwnerItem,
+  );
   const { candidates, selectedKeys } = selection;
 
   if (candidates.length === 0)
@@ -93,10 +103,15 @@ export function AddTakeoffLinesScreen({ navigation }) {
         items={items}
         renderRow={({ candidate }) => <CandidateRow candidate={candidate} selection={selection} />}
         header={
-          <ListNote>
-            Tick the takeoffs whose scale and shape you have checked. Adding them marks them
-            reviewed.
-          </ListNote>
+          <>
+            {mayDuplicateOwnerItem && (
+              <Banner message="If the owner’s schedule already has the item, tap Link. Ticking a takeoff adds an extra line to the bid." />
+            )}
+            <ListNote>
+              Tick the takeoffs whose scale and shape you have checked. Adding them marks them
+              reviewed.
+            </ListNote>
+          </>
         }
       />
     </Screen>

@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addLineItems } from '../../../store/estimate/commands';
 import { getBidForm, getEstimate, listLineItems } from '../../../store/estimate/selectors';
 import { saveEstimateSnapshot } from '../../../store/estimate/snapshotCommands';
-import { buildProject } from '../../../tests/support/buildProject';
+import { addMeasurement } from '../../../store/measurements/commands';
+import { buildProject, buildSampleProject } from '../../../tests/support/buildProject';
+import { buildRunPoints } from '../../../tests/support/buildSewerEstimate';
 import { renderApp } from '../../../tests/support/renderApp';
 
 const PIPE = { id: 'pipe', description: 'Pipe', unit: 'LF', takeoffQty: 10, laborRate: 2 };
@@ -50,6 +52,25 @@ test('a typed owner item is costed on the owner quantity, and the item number ad
     { ownerQty: 742, unit: 'LF', quantityBasis: 'owner' },
   ]);
   expect(screen.getByLabelText('Item number')).toHaveDisplayValue('010');
+});
+
+test('a takeoff links to an owner item without adding a line', async () => {
+  const project = buildSampleProject((draft) => {
+    addMeasurement(draft, {
+      sheetId: 'C-301',
+      type: 'length',
+      label: 'Curb',
+      points: buildRunPoints(100, 600),
+    });
+    addLineItems(draft, { lines: [{ description: 'Concrete curb', unit: 'LF', ownerQty: 90 }] });
+  });
+  const { getProject } = await renderApp({ project, route: 'AddTakeoffLines' });
+
+  await pressButton('Link Curb to a line');
+  await pressButton(/Concrete curb/);
+  await pressButton('Use this quantity');
+
+  expect(listLineItems(getProject())).toMatchObject([{ ownerQty: 90, takeoffQty: 100 }]);
 });
 
 test('leaving a half-typed line asks first', async () => {

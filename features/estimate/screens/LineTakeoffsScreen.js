@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -35,7 +36,7 @@ function previewLink(sourceIndex, link) {
   }
 }
 
-function LinkPreview({ sourceIndex, link }) {
+function LinkPreview({ sourceIndex, link, onOpenFormula }) {
   const { quantity, errorMessage } = useMemo(
     () => previewLink(sourceIndex, link),
     [sourceIndex, link],
@@ -48,22 +49,26 @@ function LinkPreview({ sourceIndex, link }) {
     );
   if (errorMessage)
     return (
-      <Text role="alert" variant="caption" color="danger">
-        {errorMessage}
-      </Text>
+      <Banner
+        isInset
+        tone="danger"
+        message={errorMessage}
+        actionLabel={onOpenFormula && 'Formula'}
+        onAction={onOpenFormula}
+      />
     );
   return (
     <ValueRow isTotal label="Takeoff quantity" value={formatLineQuantity(quantity, link.unit)} />
   );
 }
 
-function LineTakeoffs({ navigation, line }) {
+function LineTakeoffs({ navigation, line, addedSources = [] }) {
   const sourceIndex = useProject(getSourceIndex);
   const { tryCommand } = useCommands();
   const [tab, setTab] = useState('takeoffs');
   const [initialLink] = useState({
     unit: line.unit,
-    quantitySources: line.quantitySources,
+    quantitySources: [...line.quantitySources, ...addedSources],
     formula: line.formula,
     formulaPreset: line.formulaPreset,
   });
@@ -103,7 +108,11 @@ function LineTakeoffs({ navigation, line }) {
       }
       footer={
         <>
-          <LinkPreview sourceIndex={sourceIndex} link={link} />
+          <LinkPreview
+            sourceIndex={sourceIndex}
+            link={link}
+            onOpenFormula={tab === 'takeoffs' ? () => setTab('formula') : null}
+          />
           <Button
             label="Use this quantity"
             isDisabled={link.quantitySources.length === 0}
@@ -130,10 +139,16 @@ function LineTakeoffs({ navigation, line }) {
   );
 }
 
+/** Params: { lineItemId, addedSources? }. addedSources start ticked, beside the line's own. */
 export function LineTakeoffsScreen({ navigation, route }) {
   const line = useProject((project) => findLineItem(project, route.params.lineItemId));
   return line ? (
-    <LineTakeoffs key={line.id} navigation={navigation} line={line} />
+    <LineTakeoffs
+      key={line.id}
+      navigation={navigation}
+      line={line}
+      addedSources={route.params.addedSources}
+    />
   ) : (
     <MissingLineScreen />
   );

@@ -90,17 +90,22 @@ function BidTerms({ onOpenCompany }) {
   );
 }
 
+function describeOpenChecks(project) {
+  return listChecks(project)
+    .filter(({ issues }) => issues.length > 0)
+    .map(({ title }) => title.toLowerCase())
+    .join(', ');
+}
+
 function ReportList({ navigation }) {
   const { exportReport, progress } = useReportExport();
-  const openCheckCount = useProject(
-    (project) => listChecks(project).filter(({ issues }) => issues.length > 0).length,
-  );
+  const openCheckText = useProject(describeOpenChecks);
   return (
     <>
-      {openCheckCount > 0 && (
+      {openCheckText !== '' && (
         <Banner
           tone="warning"
-          message={`${formatCount(openCheckCount, 'check is', 'checks are')} still open.`}
+          message={`Check before you send: ${openCheckText}.`}
           actionLabel="Review"
           onAction={() => navigateToTab(navigation, 'Estimate', { tab: 'checks' })}
         />

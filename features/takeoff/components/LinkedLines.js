@@ -5,45 +5,59 @@ import { Icon } from '../../../components/Icon';
 import { Fill } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { commitPendingFields } from '../../../components/useAutosaveText';
 import { SPACING, TOUCH_TARGET } from '../../../constants/theme';
 import { useProject } from '../../../contexts/useProject';
 import { useStyles } from '../../../contexts/useTheme';
-import { getLineNumber } from '../../../lib/estimate/lineLabels';
-import { formatNumber } from '../../../lib/units/formatNumber';
+import { formatLineQuantity, getLineNumber } from '../../../lib/estimate/lineLabels';
 import { listLinesUsingMeasurement } from '../../../store/estimate/selectors';
+import { listSpanParts } from '../../../store/measurements/selectors';
 
-/** Links to the estimate lines that take their quantity from measurement. */
-export function LinkedLines({ measurement }) {
+/** A line names only one part of a measurement that spans sheets. */
+function listSpanLines(project, measurement) {
+  const parts = listSpanParts(project, measurement);
+  return [...new Set(parts.flatMap((part) => listLinesUsingMeasurement(project, part)))];
+}
+
+function LinkRow({ text, actionText, routeName, params }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const lines = useProject(
-    useShallow((project) => listLinesUsingMeasurement(project, measurement)),
+  return (
+    <Touchable
+      role="link"
+      style={styles.row}
+      onPress={() => commitPendingFields() && navigation.navigate(routeName, params)}
+    >
+      <Fill>
+        <Text color="secondary" numberOfLines={2}>
+          {text}
+        </Text>
+      </Fill>
+      <Text variant="bodyMedium" color="accent" isNumeric>
+        {actionText}
+      </Text>
+      <Icon name="chevron-forward" size={16} color="accent" />
+    </Touchable>
   );
-  if (lines.length === 0) return null;
+}
+
+/** Links to the estimate lines that take their quantity from measurement, or offers to add it. */
+export function LinkedLines({ measurement }) {
+  const styles = useStyles(createStyles);
+  const lines = useProject(useShallow((project) => listSpanLines(project, measurement)));
   return (
     <View style={styles.list}>
+      {lines.length === 0 && (
+        <LinkRow text="Not in the estimate" actionText="Add" routeName="AddTakeoffLines" />
+      )}
       {lines.map((line) => (
-        <Touchable
+        <LinkRow
           key={line.id}
-          role="link"
-          style={styles.row}
-          onPress={() => navigation.navigate('LineEditor', { lineItemId: line.id })}
-        >
-          <Fill>
-            <Text
-              color="secondary"
-              numberOfLines={2}
-            >{`Used in line ${getLineNumber(line)}, ${line.description}`}</Text>
-          </Fill>
-          {line.takeoffQty !== null && (
-            <Text
-              variant="bodyMedium"
-              color="accent"
-              isNumeric
-            >{`${formatNumber(line.takeoffQty)} ${line.unit}`}</Text>
-          )}
-          <Icon name="chevron-forward" size={16} color="accent" />
-        </Touchable>
+          text={`Used in line ${getLineNumber(line)}, ${line.description}`}
+          actionText={formatLineQuantity(line.takeoffQty, line.unit)}
+          routeName="LineEditor"
+          params={{ lineItemId: line.id }}
+        />
       ))}
     </View>
   );

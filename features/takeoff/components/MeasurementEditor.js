@@ -102,9 +102,8 @@ export function MeasurementEditor({
             onSelect={onSelect}
             onStartDrawing={onStartDrawing}
           />
-          <ShapeActions measurement={measurement} onSelect={onSelect} />
           <LinkedLines measurement={measurement} />
-          <RepeatFields measurement={measurement} />
+          <ShapeActions measurement={measurement} onSelect={onSelect} />
           {measurement.type === 'pipe' && (
             <PipeFields
               measurement={measurement}
@@ -112,6 +111,7 @@ export function MeasurementEditor({
               fittingCount={summary.variables.fittings}
             />
           )}
+          <RepeatFields measurement={measurement} />
         </>
       )}
     </ViewerPanel>

@@ -80,6 +80,8 @@ export function SheetWorkspace({ sheet, params, onOpenSheet }) {
   }
 
   function selectTool(tool) {
+    // A search highlight could be mistaken for a takeoff.
+    if (params.highlightBox) onOpenSheet({ ...params, highlightBox: undefined });
     if (drawingState.switchTool(tool === drawing?.tool ? null : tool)) selectRecord(null);
   }
 

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { BottomSheet } from '../../../components/BottomSheet';
-import { IconButton } from '../../../components/IconButton';
-import { Fill, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { PanelHeader } from '../../../components/PanelHeader';
 import { SPACING } from '../../../constants/theme';
 import { useIsWideLayout, useStyles } from '../../../contexts/useTheme';
 
@@ -16,20 +14,7 @@ export function ViewerPanel(props) {
   if (!useIsWideLayout()) return <BottomSheet isModal={false} {...props} />;
   return (
     <View role="region" aria-label={title} style={styles.panel}>
-      <Row style={styles.header}>
-        <Fill>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" color="muted">
-              {subtitle}
-            </Text>
-          )}
-        </Fill>
-        {trailing}
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </Row>
+      <PanelHeader title={title} subtitle={subtitle} trailing={trailing} onClose={onClose} />
       <KeyboardAwareScrollView bottomOffset={SPACING.xl} keyboardShouldPersistTaps="handled">
         <View style={!isFlush && styles.body}>{children}</View>
       </KeyboardAwareScrollView>
@@ -40,10 +25,10 @@ export function ViewerPanel(props) {
 const createStyles = (colors) => ({
   panel: {
     width: SIDE_PANEL_WIDTH,
+    paddingTop: SPACING.sm,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
     backgroundColor: colors.surface,
   },
-  header: { paddingLeft: SPACING.gutter, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
 });

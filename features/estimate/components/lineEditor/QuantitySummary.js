@@ -3,6 +3,7 @@ import { Banner } from '../../../../components/Banner';
 import { RowCard } from '../../../../components/Card';
 import { ListRow } from '../../../../components/ListRow';
 import { Stack } from '../../../../components/Stack';
+import { commitPendingFields } from '../../../../components/useAutosaveText';
 import { useCommands } from '../../../../components/useCommands';
 import { useProject } from '../../../../contexts/useProject';
 import {
@@ -82,6 +83,23 @@ function EvidenceSummary({ line, measurement: { countedEvidence, quantity, error
   );
 }
 
+function LinkTakeoffsRow({ line }) {
+  const navigation = useNavigation();
+  return (
+    <RowCard>
+      <ListRow
+        icon="analytics-outline"
+        title="Link takeoffs"
+        subtitle="Take the quantity from what you measured"
+        hasChevron
+        onPress={() =>
+          commitPendingFields() && navigation.navigate('LineTakeoffs', { lineItemId: line.id })
+        }
+      />
+    </RowCard>
+  );
+}
+
 export function QuantitySummary({ line }) {
   const measurement = useProject((project) => getLineMeasurement(project, line));
   const comparison = compareOwnerQuantity(line);
@@ -113,6 +131,7 @@ export function QuantitySummary({ line }) {
       />
       {line.quantityBasis === 'owner' && <CostBasisBanner line={line} />}
       {measurement && <EvidenceSummary line={line} measurement={measurement} />}
+      {!measurement && line.takeoffQty === null && <LinkTakeoffsRow line={line} />}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { useToast } from '../../components/useToast';
+import { useToast } from '../useToast';
 import { useAppStore } from '../../contexts/useAppStore';
 import { createCodebookStore } from '../../store/codebook/createCodebookStore';
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { Banner } from '../../../components/Banner';
-import { Dialog, DialogButtons } from '../../../components/Dialog';
-import { SelectField } from '../../../components/SelectField';
-import { Fill, Row } from '../../../components/Stack';
-import { TextField } from '../../../components/TextField';
-import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../../constants/limits';
-import { COST_TYPE_OPTIONS } from '../../../lib/codebook/rateLabels';
-import { getErrorMessage } from '../../../lib/getErrorMessage';
-import { parseNumber } from '../../../lib/units/parseNumber';
-import { saveCodebookRecord } from '../../../store/codebook/edits';
-import { useCodebookEdits } from '../useCodebookEdits';
+import { Banner } from '../Banner';
+import { Dialog, DialogButtons } from '../Dialog';
+import { SelectField } from '../SelectField';
+import { Fill, Row } from '../Stack';
+import { TextField } from '../TextField';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../constants/limits';
+import { COST_TYPE_OPTIONS } from '../../lib/codebook/rateLabels';
+import { getErrorMessage } from '../../lib/getErrorMessage';
+import { parseNumber } from '../../lib/units/parseNumber';
+import { saveCodebookRecord } from '../../store/codebook/edits';
+import { useCodebookEdits } from './useCodebookEdits';
 
 const SHORT_TEXT = { maxLength: MAX_NAME_LENGTH, autoCapitalize: 'characters', autoCorrect: false };
 

@@ -37,7 +37,7 @@ function saveItems(draft, rollPlotId, slots) {
 }
 
 /** Like saveItems, with the offsets that keep each slot at its origin. */
-function saveItemsAtOrigins(draft, rollPlotId, slots) {
+export function saveItemsAtOrigins(draft, rollPlotId, slots) {
   const offsets = computeEdgeOffsets(slots);
   saveItems(
     draft,

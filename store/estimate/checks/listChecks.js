@@ -1,4 +1,5 @@
 import { memoizeByReference } from '../../memoizeByReference';
+import { checkAddendumChanges } from './addendumChecks';
 import {
   checkLinesToReview,
   checkOwnerDifferences,
@@ -9,12 +10,14 @@ import { checkScales, checkUnreviewedTakeoffs, checkUnusedTakeoffs } from './tak
 
 /**
  * A check is a function of the project that returns { id, title, passedTitle, issues }. An issue
- * is { key, title, subtitle, route: { name, params } }, where route opens its fix.
+ * is { key, title, subtitle, route: { name, params } }, where route opens its fix. A check that
+ * does not apply to the project returns null.
  */
 const CHECKS = [
   checkUnpricedLines,
   checkLinesToReview,
   checkStaleQuantities,
+  checkAddendumChanges,
   checkScales,
   checkUnreviewedTakeoffs,
   checkUnusedTakeoffs,
@@ -23,5 +26,5 @@ const CHECKS = [
 
 /** Returns the result of each check. One without issues has passed. */
 export const listChecks = memoizeByReference((project) =>
-  CHECKS.map((runCheck) => runCheck(project)),
+  CHECKS.map((runCheck) => runCheck(project)).filter(Boolean),
 );

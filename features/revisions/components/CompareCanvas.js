@@ -1,0 +1,127 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { ColorSwatch } from '../../../components/ColorSwatch';
+import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
+import { Slider } from '../../../components/Slider';
+import { Fill, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../constants/theme';
+import { useStyles } from '../../../contexts/useTheme';
+import { getBoxCorners } from '../../../lib/geometry/points';
+import { ADDED_COLOR, REGION_COLOR, REMOVED_COLOR } from './inkColors';
+
+const OUTLINE_PADDING_PX = 8;
+const OVERLAY_POSITION = 0.5;
+
+export function padBox(box, padding) {
+  return box.map((value, index) => value + (index < 2 ? -padding : padding));
+}
+
+function buildRegionScene(regions, selectedIndex) {
+  const boxes = regions.map(({ box }) => padBox(box, OUTLINE_PADDING_PX));
+  return {
+    shapes: boxes.map((box, index) => ({
+      points: getBoxCorners(box),
+      color: REGION_COLOR,
+      isClosed: true,
+      isDashed: index !== selectedIndex,
+      width: index === selectedIndex ? 2 : 1,
+    })),
+    markers: [],
+    labels: boxes.map(([x, y], index) => ({
+      point: [x, y],
+      text: String(index + 1),
+      color: REGION_COLOR,
+      offsetY: -12,
+    })),
+  };
+}
+
+/** Returns the index of the smallest region at point, or -1. Regions may overlap. */
+function findRegionAt(regions, [x, y], tolerancePx) {
+  const getArea = ({ box }) => (box[2] - box[0]) * (box[3] - box[1]);
+  const hits = regions.filter(({ box }) => {
+    const [minX, minY, maxX, maxY] = padBox(box, tolerancePx);
+    return x >= minX && x <= maxX && y >= minY && y <= maxY;
+  });
+  return regions.indexOf(hits.sort((first, second) => getArea(first) - getArea(second))[0]);
+}
+
+function SliderEnd({ color, title, meaning }) {
+  return (
+    <Row>
+      <ColorSwatch color={color} />
+      <View>
+        <Text variant="captionMedium">{title}</Text>
+        <Text variant="small" color="muted">
+          {meaning}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+/** Both revisions in the new sheet's pixels, above the slider that fades from one to the other. */
+export function CompareCanvas({
+  canvasRef,
+  sheet,
+  previousSheet,
+  comparison,
+  selectedIndex,
+  onSelectRegion,
+}) {
+  const styles = useStyles(createStyles);
+  const [position, setPosition] = useState(OVERLAY_POSITION);
+  const matrix = comparison?.matrix;
+  const regions = comparison?.regions;
+  const layers = useMemo(
+    () => [
+      {
+        sheet: previousSheet,
+        matrix,
+        tint: REMOVED_COLOR,
+        opacity: Math.min(1, 2 * (1 - position)),
+      },
+      { sheet, tint: ADDED_COLOR, opacity: Math.min(1, 2 * position) },
+    ],
+    [sheet, previousSheet, matrix, position],
+  );
+  const scene = useMemo(
+    () => buildRegionScene(regions ?? [], selectedIndex),
+    [regions, selectedIndex],
+  );
+
+  function selectRegionAt(point, tolerancePx) {
+    const regionIndex = findRegionAt(regions ?? [], point, tolerancePx);
+    if (regionIndex >= 0) onSelectRegion(regionIndex);
+  }
+
+  return (
+    <>
+      <SheetCanvas
+        ref={canvasRef}
+        label={`Both revisions of ${sheet.name}`}
+        layers={layers}
+        scene={scene}
+        onTap={selectRegionAt}
+      />
+      <Row gap="md" style={styles.sliderBar}>
+        <SliderEnd color={REMOVED_COLOR} title="Old" meaning="Removed" />
+        <Fill>
+          <Slider label="Old to new" value={position} onChange={setPosition} />
+        </Fill>
+        <SliderEnd color={ADDED_COLOR} title="New" meaning="Added" />
+      </Row>
+    </>
+  );
+}
+
+const createStyles = (colors) => ({
+  sliderBar: {
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});

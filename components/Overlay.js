@@ -1,6 +1,12 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, useSyncExternalStore } from 'react';
-import { BackHandler } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useSyncExternalStore,
+} from 'react';
+import { BackHandler, Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 /** Unlike useIsFocused, this also works outside a screen, where it is always true. */
@@ -17,21 +23,28 @@ function useIsOwnerFocused(navigation) {
 /**
  * Draws children above the whole app while the owning screen has focus, and keeps that screen's
  * navigation context. Other contexts inside a screen do not reach children.
- * Android's back button calls onClose.
+ * Android's back button calls onClose of the overlay that opened last.
  */
 export function Overlay({ onClose, children }) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const isFocused = useIsOwnerFocused(navigation);
+  const requestClose = useEffectEvent(() => onClose?.());
 
+  // The keyboard would cover the overlay. Portal mounts children later, so autoFocus still works.
+  useLayoutEffect(() => {
+    if (isFocused) Keyboard.dismiss();
+  }, [isFocused]);
+
+  // The newest subscription handles the event, so a new onClose must not subscribe again.
   useEffect(() => {
     if (!isFocused) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose?.();
+      requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isFocused, onClose]);
+  }, [isFocused]);
 
   if (!isFocused) return null;
   return (

@@ -1,6 +1,7 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { useMemo } from 'react';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
@@ -13,9 +14,13 @@ const DURATION_MS = 5000;
 const MAX_WIDTH = 480;
 /** Clears the tab bar and a footer, or the sheet viewer's toolbar and quantity bar. */
 const BOTTOM_OFFSET = 190;
+/** Clears a footer that sticks to the keyboard. */
+const KEYBOARD_OFFSET = 80;
 
 function ToastPositioner({ children }) {
-  const paddingBottom = BOTTOM_OFFSET + useSafeAreaInsets().bottom;
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = Math.max(BOTTOM_OFFSET + insets.bottom, KEYBOARD_OFFSET + keyboardHeight);
   return (
     <View pointerEvents="box-none" style={{ paddingBottom }}>
       {children}

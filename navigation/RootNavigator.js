@@ -67,11 +67,10 @@ function TabNavigator() {
 
 export function RootNavigator() {
   const hasSeenWelcome = useSetting('hasSeenWelcome');
-  const hasWelcome = ROUTES.some((route) => route.name === 'Welcome');
   return (
     <Stack.Navigator
       screenOptions={STACK_OPTIONS}
-      initialRouteName={hasSeenWelcome || !hasWelcome ? 'Tabs' : 'Welcome'}
+      initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {DETAIL_ROUTES.map(renderScreen)}

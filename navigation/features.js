@@ -1,6 +1,5 @@
 import { accountFeature } from '../features/account/feature';
 import { assistantFeature } from '../features/assistant/feature';
-import { calculatorFeature } from '../features/calculator/feature';
 import { codebookFeature } from '../features/codebook/feature';
 import { estimateFeature } from '../features/estimate/feature';
 import { mapFeature } from '../features/map/feature';
@@ -30,7 +29,6 @@ const FEATURES = [
   scaleFeature,
   sheetSearchFeature,
   takeoffListFeature,
-  calculatorFeature,
   estimateFeature,
   scheduleFeature,
   reportsFeature,

@@ -7,9 +7,8 @@ import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/useTheme';
-import { getErrorMessage } from '../../lib/getErrorMessage';
-import { Banner } from '../Banner';
 import { Spinner } from '../Progress';
+import { CanvasErrorBanner } from './CanvasErrorBanner';
 import { createCanvasController } from './createCanvasController';
 import { drawFrame } from './drawFrame';
 import { MARKER_SHAPES, SNAP_SHAPES } from './markerPaths';
@@ -113,12 +112,7 @@ export function SheetCanvas({ ref, label = 'Drawing', ...props }) {
       )}
       {error && (
         <View style={styles.error}>
-          <Banner
-            tone="danger"
-            message={getErrorMessage(error)}
-            actionLabel="Retry"
-            onAction={controller.retry}
-          />
+          <CanvasErrorBanner error={error} onRetry={controller.retry} />
         </View>
       )}
     </View>

@@ -8,7 +8,13 @@ import { createTileLoader } from './createTileLoader';
 import { createTouchGesture } from './createTouchGesture';
 import { MAGNIFIER_RADIUS, MAGNIFIER_ZOOM } from './drawFrame';
 import { getLayerMatrix, getLayerOutline, getPageKey } from './layers';
-import { createPath, decodeImage, releaseResource, toSvgPath } from './skiaResources';
+import {
+  createPath,
+  decodeImage,
+  measureTextWidth,
+  releaseResource,
+  toSvgPath,
+} from './skiaResources';
 
 const REFRESH_INTERVAL_MS = 120;
 /** The overlay is compiled this far beyond the view, as a fraction of its size, to cover a pan. */
@@ -120,7 +126,7 @@ export function createCanvasController({ sheetDocuments, haptics }, onStatusChan
     const compiled = compileScene(
       font ? scene : { ...scene, labels: [] },
       expandView(view),
-      (text) => font.getTextWidth(text),
+      (text) => measureTextWidth(font, text),
     );
     const batches = compiled.batches.map((batch) => ({
       ...batch,

@@ -27,3 +27,8 @@ export function toSvgPath(points, isClosed) {
 export function createPath(svgPath) {
   return Skia.Path.MakeFromSVGString(svgPath);
 }
+
+/** On the phone, font.getTextWidth truncates each glyph's width to an integer. */
+export function measureTextWidth(font, text) {
+  return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
+}

@@ -1,6 +1,6 @@
 import { Paths } from 'expo-file-system';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import engineHtmlModule from '../../assets/generated/documentEngine.html';
 import { installAsset } from './installAsset';
@@ -15,6 +15,13 @@ export function EngineWebView({ client }) {
 
   useEffect(() => {
     installAsset(engineHtmlModule, 'engine').then(setHtmlUri, client.handleStartFailure);
+  }, [client]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      client.setIsInBackground(state === 'background'),
+    );
+    return () => subscription.remove();
   }, [client]);
 
   const reload = () => setGeneration(generation + 1);

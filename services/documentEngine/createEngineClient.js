@@ -22,6 +22,7 @@ export function createEngineClient() {
   let queuedRequests = [];
   let connection = null;
   let startError = null;
+  let isInBackground = false;
   let nextId = 1;
 
   function sendMessage(message) {
@@ -30,6 +31,7 @@ export function createEngineClient() {
 
   function restartTimeout(request) {
     clearTimeout(request.timer);
+    if (isInBackground) return;
     request.timer = setTimeout(() => {
       activeRequests.delete(request.id);
       request.reject(
@@ -78,7 +80,8 @@ export function createEngineClient() {
   }
 
   function handleCrash() {
-    for (const pageKey of new Set([...activeRequests.values()].map(getPageKey))) {
+    const suspectRequests = isInBackground ? [] : [...activeRequests.values()];
+    for (const pageKey of new Set(suspectRequests.map(getPageKey))) {
       crashCountsByPage.set(pageKey, (crashCountsByPage.get(pageKey) ?? 0) + 1);
     }
     restartEngine();
@@ -131,6 +134,14 @@ export function createEngineClient() {
   return {
     request,
     handleCrash,
+    /**
+     * The system suspends and may terminate the WebView of a background app, so neither the time
+     * nor a termination in that state counts against a request.
+     */
+    setIsInBackground(nextIsInBackground) {
+      isInBackground = nextIsInBackground;
+      activeRequests.forEach(restartTimeout);
+    },
     handleStartFailure(error) {
       startError = new AppError('engineUnavailable', `engine failed to start: ${error.message}`);
       for (const queuedRequest of queuedRequests.splice(0)) queuedRequest.reject(startError);

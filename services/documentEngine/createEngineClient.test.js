@@ -91,3 +91,43 @@ test('a timeout restarts the engine', async () => {
   await expect(response).rejects.toMatchObject({ code: 'engineTimeout' });
   expect(reload).toHaveBeenCalledTimes(1);
 });
+
+test('time in the background does not count toward a timeout', async () => {
+  const { client, connect, reply } = createHost();
+  connect();
+  const response = client.request('renderTile', PAGE, { timeoutMs: 1000 });
+
+  client.setIsInBackground(true);
+  jest.advanceTimersByTime(60_000);
+  client.setIsInBackground(false);
+  reply({ id: 1, result: 'tile' });
+
+  expect(await response).toBe('tile');
+});
+
+test('the timeout starts again in the foreground', async () => {
+  const { client, connect } = createHost();
+  connect();
+  const response = client.request('renderTile', PAGE, { timeoutMs: 1000 });
+
+  client.setIsInBackground(true);
+  client.setIsInBackground(false);
+  jest.advanceTimersByTime(1000);
+
+  await expect(response).rejects.toMatchObject({ code: 'engineTimeout' });
+});
+
+test('terminations in the background do not count against the page', async () => {
+  const { client, connect, reply } = createHost();
+  connect();
+  const response = client.request('renderTile', PAGE);
+
+  client.setIsInBackground(true);
+  for (let crashCount = 0; crashCount < 2; crashCount += 1) {
+    client.handleCrash();
+    connect();
+  }
+  reply({ id: 1, result: 'tile' });
+
+  expect(await response).toBe('tile');
+});

@@ -1,25 +1,21 @@
 import { Directory, File } from 'expo-file-system';
 import { createId } from '../../lib/createId';
+import { yieldToEventLoop } from '../../lib/yieldToEventLoop';
+import { writeContent } from './writeContent';
 
-function listFiles(directory, keyPrefix) {
-  if (!directory.exists) return [];
-  return directory
-    .list()
-    .flatMap((entry) =>
-      entry instanceof Directory
-        ? listFiles(entry, `${keyPrefix}${entry.name}/`)
-        : { key: keyPrefix + entry.name, size: entry.size, modifiedAt: entry.lastModified },
-    );
-}
-
-async function writeContent(file, { sourceUri, base64, bytes, text }) {
-  if (sourceUri) {
-    await new File(sourceUri).copy(file);
-    return;
+/** Each entry costs synchronous native calls, so the UI runs between directories. */
+async function listFiles(directory, keyPrefix) {
+  const files = [];
+  for (const entry of directory.exists ? directory.list() : []) {
+    const key = keyPrefix + entry.name;
+    if (entry instanceof Directory) {
+      await yieldToEventLoop();
+      files.push(...(await listFiles(entry, `${key}/`)));
+    } else if (entry.exists) {
+      files.push({ key, size: entry.size, modifiedAt: entry.lastModified });
+    }
   }
-  file.create();
-  if (base64) file.write(base64, { encoding: 'base64' });
-  else file.write(bytes ?? text);
+  return files;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { Directory, Paths } from 'expo-file-system';
 import { createMemoryFileStore } from '../../dev/fakes/createMemoryFileStore';
 import { createId } from '../../lib/createId';
@@ -34,6 +35,16 @@ describe.each([
   ])('stores %s', async (__, content, expectedBytes) => {
     await fileStore.put('a/b/file.bin', content);
     expect(await readBytes('a/b/file.bin')).toEqual(expectedBytes);
+  });
+
+  test.each([
+    ['bytes', (buffer) => ({ bytes: new Uint8Array(buffer) })],
+    ['text', (buffer) => ({ text: buffer.toString() })],
+    ['base64', (buffer) => ({ base64: buffer.toString('base64') })],
+  ])('stores %s that span several chunks', async (__, toContent) => {
+    const expectedBuffer = Buffer.from('a📐'.repeat(400_000));
+    await fileStore.put('large.bin', toContent(expectedBuffer));
+    expect(expectedBuffer.equals(Buffer.from(await fileStore.get('large.bin')))).toBe(true);
   });
 
   test('a copy from a URI outlives its source', async () => {

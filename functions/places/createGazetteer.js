@@ -101,6 +101,8 @@ function createGazetteer({ regionNames, towns: townRows, zipCodes }) {
 
   function findTowns(terms, near) {
     const matches = index.search(terms.join(' '), {
+      // A result must match in its name, so a single term skips the far longer region postings.
+      fields: terms.length === 1 ? ['name'] : ['name', 'region'],
       combineWith: 'AND',
       prefix: (term, termIndex) =>
         termIndex === terms.length - 1 && term.length >= MIN_PREFIX_LENGTH,

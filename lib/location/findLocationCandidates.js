@@ -1,3 +1,4 @@
+import { groupByKey } from '../groupByKey';
 import { detectGridSystem, GRID_NOTE } from './detectGridSystem';
 import { readAddresses } from './readAddresses';
 import { readCoordinates } from './readCoordinates';
@@ -68,11 +69,9 @@ function sortByScore(candidates) {
 
 /** Keeps the best of each repeated text. An office repeats on every sheet, so it gains nothing. */
 function mergeRepeats(candidates) {
-  const groups = new Map();
-  for (const candidate of sortByScore(candidates)) {
-    const key = candidate.text.toUpperCase().replace(/[^A-Z0-9]/g, '');
-    groups.set(key, [...(groups.get(key) ?? []), candidate]);
-  }
+  const groups = groupByKey(sortByScore(candidates), ({ text }) =>
+    text.toUpperCase().replace(/[^A-Z0-9]/g, ''),
+  );
   return [...groups.values()].map(([best, ...repeats]) => ({
     ...best,
     score:

@@ -1,3 +1,5 @@
+import { groupByKey } from '../groupByKey';
+
 export const REQUEST_STATUSES = ['draft', 'sent', 'replied', 'declined', 'closed'];
 
 const NO_FOLLOW_UP = '9999-12-31';
@@ -26,11 +28,8 @@ export function sortByUrgency(requests) {
 
 /** Returns [{ key, requests }], with the most urgent group and request first. */
 export function groupRequests(requests, getKey) {
-  const groupsByKey = new Map();
-  for (const request of sortByUrgency(requests)) {
-    const key = getKey(request);
-    if (!groupsByKey.has(key)) groupsByKey.set(key, { key, requests: [] });
-    groupsByKey.get(key).requests.push(request);
-  }
-  return [...groupsByKey.values()];
+  return [...groupByKey(sortByUrgency(requests), getKey)].map(([key, group]) => ({
+    key,
+    requests: group,
+  }));
 }

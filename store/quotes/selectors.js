@@ -1,3 +1,4 @@
+import { groupByKey } from '../../lib/groupByKey';
 import { listLineItems } from '../estimate/selectors';
 import { memoizeByReference } from '../memoizeByReference';
 import { findScopeByCode } from '../scopes/selectors';
@@ -12,20 +13,14 @@ const indexEntries = memoizeByReference((entries) => {
     vendors: new Map(),
     quoteRequests: new Map(),
     quoteReplies: new Map(),
-    repliesByRequestId: new Map(),
     refusedIds: new Set(),
   };
   for (const { collectionName, record, syncState } of Object.values(entries)) {
     if (!record.isDeleted) data[collectionName].set(record.id, record);
     if (syncState === 'refused') data.refusedIds.add(record.id);
   }
-  for (const reply of data.quoteReplies.values()) {
-    data.repliesByRequestId.set(
-      reply.requestId,
-      [...listReplies(data, reply.requestId), reply].sort(compareNewestFirst),
-    );
-  }
-  return data;
+  const replies = [...data.quoteReplies.values()].sort(compareNewestFirst);
+  return { ...data, repliesByRequestId: groupByKey(replies, ({ requestId }) => requestId) };
 });
 
 /** Takes the quote store's state. Returns each collection's live records as a Map by id, with refusedIds. */

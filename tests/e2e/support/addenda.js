@@ -41,7 +41,8 @@ export function buildPricedProject() {
 
 /** Starts on the Addenda screen and ends on the screen that confirms the pairs. */
 export async function importAddendum(page, file) {
-  await chooseFiles(page, () => tapButton(page, 'Import addendum'), [file]);
+  await tapButton(page, 'Import addendum');
+  await chooseFiles(page, () => tapButton(page, 'Choose files'), [file]);
   await expect(getVisibleText(page, 'Confirm sheets')).toBeVisible(COMPARE_TIMEOUT);
 }
 

@@ -1,9 +1,9 @@
 import { PixelRatio } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 import { Vector2, Vector3, WebGLRenderer } from 'three';
 import { createModelScene } from './createModelScene';
 import { createOrbitCamera } from './createOrbitCamera';
+import { createOrbitGesture } from './createOrbitGesture';
 
 const PICK_TOLERANCE = 14;
 
@@ -76,24 +76,19 @@ export function createModelView() {
     graphics = null;
   }
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .averageTouches(true)
-    .onChange(
-      withRedraw(({ changeX, changeY, numberOfPointers }) => {
-        if (numberOfPointers > 1) orbitCamera.panBy(changeX, changeY);
-        else orbitCamera.orbitBy(changeX, changeY);
-      }),
-    );
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(withRedraw(({ scaleChange }) => orbitCamera.zoomBy(scaleChange)));
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(8).onStart(selectAt);
+  function dragCamera({ changeX, changeY, numberOfPointers }) {
+    if (numberOfPointers > 1) orbitCamera.panBy(changeX, changeY);
+    else orbitCamera.orbitBy(changeX, changeY);
+  }
 
   return {
     labelPositions,
     releaseGraphics,
-    gesture: Gesture.Race(Gesture.Simultaneous(drag, pinch), tap),
+    gesture: createOrbitGesture({
+      onDrag: withRedraw(dragCamera),
+      onPinch: withRedraw(({ scaleChange }) => orbitCamera.zoomBy(scaleChange)),
+      onTap: selectAt,
+    }),
     showView: withRedraw(orbitCamera.showView),
     fitModel: withRedraw(orbitCamera.fitModel),
 

@@ -5,6 +5,7 @@ import { COLLECTIONS, COLLECTIONS_BY_NAME } from './collections';
 import { memoizeByReference } from './memoizeByReference';
 import { projectInfoSchema } from './project/schema';
 
+const MAX_SCAN_COUNT = 50;
 const NO_RECORDS = Object.freeze({});
 
 /** Parsed and then frozen, so they are known to match their schema. */
@@ -51,13 +52,30 @@ export function listActiveRecords(recordsById = NO_RECORDS) {
   return listActive(recordsById);
 }
 
+/**
+ * Returns findKey(id) for a partitioned collection. One edit scans the partitions. A bulk edit
+ * would scan them for every record, so it gets an index.
+ */
+const getPartitionKeyFinder = memoizeByReference((partitions) => {
+  const keys = Object.keys(partitions);
+  let lookupCount = 0;
+  let keysById = null;
+  return (id) => {
+    lookupCount += 1;
+    if (lookupCount <= MAX_SCAN_COUNT) return keys.find((key) => id in partitions[key]);
+    keysById ??= new Map(
+      keys.flatMap((key) => Object.keys(partitions[key]).map((recordId) => [recordId, key])),
+    );
+    return keysById.get(id);
+  };
+});
+
 function findPartition(project, collectionName, id) {
   const records = project[collectionName];
   if (!COLLECTIONS_BY_NAME[collectionName].partitionField) return records;
   // Searching the original first avoids creating a draft for every partition.
-  const baseRecords = isDraft(records) ? original(records) : records;
   const partitionKey =
-    Object.keys(baseRecords).find((key) => id in baseRecords[key]) ??
+    (isDraft(records) ? getPartitionKeyFinder(original(records))(id) : undefined) ??
     Object.keys(records).find((key) => id in records[key]);
   return records[partitionKey];
 }

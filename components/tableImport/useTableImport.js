@@ -17,11 +17,14 @@ export function useTableImport(chooseWorksheetInSteps, extractInSteps) {
   const { progress, runTask } = useTask();
 
   const { showError } = useToast();
-  const previewController = useRef(null);
+  /** The { controller, worksheet, overrides } of the user's latest choice in the preview. */
+  const latestChoice = useRef(null);
   const [table, setTable] = useState(null);
   const [error, setError] = useState(null);
 
   async function readTable(file, { signal, onProgress }) {
+    latestChoice.current?.controller.abort();
+    latestChoice.current = null;
     onProgress({ message: file.name });
     assertTableSize(file.size);
     const bytes = await filePicker.readBytes(file.uri);
@@ -47,11 +50,11 @@ export function useTableImport(chooseWorksheetInSteps, extractInSteps) {
 
   /** It opens no dialog, because the column picker may be open. A later choice cancels it. */
   async function updatePreview(worksheet, overrides) {
-    previewController.current?.abort();
-    previewController.current = new AbortController();
-    const { signal } = previewController.current;
+    latestChoice.current?.controller.abort();
+    const controller = new AbortController();
+    latestChoice.current = { controller, worksheet, overrides };
     try {
-      const content = await runInSlices(extractInSteps(worksheet, overrides), signal);
+      const content = await runInSlices(extractInSteps(worksheet, overrides), controller.signal);
       setTable({ ...table, worksheet, overrides, content });
     } catch (extractError) {
       if (!isCancellationError(extractError)) showError(extractError);
@@ -69,7 +72,9 @@ export function useTableImport(chooseWorksheetInSteps, extractInSteps) {
         table.worksheets.find((worksheet) => worksheet.name === name),
         {},
       ),
-    changeOverrides: (changes) =>
-      updatePreview(table.worksheet, { ...table.overrides, ...changes }),
+    changeOverrides(changes) {
+      const { worksheet, overrides } = latestChoice.current ?? table;
+      updatePreview(worksheet, { ...overrides, ...changes });
+    },
   };
 }

@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import { buildSegmentGrid } from './segmentGrid';
 
 /**
  * Segments are indexed in three layers that are searched separately, so that diagonal hatching,
@@ -8,6 +9,8 @@ export const LAYERS = { orthogonal: 0, diagonal: 1, short: 2 };
 export const MAX_SHORT_LENGTH_PX = 8;
 const MIN_LENGTH_PX = 0.5;
 const MAX_ORTHOGONAL_DRIFT_PX = 1;
+/** For each of LAYERS. Lettering puts many short segments in a small area. */
+const MIN_CELL_SIZES_PX = [16, 16, 4];
 const NODE_SIZE = 8;
 
 /** Returns a Flatbush of the bounding boxes of the segments in coordinates, which is not empty. */
@@ -26,7 +29,7 @@ export function buildSegmentTree(coordinates) {
   return tree;
 }
 
-function buildLayer(segments, segmentIndexes) {
+function buildLayer(segments, segmentIndexes, minCellSize) {
   const coordinates = new Float32Array(segmentIndexes.length * 4);
   segmentIndexes.forEach((segmentIndex, index) => {
     coordinates.set(
@@ -35,7 +38,7 @@ function buildLayer(segments, segmentIndexes) {
     );
   });
   const curveFlags = Uint8Array.from(segmentIndexes, (index) => segments.curveFlags[index]);
-  return { coordinates, curveFlags, tree: buildSegmentTree(coordinates) };
+  return { coordinates, curveFlags, ...buildSegmentGrid(coordinates, minCellSize) };
 }
 
 function getLayerIndex(width, height) {
@@ -45,7 +48,8 @@ function getLayerIndex(width, height) {
 
 /**
  * Returns the snap index of segments ({ coordinates, curveFlags }, see readSegments), without
- * duplicates: for each of LAYERS, { coordinates, curveFlags, tree }, or nothing when it is empty.
+ * duplicates: for each of LAYERS, its coordinates and curveFlags with the fields of its grid, or
+ * nothing when it is empty.
  */
 export function buildSnapIndex(segments) {
   const indexesByLayer = Object.values(LAYERS).map(() => []);
@@ -59,7 +63,7 @@ export function buildSnapIndex(segments) {
     segmentKeys.add(key);
     indexesByLayer[getLayerIndex(width, height)].push(index);
   }
-  return indexesByLayer.map((indexes) =>
-    indexes.length > 0 ? buildLayer(segments, indexes) : null,
+  return indexesByLayer.map((indexes, layerIndex) =>
+    indexes.length > 0 ? buildLayer(segments, indexes, MIN_CELL_SIZES_PX[layerIndex]) : null,
   );
 }

@@ -1,8 +1,9 @@
 import { computeDistance, interpolatePoint } from '../geometry/points';
 import { projectOntoSegment } from '../geometry/segments';
 import { LAYERS, MAX_SHORT_LENGTH_PX } from './buildSnapIndex';
+import { findNearestSegments } from './segmentGrid';
 
-/** The nearest segments taken from each layer. The limits bound a query's cost on any sheet. */
+/** The nearest segments taken from each layer. The limits bound the pairs that a query tests. */
 const MAX_SEGMENT_COUNTS = [8, 6, 4];
 /**
  * A candidate costs its distance, in tolerances, plus its penalty; the cheapest wins. A junction
@@ -24,22 +25,6 @@ function readSegment({ coordinates, curveFlags }, index) {
   const directionX = (end[0] - start[0]) / length;
   const directionY = (end[1] - start[1]) / length;
   return { start, end, length, directionX, directionY, isCurve: curveFlags[index] === 1 };
-}
-
-/** Rejects a long diagonal segment whose bounding box is near [x, y] while its line is not. */
-function isLineNear(coordinates, index, x, y, tolerancePx) {
-  const startX = coordinates[index * 4];
-  const startY = coordinates[index * 4 + 1];
-  const deltaX = coordinates[index * 4 + 2] - startX;
-  const deltaY = coordinates[index * 4 + 3] - startY;
-  const cross = (x - startX) * deltaY - (y - startY) * deltaX;
-  return cross * cross <= tolerancePx * tolerancePx * (deltaX * deltaX + deltaY * deltaY);
-}
-
-function listNearestIndexes({ tree, coordinates }, [x, y], maxCount, radiusPx) {
-  return tree.neighbors(x, y, maxCount, radiusPx, (index) =>
-    isLineNear(coordinates, index, x, y, radiusPx),
-  );
 }
 
 /** Returns how far position lies inside segment from its nearer end: negative when beyond it. */
@@ -116,7 +101,7 @@ export function findDrawingSnap(snapIndex, point, tolerancePx) {
     const minPenalty = layerIndex === LAYERS.short ? getSizePenalty(MAX_SHORT_LENGTH_PX) : 0;
     const radiusPx = Math.min(1, bestCost - minPenalty) * tolerancePx;
     if (!layer || radiusPx <= 0) return;
-    for (const index of listNearestIndexes(layer, point, MAX_SEGMENT_COUNTS[layerIndex], radiusPx))
+    for (const index of findNearestSegments(layer, point, MAX_SEGMENT_COUNTS[layerIndex], radiusPx))
       considerSegment(readSegment(layer, index));
   });
   return bestSnap;

@@ -1,21 +1,21 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import Flatbush from 'flatbush';
 
 /** Small enough that an interpreter decodes one chunk in a few milliseconds. */
 const CHUNK_BYTE_LENGTH = 48 * 1024;
+const ARRAY_TYPES = {
+  coordinates: Float32Array,
+  curveFlags: Uint8Array,
+  frame: Float64Array,
+  cellOffsets: Uint32Array,
+  segmentIndexes: Uint32Array,
+};
 
 /** Calls emitChunk with each { layerIndex, field, byteLength, byteOffset, base64 } of snapIndex. */
 export function encodeSnapIndex(snapIndex, emitChunk) {
   snapIndex.forEach((layer, layerIndex) => {
     if (!layer) return;
-    const { coordinates, curveFlags, tree } = layer;
-    const buffers = {
-      coordinates: coordinates.buffer,
-      curveFlags: curveFlags.buffer,
-      tree: tree.data,
-    };
-    for (const [field, buffer] of Object.entries(buffers)) {
-      const bytes = new Uint8Array(buffer);
+    for (const field of Object.keys(ARRAY_TYPES)) {
+      const bytes = new Uint8Array(layer[field].buffer);
       for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += CHUNK_BYTE_LENGTH) {
         const base64 = fromByteArray(bytes.subarray(byteOffset, byteOffset + CHUNK_BYTE_LENGTH));
         emitChunk({ layerIndex, field, byteLength: bytes.length, byteOffset, base64 });
@@ -34,10 +34,13 @@ export function createSnapIndexDecoder() {
       layers[layerIndex][field].set(toByteArray(base64), byteOffset);
     },
     getSnapIndex: () =>
-      layers.map(({ coordinates, curveFlags, tree }) => ({
-        coordinates: new Float32Array(coordinates.buffer),
-        curveFlags,
-        tree: Flatbush.from(tree.buffer),
-      })),
+      layers.map((layer) =>
+        Object.fromEntries(
+          Object.entries(ARRAY_TYPES).map(([field, ArrayType]) => [
+            field,
+            new ArrayType(layer[field].buffer),
+          ]),
+        ),
+      ),
   };
 }

@@ -9,11 +9,9 @@ import { TablePreviewScreen } from '../../../components/tableImport/TablePreview
 import { TableSummary } from '../../../components/tableImport/TableSummary';
 import { useCommands } from '../../../components/useCommands';
 import { useAppStore } from '../../../contexts/useAppStore';
-import { assertNotCancelled } from '../../../lib/cancellation';
 import { formatCount } from '../../../lib/units/formatNumber';
-import { yieldToEventLoop } from '../../../lib/yieldToEventLoop';
 import { createCheckpointStore } from '../../../store/checkpoints/createCheckpointStore';
-import { importSchedule, reviseSchedule } from '../../../store/schedule/commands';
+import { importScheduleInSteps, reviseScheduleInSteps } from '../../../store/schedule/commands';
 import { FIELD_LABELS } from '../itemLabels';
 import { useScheduleRevision } from '../useScheduleRevision';
 import { RevisionList } from './RevisionList';
@@ -26,7 +24,7 @@ const MODES = [
 
 export function SchedulePreview({ tableImport }) {
   const navigation = useNavigation();
-  const { tryCommand } = useCommands();
+  const { runCommandInSlices } = useCommands();
   const { createCheckpoint } = useAppStore(createCheckpointStore).actions;
   const { content, overrides } = tableImport.table;
   const { items, skippedRows } = content;
@@ -46,12 +44,21 @@ export function SchedulePreview({ tableImport }) {
   const itemCountText = formatCount(items.length, 'item');
 
   async function applySchedule({ signal }) {
-    await (isRevising ? createCheckpoint('Before a revised schedule') : yieldToEventLoop());
-    assertNotCancelled(signal);
-    const { isApplied } = isRevising
-      ? tryCommand(reviseSchedule, { revision, sections }, 'Schedule revised')
-      : tryCommand(importSchedule, { items, sections }, `Imported ${itemCountText}`);
-    if (isApplied) navigateToTab(navigation, 'Estimate', { tab: 'lines' });
+    if (isRevising) {
+      await createCheckpoint('Before a revised schedule');
+      await runCommandInSlices(
+        reviseScheduleInSteps,
+        { revision, sections },
+        { signal, undoMessage: 'Schedule revised' },
+      );
+    } else {
+      await runCommandInSlices(
+        importScheduleInSteps,
+        { items, sections },
+        { signal, undoMessage: `Imported ${itemCountText}` },
+      );
+    }
+    navigateToTab(navigation, 'Estimate', { tab: 'lines' });
   }
 
   function getMainAction() {

@@ -52,5 +52,6 @@ module.exports = {
     'expo-font',
     '@rnmapbox/maps',
     './plugins/withAsyncStorageSize',
+    './plugins/withLocalhostCleartext',
   ],
 };

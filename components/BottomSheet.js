@@ -2,15 +2,15 @@ import GorhomBottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADIUS, SPACING } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
-import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { Fill, Row } from './Stack';
-import { Text } from './Text';
+import { PanelHeader } from './PanelHeader';
 import { IsInBottomSheetContext } from './TextField';
+import { useToast } from './useToast';
 
 const MAX_HEIGHT_RATIO = 0.85;
 const NON_MODAL_MAX_HEIGHT_RATIO = 0.5;
@@ -51,6 +51,13 @@ export function BottomSheet({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const { hideToast } = useToast();
+
+  // An earlier toast would cover the sheet's rows.
+  useEffect(() => {
+    if (isModal) hideToast();
+  }, [isModal, hideToast]);
+
   return (
     <Overlay onClose={onClose}>
       <GorhomBottomSheet
@@ -74,20 +81,7 @@ export function BottomSheet({
             aria-label={title}
             style={{ paddingBottom: insets.bottom + SPACING.gutter }}
           >
-            <Row style={styles.header}>
-              <Fill>
-                <Text variant="heading" role="heading" numberOfLines={2}>
-                  {title}
-                </Text>
-                {Boolean(subtitle) && (
-                  <Text variant="caption" color="muted">
-                    {subtitle}
-                  </Text>
-                )}
-              </Fill>
-              {trailing}
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </Row>
+            <PanelHeader title={title} subtitle={subtitle} trailing={trailing} onClose={onClose} />
             <IsInBottomSheetContext value>
               <View style={!isFlush && styles.body}>{children}</View>
             </IsInBottomSheetContext>
@@ -113,6 +107,5 @@ const createStyles = (colors) => ({
     borderRadius: 2,
     backgroundColor: colors.inputBorder,
   },
-  header: { paddingLeft: SPACING.gutter, paddingRight: SPACING.xs, paddingBottom: SPACING.sm },
   body: { paddingHorizontal: SPACING.gutter, gap: SPACING.md },
 });

@@ -53,7 +53,7 @@ function Toast({ message, actionLabel, onAction }) {
   );
 }
 
-/** Returns showToast(message, { actionLabel, onAction }) and showError(error). */
+/** Returns showToast(message, { actionLabel, onAction }), showError(error) and hideToast(). */
 export function useToast() {
   const { show, close, closeAll } = useGluestackToast();
   return useMemo(() => {
@@ -80,7 +80,7 @@ export function useToast() {
       showToast(getErrorMessage(error));
     }
 
-    return { showToast, showError };
+    return { showToast, showError, hideToast: closeAll };
   }, [show, close, closeAll]);
 }
 

@@ -1,5 +1,7 @@
 import { GLView } from 'expo-gl';
+import { installFinalizationRegistry } from './installFinalizationRegistry';
 
 export function createModelServices() {
+  installFinalizationRegistry();
   return { GlView: GLView };
 }

@@ -16,7 +16,7 @@ async function readRange(uri, offset, length) {
 
 /** The name is fixed, so a file left by a crash is replaced by the next export. */
 function createTemporaryFile() {
-  const file = new File(Paths.cache, 'export.zip');
+  const file = new File(Paths.cache, 'export.tmp');
   let handle = null;
 
   function close() {

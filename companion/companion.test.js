@@ -10,7 +10,7 @@ import {
   startScriptedProvider,
 } from '../dev/assistant/startScriptedProvider';
 import { getErrorMessage } from '../lib/getErrorMessage';
-import { rejectChanges } from '../store/assistant/changeActions';
+import { acceptChange, rejectChanges } from '../store/assistant/changeActions';
 import { createConnectionStore } from '../store/assistant/createConnectionStore';
 import { createConversationStore } from '../store/assistant/createConversationStore';
 import { startToolPolling } from '../store/assistant/startToolPolling';
@@ -282,6 +282,19 @@ describe('plan import', () => {
     await rejectChanges(services, { changeIds: [listRecords('aiChanges')[0].id] });
 
     expect(await services.fileStore.list('sources')).toMatchObject([{ key: SAMPLE_FILE_KEY }]);
+  });
+
+  test('redo cannot restore the sheets of a rejected import', async () => {
+    const { sendRequest, services, listRecords, projectStore } = await startPairedApp();
+    await sendRequest(IMPORT_REPLY, createTextReply('Done'));
+    const changeId = listRecords('aiChanges')[0].id;
+    acceptChange(services, { changeId });
+    projectStore.actions.undo();
+    await rejectChanges(services, { changeIds: [changeId] });
+
+    projectStore.actions.redo();
+
+    expect(listRecords('sheets')).toHaveLength(4);
   });
 
   test('a call whose result is lost with the connection is applied once', async () => {

@@ -128,9 +128,11 @@ export async function rejectChanges(services, { changeIds }) {
   const fileKeys = changeIds
     .map((id) => getRecord(project, 'aiChanges', id).fileUri)
     .filter(Boolean);
-  const { updateProject } = getStore(services, createProjectStore).actions;
+  const { actions, getState } = getStore(services, createProjectStore);
+  // Redoing an undone acceptance would add sheets whose file is deleted.
+  if (fileKeys.length > 0 && getState().history.redoSteps.length > 0) actions.clearHistory();
   await releaseFiles(services, fileKeys, () =>
-    updateProject(project.info.id, markChangesRejected, { changeIds }),
+    actions.updateProject(project.info.id, markChangesRejected, { changeIds }),
   );
 }
 

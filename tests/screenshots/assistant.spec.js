@@ -88,4 +88,18 @@ test('AI changes', async ({ page, companion }) => {
   await captureScreen(page, 'ai-changes-conflict');
   await tapTab(page, 'History');
   await captureScreen(page, 'ai-changes-history');
+
+  const points = [
+    [700, 520],
+    [1300, 520],
+    [1300, 900],
+    [700, 900],
+  ];
+  await companion.callTool('add_measurement', { sheetId: 'A-101', type: 'area', points });
+  await tapTab(page, 'Pending');
+  await tapButton(page, 'Preview');
+  await readCanvasView(page);
+  await companion.callTool('add_note', { sheetId: 'A-101', text: 'Verify slab', point: points[0] });
+  await expect(getVisibleText(page, 'AI proposes: Add a label')).toBeVisible();
+  await captureScreen(page, 'ai-changes-area-preview');
 });

@@ -8,6 +8,8 @@ import { createConnectionStore } from '../../../store/assistant/createConnection
 import { startToolPolling } from '../../../store/assistant/startToolPolling';
 
 const ROUTES_THAT_SHOW_CHANGES = ['Assistant', 'AiChanges'];
+/** A burst of edits gets one toast. */
+const ANNOUNCE_DEBOUNCE_MS = 600;
 
 function subscribeToAppState(listener) {
   const subscription = AppState.addEventListener('change', listener);
@@ -26,10 +28,12 @@ export function AssistantHost() {
   );
 
   const showSheet = useEffectEvent((params) => navigation.navigate('SheetViewer', params));
-  const announceChange = useEffectEvent(({ status, summary }) => {
+  const announceChanges = useEffectEvent((changes) => {
     if (ROUTES_THAT_SHOW_CHANGES.includes(navigation.getCurrentRoute()?.name)) return;
+    const { status, summary } = changes.at(-1);
     const isPending = status === 'pending';
-    showToast(`AI ${isPending ? 'proposes' : 'applied'}: ${summary.title}`, {
+    const subject = changes.length === 1 ? `: ${summary.title}` : ` ${changes.length} edits`;
+    showToast(`AI ${isPending ? 'proposes' : 'applied'}${subject}`, {
       actionLabel: 'Review',
       onAction: () => navigation.navigate('AiChanges', { tab: isPending ? 'pending' : 'history' }),
     });
@@ -37,10 +41,23 @@ export function AssistantHost() {
 
   useEffect(() => {
     if (!client || isInBackground) return undefined;
-    return startToolPolling(services, client, {
+    const unannouncedChanges = [];
+    let announceTimer = null;
+    const stopPolling = startToolPolling(services, client, {
       onNavigate: (params) => showSheet(params),
-      onChange: (change) => announceChange(change),
+      onChange(change) {
+        unannouncedChanges.push(change);
+        clearTimeout(announceTimer);
+        announceTimer = setTimeout(
+          () => announceChanges(unannouncedChanges.splice(0)),
+          ANNOUNCE_DEBOUNCE_MS,
+        );
+      },
     });
+    return () => {
+      stopPolling();
+      clearTimeout(announceTimer);
+    };
   }, [services, client, isInBackground]);
 
   return null;

@@ -47,7 +47,7 @@ export const lineUpdate = {
   },
 
   describe: ({ before, after, input: { lineItemId }, settings: { currency } }) => ({
-    title: `Edit “${before.lineItems[lineItemId].description}”`,
+    title: `Edit line: ${before.lineItems[lineItemId].description}`,
     location: 'Estimate',
     rows: compareTexts(
       formatFields(before, lineItemId, currency),

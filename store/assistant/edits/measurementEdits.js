@@ -144,7 +144,7 @@ export const measurementUpdate = {
     const { before, after, input } = context;
     const previous = getRecord(before, 'measurements', input.measurementId);
     return describeMeasurement(context, {
-      title: `Edit “${getMeasurementName(previous, findGroup(before, previous.groupId))}”`,
+      title: `Edit takeoff: ${getMeasurementName(previous, findGroup(before, previous.groupId))}`,
       previous,
       measurement: getRecord(after, 'measurements', input.measurementId),
     });

@@ -1,6 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { createAuthService } from './createAuthService';
 import { createQuoteBackend } from './createQuoteBackend';
@@ -12,7 +16,10 @@ export function createFirebaseClients(config, persistence, appName) {
   return {
     app,
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    // The app keeps its own copy. The default cache retains every document, and scans them for each page.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     functions: getFunctions(app),
   };
 }

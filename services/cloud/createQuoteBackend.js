@@ -17,7 +17,7 @@ import { AppError } from '../../lib/AppError';
 import { runCloudCall, toAppError } from './runCloudCall';
 
 /** The SDK processes a result in one task, so the page size bounds how long it blocks the UI. */
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 const SNAPSHOT_OPTIONS = { includeMetadataChanges: true };
 /** A token's issue time is truncated to the second. */
 const HALF_SECOND_MS = 500;

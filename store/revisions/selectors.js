@@ -70,7 +70,10 @@ export function countUnviewedRegions(comparison) {
   return comparison?.regions.filter(({ isViewed }) => !isViewed).length ?? 0;
 }
 
-/** Returns [{ addendum, pairs }], newest first. A pair also has isCurrent and reviewCount. */
+/**
+ * Returns [{ addendum, pairs }], newest first. A pair also has isCurrent, and changedMeasurementIds
+ * for the takeoffs that still need review.
+ */
 export const listAddendumSummaries = memoizeByReference((project) => {
   const currentSheets = new Set(listCurrentSheets(project));
   return listAddenda(project).map((addendum) => ({
@@ -80,9 +83,9 @@ export const listAddendumSummaries = memoizeByReference((project) => {
       .map((sheet) => ({
         ...createPair(project, sheet, project.sheets[sheet.supersedesSheetId] ?? null),
         isCurrent: currentSheets.has(sheet),
-        reviewCount: listSheetMeasurements(project, sheet.id).filter(
-          ({ changedByAddendumId }) => changedByAddendumId,
-        ).length,
+        changedMeasurementIds: listSheetMeasurements(project, sheet.id)
+          .filter(({ changedByAddendumId }) => changedByAddendumId)
+          .map(({ id }) => id),
       })),
   }));
 });

@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/useTheme';
 import { getBoxCorners } from '../../../lib/geometry/points';
-import { ADDED_COLOR, REGION_COLOR, REMOVED_COLOR } from './inkColors';
+import { ADDED_COLOR, MARKER_COLOR, REMOVED_COLOR } from './inkColors';
 
 const OUTLINE_PADDING_PX = 8;
 const OVERLAY_POSITION = 0.5;
@@ -22,7 +22,7 @@ function buildRegionScene(regions, selectedIndex) {
   return {
     shapes: boxes.map((box, index) => ({
       points: getBoxCorners(box),
-      color: REGION_COLOR,
+      color: MARKER_COLOR,
       isClosed: true,
       isDashed: index !== selectedIndex,
       width: index === selectedIndex ? 2 : 1,
@@ -31,7 +31,7 @@ function buildRegionScene(regions, selectedIndex) {
     labels: boxes.map(([x, y], index) => ({
       point: [x, y],
       text: String(index + 1),
-      color: REGION_COLOR,
+      color: MARKER_COLOR,
       offsetY: -12,
     })),
   };

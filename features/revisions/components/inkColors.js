@@ -1,4 +1,5 @@
-/** The canvas multiplies the two tints, so ink that both revisions have is nearly black. */
-export const REMOVED_COLOR = '#E11D1D';
-export const ADDED_COLOR = '#1D5CF0';
-export const REGION_COLOR = '#B45309';
+/** The canvas multiplies these two tints. They are near complements, so shared ink stays neutral. */
+export const REMOVED_COLOR = '#F5281A';
+export const ADDED_COLOR = '#009BE6';
+/** Outlines and markers, which must not pass for either kind of ink. */
+export const MARKER_COLOR = '#6D28D9';

@@ -24,7 +24,8 @@ export function listPendingBadges({ sheet, previousSheet, comparison }) {
   ];
 }
 
-export function listAppliedBadges({ previousSheet, comparison, isCurrent, reviewCount }) {
+export function listAppliedBadges({ previousSheet, comparison, isCurrent, changedMeasurementIds }) {
+  const reviewCount = changedMeasurementIds.length;
   return [
     !isCurrent && { label: 'Superseded' },
     previousSheet ? getComparisonBadge(comparison) : { label: 'New sheet' },

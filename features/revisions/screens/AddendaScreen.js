@@ -54,7 +54,8 @@ function AddendumHeader({ addendum, pairs, onOpenMenu }) {
   );
 }
 
-function SheetMenu({ navigation, pair: { sheet, previousSheet }, onClose }) {
+function SheetMenu({ navigation, pair, onClose }) {
+  const { sheet, previousSheet, isCurrent, changedMeasurementIds: measurementIds } = pair;
   const openRoute =
     (name, { id }) =>
     () =>
@@ -70,6 +71,12 @@ function SheetMenu({ navigation, pair: { sheet, previousSheet }, onClose }) {
           icon: 'git-compare-outline',
           onPress: openRoute('CompareRevisions', sheet),
         },
+        isCurrent &&
+          measurementIds.length > 0 && {
+            label: 'Review changed takeoffs',
+            icon: 'checkmark-done-outline',
+            onPress: () => navigation.navigate('TakeoffList', { measurementIds }),
+          },
         {
           label: 'Open this revision',
           icon: 'document-outline',

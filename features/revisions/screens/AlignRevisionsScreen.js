@@ -15,7 +15,7 @@ import { computeAlignment } from '../../../lib/revisions/computeAlignment';
 import { comparePair } from '../../../store/revisions/addendumTasks';
 import { listPendingPairs } from '../../../store/revisions/selectors';
 import { BottomBar } from '../components/BottomBar';
-import { ADDED_COLOR } from '../components/inkColors';
+import { MARKER_COLOR } from '../components/inkColors';
 import { NoRevisionScreen } from '../components/NoRevisionScreen';
 
 const POINT_NAMES = ['A', 'B'];
@@ -27,11 +27,11 @@ const SIDES = [
 function buildPointScene(points) {
   return {
     shapes: [],
-    markers: points.map((point) => ({ point, color: ADDED_COLOR, kind: 'handle' })),
+    markers: points.map((point) => ({ point, color: MARKER_COLOR, kind: 'handle' })),
     labels: points.map((point, index) => ({
       point,
       text: POINT_NAMES[index],
-      color: ADDED_COLOR,
+      color: MARKER_COLOR,
       offsetY: -28,
     })),
   };

@@ -71,7 +71,8 @@ export function buildSelectionScene(measurement, { handles, activeHandle, color 
       point,
       text: String(index + 1),
       color: NOTE_COLOR,
-      offsetY: LABEL_OFFSET_Y,
+      // Below the vertex, since a count of the same manholes has its label above.
+      offsetY: -LABEL_OFFSET_Y,
     })),
   };
 }

@@ -1,4 +1,5 @@
 import { saveIndirectCost } from '../../store/estimate/bidCommands';
+import { addLineItems } from '../../store/estimate/commands';
 import { saveEstimateSnapshot } from '../../store/estimate/snapshotCommands';
 import { updateMeasurement } from '../../store/measurements/commands';
 import { setProjectDueAt } from '../../store/project/commands';
@@ -46,7 +47,7 @@ test('estimate tabs', async ({ page }) => {
   await tapTab(page, 'Checks');
   await captureScreen(page, 'estimate-checks');
   await tapTab(page, 'Bid form');
-  await captureScreen(page, 'estimate-bid-form');
+  await captureScreen(page, 'estimate-bid-form', { isMainScreen: true });
   await page.getByRole('button', { name: /sewer main/ }).tap();
   await captureScreen(page, 'estimate-unit-price');
 });
@@ -81,6 +82,23 @@ test('estimate reviews and history', async ({ page }) => {
   await captureScreen(page, 'estimate-production');
   await openRoute(page, 'ExternalDocuments');
   await captureScreen(page, 'estimate-external-documents');
+});
+
+test('linking a takeoff to an owner item', async ({ page }) => {
+  await launchApp(page);
+  await seedProject(
+    page,
+    buildSampleProject((draft) => {
+      addSewerTakeoffs(draft);
+      addLineItems(draft, {
+        lines: [{ description: '8" PVC sewer main', unit: 'LF', ownerQty: 1000 }],
+      });
+    }),
+  );
+  await openRoute(page, 'AddTakeoffLines');
+  await captureScreen(page, 'estimate-link-takeoffs', { isMainScreen: true });
+  await page.getByRole('button', { name: /^Link/ }).first().tap();
+  await captureScreen(page, 'estimate-choose-line');
 });
 
 test('starting an estimate', async ({ page }) => {

@@ -20,7 +20,9 @@ export function getRecordBox(record) {
 /** Returns the box to zoom to so that box shows with a margin, in the upper half when asked. */
 export function frameBox([minX, minY, maxX, maxY], isUpperHalf) {
   const width = Math.max(MIN_FRAME_SIZE_PX, (maxX - minX) * MARGIN_RATIO);
-  const height = Math.max(MIN_FRAME_SIZE_PX, (maxY - minY) * MARGIN_RATIO);
+  // A flat frame would be centered in a tall view, where the editor covers it.
+  const minHeight = isUpperHalf ? width : MIN_FRAME_SIZE_PX;
+  const height = Math.max(minHeight, (maxY - minY) * MARGIN_RATIO);
   const [left, top] = [(minX + maxX - width) / 2, (minY + maxY - height) / 2];
   return [left, top, left + width, top + height * (isUpperHalf ? 2 : 1)];
 }

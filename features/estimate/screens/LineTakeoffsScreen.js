@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -32,31 +33,34 @@ function previewLink(sourceIndex, link) {
   try {
     return { quantity: computeLinkedQuantity(sourceIndex, link) };
   } catch (error) {
-    return { errorMessage: getErrorMessage(error) };
+    return { error };
   }
 }
 
 function LinkPreview({ sourceIndex, link, onOpenFormula }) {
-  const { quantity, errorMessage } = useMemo(
-    () => previewLink(sourceIndex, link),
-    [sourceIndex, link],
-  );
+  const navigation = useNavigation();
+  const { quantity, error } = useMemo(() => previewLink(sourceIndex, link), [sourceIndex, link]);
+
+  function getFixProps() {
+    if (error.code !== 'pipeDepthsMissing')
+      return onOpenFormula && { actionLabel: 'Formula', onAction: onOpenFormula };
+    const { route } = listDistinctEvidence(resolveSources(sourceIndex, link.quantitySources)).find(
+      (evidence) => evidence.listDepthSegments?.() === null,
+    );
+    return {
+      actionLabel: 'Open pipe',
+      onAction: () => navigation.navigate(route.name, route.params),
+    };
+  }
+
   if (link.quantitySources.length === 0)
     return (
       <Text variant="caption" color="muted">
         Tick the takeoffs that feed this line.
       </Text>
     );
-  if (errorMessage)
-    return (
-      <Banner
-        isInset
-        tone="danger"
-        message={errorMessage}
-        actionLabel={onOpenFormula && 'Formula'}
-        onAction={onOpenFormula}
-      />
-    );
+  if (error)
+    return <Banner isInset tone="danger" message={getErrorMessage(error)} {...getFixProps()} />;
   return (
     <ValueRow isTotal label="Takeoff quantity" value={formatLineQuantity(quantity, link.unit)} />
   );

@@ -10,6 +10,8 @@ import { formatNumber } from '../../../lib/units/formatNumber';
 import { formatDimension } from '../../../lib/units/formatQuantity';
 import { SpanForm } from './SpanForm';
 
+/** A difference up to this fraction is more often a misplaced tap than a resized print. */
+const MAX_TAP_ERROR = 0.05;
 const KNOWN_DISTANCE_PROMPT = 'Tap one end of a distance you know. A long one is more exact.';
 
 function formatPercent(fraction) {
@@ -66,9 +68,10 @@ export function TapCheckPanel({ sheet, span, flow }) {
         submit: () => flow.acceptMeasuredScale(chosenScale, points),
       };
     }
+    const advice = difference <= MAX_TAP_ERROR ? ' Zoom in and check both points first.' : '';
     return {
       tone: 'danger',
-      message: `${reading}, which is ${formatPercent(difference)} off. Your distance gives ${formatValue(scaleFtPerPx)}.`,
+      message: `${reading}, which is ${formatPercent(difference)} off. Your distance gives ${formatValue(scaleFtPerPx)}.${advice}`,
       submitLabel: 'Use measured scale',
       submit: () => flow.acceptMeasuredScale(scaleFtPerPx, points),
     };

@@ -90,7 +90,7 @@ function LinkTakeoffsRow({ line }) {
       <ListRow
         icon="analytics-outline"
         title="Link takeoffs"
-        subtitle="Take the quantity from what you measured"
+        subtitle="Use what you measured"
         hasChevron
         onPress={() =>
           commitPendingFields() && navigation.navigate('LineTakeoffs', { lineItemId: line.id })

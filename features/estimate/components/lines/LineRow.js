@@ -106,7 +106,7 @@ const createStyles = (colors) => ({
   row: { backgroundColor: colors.surface },
   summary: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.gutter, paddingVertical: 10 },
-  details: { flexWrap: 'wrap', minHeight: 20 },
+  details: { flexWrap: 'wrap', justifyContent: 'flex-end', minHeight: 20 },
   quantities: { flexGrow: 1, flexShrink: 1 },
   editor: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
 });

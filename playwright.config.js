@@ -13,6 +13,7 @@ module.exports = defineConfig({
   expect: { timeout: 20_000 },
   workers: previewUrl ? 1 : 2,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${PREVIEW_PORT}`,

@@ -18,8 +18,10 @@ function describeColumns(columns, fieldLabels) {
 }
 
 function getLayoutWarning({ items, layout: { headers, ambiguousText, decimalSeparator } }) {
-  if (items.length === 0) return 'No items found here. Choose the columns, or another worksheet or file.';
-  if (headers.length === 0) return 'No header row was recognised, so the columns were chosen from their values.';
+  if (items.length === 0)
+    return 'No items found here. Choose the columns, or another worksheet or file.';
+  if (headers.length === 0)
+    return 'No header row was recognised, so the columns were chosen from their values.';
   if (!ambiguousText) return null;
   return `“${ambiguousText}” was read as ${parseCellNumber(ambiguousText, decimalSeparator)}. Check the number format.`;
 }
@@ -31,15 +33,42 @@ export function TableSummary({ tableImport, fieldLabels, onShowTab, children }) 
   return (
     <Stack style={SUMMARY}>
       {worksheets.length > 1 && (
-        <SelectField label="Worksheet" value={worksheet.name} onChange={tableImport.selectWorksheet}
-          options={worksheets.map(({ name, rows, isHidden }) => ({ value: name, label: name, description: formatCount(rows.length, 'row') + (isHidden ? ' · hidden' : '') }))} />
+        <SelectField
+          label="Worksheet"
+          value={worksheet.name}
+          onChange={tableImport.selectWorksheet}
+          options={worksheets.map(({ name, rows, isHidden }) => ({
+            value: name,
+            label: name,
+            description: formatCount(rows.length, 'row') + (isHidden ? ' · hidden' : ''),
+          }))}
+        />
       )}
       <RowCard>
-        <ListRow title="Columns" subtitle={describeColumns(content.layout.columns, fieldLabels) || 'None chosen'} hasChevron onPress={() => onShowTab('columns')} />
+        <ListRow
+          title="Columns"
+          subtitle={describeColumns(content.layout.columns, fieldLabels) || 'None chosen'}
+          hasChevron
+          onPress={() => onShowTab('columns')}
+        />
       </RowCard>
-      {layoutWarning && <Banner isInset tone="warning" message={layoutWarning} actionLabel="Check" onAction={() => onShowTab('columns')} />}
+      {layoutWarning && (
+        <Banner
+          isInset
+          tone="warning"
+          message={layoutWarning}
+          actionLabel="Check"
+          onAction={() => onShowTab('columns')}
+        />
+      )}
       {content.warnings.length > 0 && (
-        <Banner isInset tone="warning" message={`${formatCount(content.warnings.length, 'item needs', 'items need')} a look.`} actionLabel="Show" onAction={() => onShowTab('skipped')} />
+        <Banner
+          isInset
+          tone="warning"
+          message={`${formatCount(content.warnings.length, 'item needs', 'items need')} a look.`}
+          actionLabel="Show"
+          onAction={() => onShowTab('skipped')}
+        />
       )}
       {children}
     </Stack>

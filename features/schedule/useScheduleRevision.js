@@ -14,19 +14,29 @@ export function useScheduleRevision(items) {
   const [choices, setChoices] = useState(NO_CHOICES);
   const { answers, mode: chosenMode } = choices.items === items ? choices : NO_CHOICES;
   const match = useMemo(() => matchRevision(items, entries), [items, entries]);
-  const revision = useMemo(() => resolveRevision(match, entries, answers), [match, entries, answers]);
+  const revision = useMemo(
+    () => resolveRevision(match, entries, answers),
+    [match, entries, answers],
+  );
   const hasMatches = match.newItems.length < items.length;
 
   /** A line matches at most one item, so choosing it again clears its earlier answer. */
   function answerQuestion(rowNumber, entryId) {
     const otherAnswers = Object.entries(answers).filter(([, id]) => id === null || id !== entryId);
-    setChoices({ items, mode: chosenMode, answers: { ...Object.fromEntries(otherAnswers), [rowNumber]: entryId } });
+    setChoices({
+      items,
+      mode: chosenMode,
+      answers: { ...Object.fromEntries(otherAnswers), [rowNumber]: entryId },
+    });
   }
 
   return {
     canRevise: hasMatches || entries.some(({ isOwnerItem }) => isOwnerItem),
     mode: chosenMode ?? (hasMatches ? 'revise' : 'add'),
     setMode: (mode) => setChoices({ items, answers, mode }),
-    revision, questions: match.questions, answers, answerQuestion,
+    revision,
+    questions: match.questions,
+    answers,
+    answerQuestion,
   };
 }

@@ -61,7 +61,8 @@ export const BID_UNITS = UNIT_TABLE.map(([unit]) => unit);
 
 function getSpellingKey(text) {
   return text
-    .normalize('NFKC').toLowerCase()
+    .normalize('NFKC')
+    .toLowerCase()
     .replace(/[\s.^_-]/g, '');
 }
 

@@ -83,7 +83,9 @@ export function SheetMenu({ sheet, onRename, onClose }) {
           label: 'Move to Trash',
           icon: 'trash-outline',
           isDestructive: true,
-          description: 'Its takeoffs stop counting until you restore it.',
+          description: sheet.supersedesSheetId
+            ? 'The earlier revision and its takeoffs count again. To move estimate links back too, undo the addendum instead.'
+            : 'Its takeoffs stop counting until you restore it.',
           onPress: () => tryCommand(deleteSheet, { sheetId }, `${sheet.name} moved to Trash`),
         },
       ]}

@@ -7,8 +7,8 @@ import { ToolBar } from '../../../components/ToolBar';
 import { useCommands } from '../../../components/useCommands';
 import { useProjectState, useProjectStore } from '../../../contexts/useProject';
 import { transformPoint } from '../../../lib/geometry/affine';
-import { findVisibleLayer } from '../../../lib/rollPlot/layout';
-import { getLabelPoint } from '../../../lib/takeoff/getLabelPoint';
+import { computeBoundingBox } from '../../../lib/geometry/points';
+import { findVisibleLayer, getBoxCenter } from '../../../lib/rollPlot/layout';
 import { NOTE_COLOR } from '../../../lib/takeoff/markupScene';
 import { setEdgeOffsets } from '../../../store/rollPlots/commands';
 import { LayoutNotice } from '../components/LayoutNotice';
@@ -20,6 +20,10 @@ import { useRollPlot } from '../hooks/useRollPlot';
 
 const LABEL_OFFSET_Y = -28;
 
+function getOutlineCenter(outline) {
+  return getBoxCenter(computeBoundingBox(outline));
+}
+
 function buildSheetNameScene(layers) {
   return {
     shapes: layers.map(({ outline }) => ({
@@ -30,7 +34,7 @@ function buildSheetNameScene(layers) {
     })),
     markers: [],
     labels: layers.map(({ sheet, outline }) => ({
-      point: getLabelPoint('area', [outline]),
+      point: getOutlineCenter(outline),
       text: sheet.name,
       color: NOTE_COLOR,
       offsetY: LABEL_OFFSET_Y,
@@ -70,7 +74,7 @@ function RollPlotEditor({ navigation, rollPlot, layout }) {
   const handlePoint =
     selection?.sheetId === layer.sheet.id && selection.sheetPoint
       ? transformPoint(layer.matrix, selection.sheetPoint)
-      : getLabelPoint('area', [layer.outline]);
+      : getOutlineCenter(layer.outline);
   const scene = useMemo(() => buildSheetNameScene(layers), [layers]);
 
   function selectAtPoint(point) {

@@ -14,12 +14,23 @@ import { ScheduleItemRow } from './ScheduleItemList';
 const HEADER = { padding: SPACING.gutter };
 
 function QuestionRow({ question: { item, candidates }, answer, onAnswer }) {
-  const getChoiceProps = (entryId) => ({ role: 'radio', isChecked: answer === entryId, onChange: () => onAnswer(item.rowNumber, entryId) });
+  const getChoiceProps = (entryId) => ({
+    role: 'radio',
+    isChecked: answer === entryId,
+    onChange: () => onAnswer(item.rowNumber, entryId),
+  });
   return (
     <View role="radiogroup" aria-label={`Match for ${item.description}`}>
       <ScheduleItemRow item={item} />
       {candidates.map((entry) => (
-        <CheckRow key={entry.id} title={`Same as ${entry.description}`} subtitle={[formatItemReference(entry), formatItemQuantity(entry)].filter(Boolean).join(' · ')} {...getChoiceProps(entry.id)} />
+        <CheckRow
+          key={entry.id}
+          title={`Same as ${entry.description}`}
+          subtitle={[formatItemReference(entry), formatItemQuantity(entry)]
+            .filter(Boolean)
+            .join(' · ')}
+          {...getChoiceProps(entry.id)}
+        />
       ))}
       <CheckRow title="A new item" {...getChoiceProps(null)} />
     </View>
@@ -27,7 +38,9 @@ function QuestionRow({ question: { item, candidates }, answer, onAnswer }) {
 }
 
 function toListRows(title, kind, values) {
-  return values.length === 0 ? [] : [{ kind: 'band', title, count: values.length }, ...values.map((value) => ({ kind, value }))];
+  return values.length === 0
+    ? []
+    : [{ kind: 'band', title, count: values.length }, ...values.map((value) => ({ kind, value }))];
 }
 
 /** What a revised schedule adds, changes and removes, after the matches that the user must choose. */
@@ -43,8 +56,11 @@ export function RevisionList({ revision, questions, answers, onAnswer }) {
   function renderRow({ item: { kind, title, count, value } }) {
     if (kind === 'band') return <SectionBand title={title} value={formatNumber(count)} />;
     if (kind === 'item') return <ScheduleItemRow item={value} />;
-    if (kind === 'change') return <ListRow title={value.item.description} subtitle={describeChanges(value)} />;
-    return <QuestionRow question={value} answer={answers[value.item.rowNumber]} onAnswer={onAnswer} />;
+    if (kind === 'change')
+      return <ListRow title={value.item.description} subtitle={describeChanges(value)} />;
+    return (
+      <QuestionRow question={value} answer={answers[value.item.rowNumber]} onAnswer={onAnswer} />
+    );
   }
 
   return (
@@ -57,10 +73,13 @@ export function RevisionList({ revision, questions, answers, onAnswer }) {
       ListHeaderComponent={
         <Stack gap="xs" style={HEADER}>
           <Text variant="bodyMedium">
-            {rows.length === 0 ? 'Nothing has changed' : `${changed.length} changed · ${added.length} added · ${removed.length} removed`}
+            {rows.length === 0
+              ? 'Nothing has changed'
+              : `${changed.length} changed · ${added.length} added · ${removed.length} removed`}
           </Text>
           <Text variant="caption" color="secondary">
-            {formatCount(kept.length, 'line keeps its', 'lines keep their')} prices. A line with a new quantity, unit or description is marked for review.
+            {formatCount(kept.length, 'line keeps its', 'lines keep their')} prices. A line with a
+            new quantity, unit or description is marked for review.
           </Text>
         </Stack>
       }

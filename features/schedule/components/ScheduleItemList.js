@@ -12,7 +12,13 @@ import { formatCount } from '../../../lib/units/formatNumber';
 import { formatItemQuantity, formatItemReference } from '../itemLabels';
 
 export function ScheduleItemRow({ item }) {
-  return <ListRow title={item.description} subtitle={formatItemReference(item)} value={formatItemQuantity(item)} />;
+  return (
+    <ListRow
+      title={item.description}
+      subtitle={formatItemReference(item)}
+      value={formatItemQuantity(item)}
+    />
+  );
 }
 
 function SectionRow({ section, onChangeAlternate }) {
@@ -20,11 +26,21 @@ function SectionRow({ section, onChangeAlternate }) {
   return (
     <Row style={styles.section}>
       <Fill>
-        <Text variant="captionMedium" role="heading" numberOfLines={2}>{section.name}</Text>
-        <Text variant="caption" color="secondary">{formatCount(section.itemCount, 'item')}</Text>
+        <Text variant="captionMedium" role="heading" numberOfLines={2}>
+          {section.name}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {formatCount(section.itemCount, 'item')}
+        </Text>
       </Fill>
-      <Text variant="caption" color="secondary">Alternate</Text>
-      <Switch aria-label={`${section.name} is an alternate`} value={section.isAlternate} onValueChange={(isAlternate) => onChangeAlternate(section.name, isAlternate)} />
+      <Text variant="caption" color="secondary">
+        Alternate
+      </Text>
+      <Switch
+        aria-label={`${section.name} is an alternate`}
+        value={section.isAlternate}
+        onValueChange={(isAlternate) => onChangeAlternate(section.name, isAlternate)}
+      />
     </Row>
   );
 }
@@ -33,7 +49,10 @@ function SectionRow({ section, onChangeAlternate }) {
 export function ScheduleItemList({ items, sections, header, onChangeAlternate }) {
   const rows = useMemo(() => {
     const itemsBySection = groupByKey(items, (item) => item.section);
-    return [...(itemsBySection.get('') ?? []), ...sections.flatMap((section) => [section, ...itemsBySection.get(section.name)])];
+    return [
+      ...(itemsBySection.get('') ?? []),
+      ...sections.flatMap((section) => [section, ...itemsBySection.get(section.name)]),
+    ];
   }, [items, sections]);
   return (
     <FlashList
@@ -42,11 +61,22 @@ export function ScheduleItemList({ items, sections, header, onChangeAlternate })
       ItemSeparatorComponent={Divider}
       maintainVisibleContentPosition={{ disabled: true }}
       getItemType={(row) => (row.rowNumber ? 'item' : 'section')}
-      renderItem={({ item: row }) => (row.rowNumber ? <ScheduleItemRow item={row} /> : <SectionRow section={row} onChangeAlternate={onChangeAlternate} />)}
+      renderItem={({ item: row }) =>
+        row.rowNumber ? (
+          <ScheduleItemRow item={row} />
+        ) : (
+          <SectionRow section={row} onChangeAlternate={onChangeAlternate} />
+        )
+      }
     />
   );
 }
 
 const createStyles = (colors) => ({
-  section: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm, backgroundColor: colors.section },
+  section: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.section,
+  },
 });

@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { AppError } from '../../lib/AppError';
 
 /** The UI thread may still draw with a resource for a few frames after it is replaced. */
-const RELEASE_DELAY_MS = 1000;
+const RELEASE_DELAY_MS = 150;
 
 export function releaseResource(resource) {
   setTimeout(() => resource.dispose(), RELEASE_DELAY_MS);

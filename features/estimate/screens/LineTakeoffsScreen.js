@@ -22,7 +22,7 @@ import { findLineItem } from '../../../store/estimate/selectors';
 import { FormulaForm } from '../components/lineTakeoffs/FormulaForm';
 import { SourcePicker } from '../components/lineTakeoffs/SourcePicker';
 import { MissingLineScreen } from '../components/MissingLineScreen';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 
 const TABS = [
   { value: 'takeoffs', label: 'Takeoffs' },

@@ -13,7 +13,7 @@ import { parseNumber } from '../../../lib/units/parseNumber';
 import { addLineItems } from '../../../store/estimate/commands';
 import { parseUnit } from '../../../store/estimate/quantityCommands';
 import { CalculatorButton, Columns, UNIT_KEYBOARD } from '../components/fields';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 
 const EMPTY_TEXTS = { itemNumber: '', code: '', description: '', quantity: '', unit: '' };
 const FIELD_BY_ERROR_CODE = {

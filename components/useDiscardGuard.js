@@ -1,12 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { ConfirmDialog } from '../../../components/Dialog';
+import { ConfirmDialog } from './Dialog';
 
 /**
  * Asks before a screen with unsaved input closes. Render discardDialog, and call allowLeaving()
  * before navigating away after a save.
  */
-export function useDiscardGuard(hasUnsavedInput, message) {
+export function useDiscardGuard(hasUnsavedInput, message, title = 'Discard changes?') {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [pendingAction, setPendingAction] = useState(null);
@@ -22,7 +22,7 @@ export function useDiscardGuard(hasUnsavedInput, message) {
     },
     discardDialog: pendingAction && (
       <ConfirmDialog
-        title="Discard changes?"
+        title={title}
         message={message}
         confirmLabel="Discard"
         isDestructive

@@ -66,5 +66,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   projects: [logicProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The default leaves one core idle, which on two cores means a single worker.
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };

@@ -6,7 +6,7 @@ import { applyAddendum, comparePages, importAddendum, REVIEWED_AT } from '../e2e
 import { expect, launchApp, openRoute, readProject, seedProject, test } from '../e2e/support/app';
 import { storePlan } from '../e2e/support/engine';
 import { buildProject, insertSheet } from '../support/buildProject';
-import { getPlanPath, hasCorpus, readExpectedValues } from '../support/corpus';
+import { getPlanPath, readExpectedValues } from '../support/corpus';
 import { shiftPlan } from '../support/revisedPlans';
 
 const MAX_REGION_COUNT = 12;
@@ -38,8 +38,6 @@ async function storeOriginal(page) {
   const [sheet] = await storePlan(page, revision.oldFile, bytes);
   return { ...revision, bytes, sheet };
 }
-
-test.skip(!hasCorpus, 'CORPUS_DIR does not exist');
 
 test('a sheet has no changes against itself or a copy shifted by 20 px', async ({ page }) => {
   const { bytes, sheet } = await storeOriginal(page);

@@ -3,9 +3,7 @@ import { scanPlan } from '../../lib/location/scanPlan';
 import { expect, launchApp, test } from '../e2e/support/app';
 import { storePlan } from '../e2e/support/engine';
 import { createPageServices } from '../e2e/support/map';
-import { getPlanPath, hasCorpus, readExpectedValues } from '../support/corpus';
-
-test.skip(!hasCorpus, 'CORPUS_DIR does not exist');
+import { getPlanPath, readExpectedValues } from '../support/corpus';
 
 async function findCandidates(page, fileName) {
   const [sheet] = await storePlan(page, fileName, fs.readFileSync(getPlanPath(fileName)));

@@ -17,7 +17,7 @@ import {
 import { tapCanvas, zoomCanvasTo } from '../e2e/support/canvas';
 import { storePlan } from '../e2e/support/engine';
 import { buildProject, insertSheet } from '../support/buildProject';
-import { getPlanPath, hasCorpus } from '../support/corpus';
+import { getPlanPath } from '../support/corpus';
 
 const FILE_NAME = 'mo-veterans-home-A102-A105-area-plans.pdf';
 const SCALE_FT_PER_PX = 1 / 9;
@@ -59,8 +59,6 @@ async function tapCorner(page, [x, y]) {
   await zoomCanvasTo(page, [x - 25, y - 25, x + 25, y + 25]);
   await tapCanvas(page, [x, y], FINGER_ERROR);
 }
-
-test.skip(!hasCorpus, 'the corpus directory is absent');
 
 test('the four veterans home sheets join into one plan that measures true', async ({ page }) => {
   await launchApp(page);

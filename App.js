@@ -14,6 +14,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from './components/EmptyState';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { OverlayBackground } from './components/Overlay';
 import { darkTheme, lightTheme } from './constants/theme';
 import { ServicesContext } from './contexts/ServicesContext';
 import { ThemeContext, useTheme } from './contexts/useTheme';
@@ -55,7 +56,9 @@ function AppContent({ navigationRef }) {
       <OverlayProvider>
         <ToastProvider>
           <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-            <RootNavigator />
+            <OverlayBackground>
+              <RootNavigator />
+            </OverlayBackground>
             {HOSTS.map((Host, index) => (
               <Host key={index} />
             ))}

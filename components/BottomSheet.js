@@ -59,7 +59,7 @@ export function BottomSheet({
   }, [isModal, hideToast]);
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay isModal={isModal} onClose={onClose}>
       <GorhomBottomSheet
         accessible={false}
         accessibilityRole="none"

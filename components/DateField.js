@@ -36,6 +36,7 @@ export function DateField({ value, minDate, isClearable, onChange, ...props }) {
     return (
       <>
         <Calendar
+          showSixWeeks
           current={value ?? undefined}
           minDate={minDate ?? undefined}
           markedDates={value ? { [value]: { selected: true } } : {}}

@@ -1,34 +1,35 @@
 import { useLayoutEffect, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
+import { computeDropdownFrame } from './computeDropdownFrame';
 import { Overlay } from './Overlay';
 
 const MIN_WIDTH = 260;
-const MAX_HEIGHT = 400;
-const EDGE_MARGIN = 48;
+const BORDER_WIDTH = 1;
 
-function computePosition(anchor, screen, minWidth) {
-  const width = Math.min(Math.max(anchor.width, minWidth), screen.width - 2 * SPACING.sm);
-  const left = Math.max(SPACING.sm, Math.min(anchor.x, screen.width - width - SPACING.sm));
-  const spaceBelow = screen.height - anchor.y - anchor.height;
-  const opensBelow = spaceBelow >= Math.min(MAX_HEIGHT + EDGE_MARGIN, anchor.y);
-  const maxHeight = Math.min(MAX_HEIGHT, (opensBelow ? spaceBelow : anchor.y) - EDGE_MARGIN);
-  const edge = opensBelow
-    ? { top: anchor.y + anchor.height + SPACING.xs }
-    : { bottom: screen.height - anchor.y + SPACING.xs };
-  return { left, width, maxHeight, ...edge };
+function useSafeBounds() {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return {
+    left: insets.left + SPACING.sm,
+    top: insets.top + SPACING.sm,
+    right: width - insets.right - SPACING.sm,
+    bottom: height - insets.bottom - SPACING.sm,
+  };
 }
 
 /** A floating panel beside the view that anchorRef points to. Render it only while open. */
 export function Dropdown({ anchorRef, minWidth = MIN_WIDTH, onClose, children }) {
   const styles = useStyles(createStyles);
-  const screen = useWindowDimensions();
+  const bounds = useSafeBounds();
   const [anchor, setAnchor] = useState(null);
+  const [contentHeight, setContentHeight] = useState(0);
 
   useLayoutEffect(() => {
     anchorRef.current.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
-  }, [anchorRef, screen]);
+  }, [anchorRef, bounds.right, bounds.bottom]);
 
   return (
     <Overlay onClose={onClose}>
@@ -41,10 +42,16 @@ export function Dropdown({ anchorRef, minWidth = MIN_WIDTH, onClose, children })
       <View
         style={[
           styles.panel,
-          anchor ? computePosition(anchor, screen, minWidth) : styles.unmeasured,
+          anchor && computeDropdownFrame({ anchor, bounds, minWidth, contentHeight }),
+          !(anchor && contentHeight) && styles.unmeasured,
         ]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_, height) => setContentHeight(height + 2 * BORDER_WIDTH)}
+        >
+          {children}
+        </ScrollView>
       </View>
     </Overlay>
   );
@@ -55,7 +62,7 @@ const createStyles = (colors) => ({
     position: 'absolute',
     overflow: 'hidden',
     borderRadius: RADIUS.card,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
     ...FLOATING_SHADOW,

@@ -6,8 +6,11 @@ import {
   useLayoutEffect,
   useSyncExternalStore,
 } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useIsCoveredByModal, useIsModalOpen } from './modalStack';
+
+const FILL = { flex: 1 };
 
 /** Unlike useIsFocused, this also works outside a screen, where it is always true. */
 function useIsOwnerFocused(navigation) {
@@ -23,12 +26,14 @@ function useIsOwnerFocused(navigation) {
 /**
  * Draws children above the whole app while the owning screen has focus, and keeps that screen's
  * navigation context. Other contexts inside a screen do not reach children.
- * Android's back button calls onClose of the overlay that opened last.
+ * Android's back button calls onClose of the overlay that opened last. Screen readers skip
+ * whatever is below a modal overlay.
  */
-export function Overlay({ onClose, children }) {
+export function Overlay({ isModal = true, onClose, children }) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const isFocused = useIsOwnerFocused(navigation);
+  const isCovered = useIsCoveredByModal(isModal && isFocused);
   const requestClose = useEffectEvent(() => onClose?.());
 
   // The keyboard would cover the overlay. Portal mounts children later, so autoFocus still works.
@@ -50,8 +55,27 @@ export function Overlay({ onClose, children }) {
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+        <NavigationRouteContext value={route}>
+          <View
+            aria-hidden={isCovered}
+            collapsable={false}
+            pointerEvents="box-none"
+            style={StyleSheet.absoluteFill}
+            onAccessibilityEscape={onClose}
+          >
+            {children}
+          </View>
+        </NavigationRouteContext>
       </NavigationContext>
     </Portal>
+  );
+}
+
+/** Wraps the app's screens, and hides them from screen readers while a modal overlay is open. */
+export function OverlayBackground({ children }) {
+  return (
+    <View aria-hidden={useIsModalOpen()} collapsable={false} style={FILL}>
+      {children}
+    </View>
   );
 }

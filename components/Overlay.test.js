@@ -1,7 +1,7 @@
-import { render } from '@testing-library/react-native';
-import { BackHandler, Keyboard } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { Overlay } from './Overlay';
+import { Overlay, OverlayBackground } from './Overlay';
 
 const OPTIONS = { wrapper: Portal.Host };
 
@@ -50,4 +50,45 @@ test('an overlay dismisses the keyboard before its content mounts', () => {
   );
 
   expect(events.slice(0, 2)).toEqual(['dismiss', 'content']);
+});
+
+function renderScreenWith(overlays) {
+  return (
+    <OverlayBackground>
+      <Text>screen</Text>
+      {overlays}
+    </OverlayBackground>
+  );
+}
+
+test('a modal overlay hides the screen from screen readers', () => {
+  render(renderScreenWith(<Overlay />), OPTIONS);
+
+  expect(screen.queryByText('screen')).toBeNull();
+});
+
+test('a closed modal overlay returns the screen to screen readers', () => {
+  const { rerender } = render(renderScreenWith(<Overlay />), OPTIONS);
+
+  rerender(renderScreenWith(null));
+
+  expect(screen.getByText('screen')).toBeOnTheScreen();
+});
+
+test('a non-modal overlay leaves the screen to screen readers', () => {
+  render(renderScreenWith(<Overlay isModal={false} />), OPTIONS);
+
+  expect(screen.getByText('screen')).toBeOnTheScreen();
+});
+
+test('of two modal overlays, screen readers reach only the top one', () => {
+  const overlays = ['dialog', 'dropdown'].map((name) => (
+    <Overlay key={name}>
+      <Text>{name}</Text>
+    </Overlay>
+  ));
+
+  render(renderScreenWith(overlays), OPTIONS);
+
+  expect(screen.getByText(/dialog|dropdown/)).toHaveTextContent('dropdown');
 });

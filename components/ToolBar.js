@@ -1,39 +1,26 @@
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '../constants/theme';
+import { SPACING } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
-import { Text } from './Text';
-import { ToolIcon } from './ToolIcon';
-import { Touchable } from './Touchable';
+import { BarButton } from './BarButton';
 
 /** The navy bar below a canvas. tools is [{ id, label, icon, isSelected, isDisabled, onPress }]. */
 export function ToolBar({ tools }) {
   const styles = useStyles(createStyles);
   return (
     <View role="toolbar" style={styles.bar}>
-      {tools.map(({ id, label, icon, isSelected, isDisabled, onPress }) => {
-        const color = isSelected ? 'onAccent' : 'onNavigationMuted';
-        return (
-          <Touchable
-            key={id}
-            aria-label={label}
-            accessibilityState={{ selected: Boolean(isSelected) }}
-            isDisabled={isDisabled}
-            style={[styles.tool, isSelected && styles.selectedTool]}
-            onPress={onPress}
-          >
-            <ToolIcon name={icon} color={color} />
-            <Text
-              variant="small"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tools.map(({ id, label, icon, isSelected, isDisabled, onPress }) => (
+        <BarButton
+          key={id}
+          label={label}
+          icon={icon}
+          color={isSelected ? 'onAccent' : 'onNavigationMuted'}
+          maxFontSizeMultiplier={1}
+          accessibilityState={{ selected: Boolean(isSelected) }}
+          isDisabled={isDisabled}
+          style={isSelected && styles.selectedTool}
+          onPress={onPress}
+        />
+      ))}
     </View>
   );
 }
@@ -46,15 +33,5 @@ const createStyles = (colors) => ({
     paddingVertical: 6,
     backgroundColor: colors.navigation,
   },
-  tool: {
-    flex: 1,
-    maxWidth: 104,
-    minHeight: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: RADIUS.card,
-  },
   selectedTool: { backgroundColor: colors.accentFill },
-  label: { letterSpacing: -0.2 },
 });

@@ -1,19 +1,22 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const NARROW_LAYOUT_MAX_WIDTH = 360;
+
 /** options is [{ value, label }]. */
 export function UnderlineTabs({ options, value, onChange }) {
   const styles = useStyles(createStyles);
+  const gap = useWindowDimensions().width <= NARROW_LAYOUT_MAX_WIDTH ? SPACING.gutter : SPACING.lg;
   return (
     <ScrollView
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
-      contentContainerStyle={styles.tabs}
+      contentContainerStyle={[styles.tabs, { gap }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -37,7 +40,7 @@ export function UnderlineTabs({ options, value, onChange }) {
 
 const createStyles = (colors) => ({
   bar: { flexGrow: 0, flexShrink: 0 },
-  tabs: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
+  tabs: { paddingHorizontal: SPACING.gutter },
   tab: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

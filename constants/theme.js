@@ -87,5 +87,6 @@ export const SPACING = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32 };
 export const RADIUS = { badge: 4, control: 6, card: 8, sheet: 12 };
 export const TOUCH_TARGET = 44;
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
+export const SHORT_LAYOUT_MAX_HEIGHT = 500;
 export const FORM_MAX_WIDTH = 720;
 export const FLOATING_SHADOW = { boxShadow: '0 4px 16px rgba(15, 27, 45, 0.22)' };

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { lightTheme, WIDE_LAYOUT_MIN_WIDTH } from '../constants/theme';
+import { lightTheme, SHORT_LAYOUT_MAX_HEIGHT, WIDE_LAYOUT_MIN_WIDTH } from '../constants/theme';
 
 const stylesByFactory = new WeakMap();
 
@@ -24,4 +24,9 @@ export function useStyles(createStyles) {
 
 export function useIsWideLayout() {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** True on a phone in landscape. */
+export function useIsShortLayout() {
+  return useWindowDimensions().height <= SHORT_LAYOUT_MAX_HEIGHT;
 }

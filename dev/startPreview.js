@@ -1,6 +1,14 @@
 import { registerRootComponent } from 'expo';
 
-const PAGE_STYLE = 'html, body { overscroll-behavior: none; } body { user-select: none; }';
+/**
+ * The navigator gives a covered screen display: none in a browser. Its rows would measure 0 px, and
+ * a virtualized list would render all of them, so the last rule keeps its layout, as a phone does.
+ */
+const PAGE_STYLE = `
+  html, body { overscroll-behavior: none; }
+  body { user-select: none; }
+  #root div[style*='display: none'] { display: flex !important; content-visibility: hidden; }
+`;
 
 async function loadCanvasKit() {
   await new Promise((resolve, reject) => {

@@ -1,10 +1,8 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
-import { RADIUS, SPACING } from '../constants/theme';
+import { BarButton } from '../components/BarButton';
+import { SPACING } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
 
 export const TABS = [
@@ -31,21 +29,18 @@ export function TabBar({ state, navigation, insets }) {
     >
       {TABS.map(({ name, icon }, index) => {
         const isSelected = index === state.index;
-        const color = isSelected ? 'onNavigation' : 'onNavigationMuted';
         return (
-          <Touchable
+          <BarButton
             key={name}
             role="tab"
-            aria-label={name}
+            label={name}
+            icon={isSelected ? icon : `${icon}-outline`}
+            color={isSelected ? 'onNavigation' : 'onNavigationMuted'}
+            maxFontSizeMultiplier={1.2}
             aria-selected={isSelected}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={isSelected && styles.selectedTab}
             onPress={() => selectTab(state.routes[index])}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-            <Text variant="small" color={color} maxFontSizeMultiplier={1.2}>
-              {name}
-            </Text>
-          </Touchable>
+          />
         );
       })}
     </View>
@@ -59,15 +54,6 @@ const createStyles = (colors) => ({
     gap: SPACING.xs,
     padding: 6,
     backgroundColor: colors.navigation,
-  },
-  tab: {
-    flex: 1,
-    maxWidth: 160,
-    minHeight: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: RADIUS.card,
   },
   selectedTab: { backgroundColor: colors.navigationRaised },
 });

@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { setFontScale } from './setFontScale';
 
 const SETTLE_MS = 800;
+const LARGE_FONT_SCALE = 1.5;
 const LAYOUTS = {
   small: { width: 320, height: 568 },
   landscape: { width: 844, height: 390 },
@@ -37,7 +39,7 @@ async function checkAccessibility(page, name) {
 
 /**
  * Writes screenshots/<name>-light.png and -dark.png, and checks labels, contrast and target sizes.
- * With isMainScreen it also captures a small phone, landscape and a tablet.
+ * With isMainScreen it also captures 150% text, a small phone, landscape and a tablet.
  */
 export async function captureScreen(page, name, { isMainScreen = false } = {}) {
   for (const colorScheme of ['dark', 'light']) {
@@ -46,6 +48,9 @@ export async function captureScreen(page, name, { isMainScreen = false } = {}) {
     await checkAccessibility(page, `${name}-${colorScheme}`);
   }
   if (!isMainScreen) return;
+  await setFontScale(page, LARGE_FONT_SCALE);
+  await saveScreenshot(page, `${name}-largeText`);
+  await setFontScale(page, 1);
   const phoneSize = page.viewportSize();
   for (const [layoutName, size] of Object.entries(LAYOUTS)) {
     await page.setViewportSize(size);

@@ -1,6 +1,7 @@
 import { parseName } from '../../lib/parseName';
 import { toSynchronous } from '../../lib/steps';
 import { getRecord, insertRecord, putRecord, readSnapshot, removeRecord } from '../records';
+import { followCarriedMeasurements } from '../revisions/measurementReferences';
 import { editEstimate } from './commands';
 import { getEstimate, getEstimateTotals, listEstimateSnapshots, listLineItems } from './selectors';
 import { decodeSnapshot, encodeSnapshotInSteps } from './snapshotContent';
@@ -63,6 +64,7 @@ export function restoreEstimateSnapshot(draft, { snapshotId }) {
     if (!restoredIds.has(line.id)) putRecord(draft, 'lineItems', { ...line, deletedAt });
   }
   for (const line of lineItems) putRecord(draft, 'lineItems', line);
+  followCarriedMeasurements(draft);
 
   const scopesByCode = new Map(scopes.map((scope) => [scope.code, scope]));
   for (const scope of Object.values(draft.scopes)) {

@@ -10,15 +10,16 @@ export function listLocationPins(project) {
   return listActiveRecords(project.locationPins);
 }
 
-const listNewestFirst = memoizeByReference((placementsById, sheetsById) =>
-  listActiveRecords(placementsById)
-    .filter(({ sheetId }) => sheetsById[sheetId] && !sheetsById[sheetId].deletedAt)
-    .sort((first, second) => second.savedAt.localeCompare(first.savedAt)),
-);
+const listNewestFirst = memoizeByReference((placementsById, sheets) => {
+  const sheetIds = new Set(sheets.map(({ id }) => id));
+  return listActiveRecords(placementsById)
+    .filter(({ sheetId }) => sheetIds.has(sheetId))
+    .sort((first, second) => second.savedAt.localeCompare(first.savedAt));
+});
 
-/** Returns the placements of sheets that are not deleted, undone ones included, newest first. */
+/** Returns the placements of the current sheets, undone ones included, newest first. */
 export function listPlacements(project) {
-  return listNewestFirst(project.mapPlacements, project.sheets);
+  return listNewestFirst(project.mapPlacements, listCurrentSheets(project));
 }
 
 /** Returns the sheet's newest placement that is not undone, or null. */

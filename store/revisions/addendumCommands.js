@@ -17,7 +17,9 @@ import { listCurrentSheets } from '../sheets/selectors';
 import { purgeTrashItems } from '../trash/commands';
 import { carrySheetContent } from './carrySheetContent';
 import { removeComparison, saveComparison } from './comparisonCommands';
+import { followCarriedMeasurements, replaceMeasurementReferences } from './measurementReferences';
 import { insertPendingPage, removePendingPages } from './pendingCommands';
+import { restoreRevisions } from './restoreCommands';
 import { pickPageFields } from './schema';
 import {
   findStoredComparison,
@@ -52,20 +54,6 @@ export function renameAddendum(draft, { addendumId, name }) {
   );
 }
 
-/** Points estimate lines and 3D elements at other measurements. newIds maps old ids to new ones. */
-function replaceMeasurementReferences(draft, project, newIds) {
-  for (const line of Object.values(project.lineItems)) {
-    line.quantitySources.forEach(({ kind, id }, index) => {
-      if (kind === 'measurement' && newIds.has(id))
-        draft.lineItems[line.id].quantitySources[index].id = newIds.get(id);
-    });
-  }
-  for (const { id, measurementId } of Object.values(project.modelElements)) {
-    if (newIds.has(measurementId))
-      draft.modelElements[id].measurementId = newIds.get(measurementId);
-  }
-}
-
 function insertRevisedSheet(draft, { sheet: page, previousSheet }, fields) {
   // A page with no readable number keeps the name of the sheet that it replaces.
   const { name, title, nameSource } =
@@ -90,7 +78,7 @@ export function applyAddendum(draft, { name, revisions }) {
   const project = readSnapshot(draft);
   const addendumId = addAddendum(draft, { name });
   const lastOrder = listCurrentSheets(project).at(-1)?.order ?? -1;
-  const newIds = new Map();
+
   const movesBySheetId = new Map();
 
   for (const [index, pair] of listPendingPairs(project).entries()) {
@@ -114,17 +102,20 @@ export function applyAddendum(draft, { name, revisions }) {
       previousSheetId: previousSheet.id,
       ...revision.comparison,
     });
-    for (const [oldId, newId] of carrySheetContent(draft, project, { ...revision, previousSheet }))
-      newIds.set(oldId, newId);
-    movesBySheetId.set(previousSheet.id, { sheet: page, matrix: revision.comparison.matrix });
+    carrySheetContent(draft, project, { ...revision, previousSheet });
+    movesBySheetId.set(previousSheet.id, {
+      sheet: page,
+      matrix: revision.comparison.matrix,
+      isAligned: revision.comparison.alignment !== 'failed',
+    });
   }
-  replaceMeasurementReferences(draft, project, newIds);
+  followCarriedMeasurements(draft);
   followRevisions(draft, project, movesBySheetId);
   removePendingPages(draft);
   return addendumId;
 }
 
-/** Throws when undoing the addendum would strand a later one or lose a drawing. */
+/** Throws when undoing the addendum would orphan a later one or lose a drawing. */
 export function assertUndoable(project, addendumId) {
   const sheets = listAddendumSheets(project, addendumId);
   if (sheets.length > 0 && listPendingPairs(project).length > 0)
@@ -154,13 +145,14 @@ function deleteBrokenSpans(draft, project, addendumId, links) {
 
 /** Makes the earlier revisions current again, and returns the addendum's sheets to pending pages. */
 export function undoAddendum(draft, { addendumId }) {
+  assertUndoable(readSnapshot(draft), addendumId);
+  for (const { id } of listAddendumSheets(readSnapshot(draft), addendumId))
+    restoreRevisions(draft, id);
   const project = readSnapshot(draft);
-  assertUndoable(project, addendumId);
   const sheets = listAddendumSheets(project, addendumId);
   const links = sheets.flatMap(({ id }) => listActiveRecords(project.measurementLinks[id]));
   replaceMeasurementReferences(
     draft,
-    project,
     new Map(links.map((link) => [link.measurementId, link.previousMeasurementId])),
   );
   deleteBrokenSpans(draft, project, addendumId, links);
@@ -177,16 +169,12 @@ export function undoAddendum(draft, { addendumId }) {
     });
     const comparison = findStoredComparison(project, sheet.id);
     if (!comparison || !sheet.supersedesSheetId) continue;
-    Object.assign(getRecord(draft, 'sheets', sheet.supersedesSheetId), {
-      deletedAt: null,
-      order: sheet.order,
-    });
-    const move = {
+    getRecord(draft, 'sheets', sheet.supersedesSheetId).order = sheet.order;
+    movesBySheetId.set(sheet.id, {
       sheet: project.sheets[sheet.supersedesSheetId],
       matrix: invertMatrix(comparison.matrix),
-    };
-    // With the revision in Trash, a roll plot shows the earlier sheet at the revision's position.
-    movesBySheetId.set(sheet.deletedAt ? sheet.supersedesSheetId : sheet.id, move);
+      isAligned: comparison.alignment !== 'failed',
+    });
   }
   followRevisions(draft, project, movesBySheetId);
 }

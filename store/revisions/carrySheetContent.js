@@ -9,7 +9,7 @@ import { doesTouchChangedInk } from '../../lib/revisions/changedInk';
 import { planRevisionScale } from '../../lib/revisions/planRevisionScale';
 import { getScaleForShape } from '../../lib/scale/getScaleForShape';
 import { computeQuantity, getOutlinePoints } from '../../lib/takeoff/quantities';
-import { findActivePlacement } from '../map/selectors';
+import { listPlacements } from '../map/selectors';
 import { listSheetCallouts, listSheetMeasurements } from '../measurements/selectors';
 import { getRecord, insertRecord, readSnapshot } from '../records';
 import { calibrateSheet } from '../scale/commands';
@@ -30,7 +30,7 @@ function moveMeasurement(measurement, sheetId, matrix) {
 }
 
 /** Returns the quantity on sheet, or the stored one where only rounding differs. */
-function remeasure(measurement, sheet) {
+function computeCarriedQuantity(measurement, sheet) {
   const { type, computedQty } = measurement;
   if (type === 'count') return computedQty;
   const quantity = computeQuantity(
@@ -46,9 +46,34 @@ function isOffSheet({ points }, { widthPx, heightPx }) {
   return points.some(([x, y]) => x < 0 || y < 0 || x > widthPx || y > heightPx);
 }
 
-/** Copies the scale and the measurements. Returns a Map from each original's id to its copy's. */
+/** Stores copy, with the link that an undo of the addendum follows back to originalId. */
+function insertCopy(draft, copy, originalId) {
+  insertRecord(draft, 'measurementLinks', {
+    sheetId: copy.sheetId,
+    measurementId: copy.id,
+    previousMeasurementId: originalId,
+  });
+  return insertRecord(draft, 'measurements', copy);
+}
+
+function getChangedFields(sheet) {
+  return { reviewedAt: null, changedByAddendumId: sheet.addendumId };
+}
+
+/** Copies original onto sheet without comparing the ink under it. Returns the copy's id. */
+export function carryMeasurementForReview(draft, original, sheet, matrix) {
+  const measurement = moveMeasurement(original, sheet.id, matrix);
+  const computedQty = computeCarriedQuantity(measurement, sheet);
+  return insertCopy(
+    draft,
+    { ...measurement, computedQty, ...getChangedFields(sheet) },
+    original.id,
+  );
+}
+
+/** Copies the scale and the measurements. */
 function carryMeasurements(draft, project, { sheetId, previousSheet, comparison, analysis }) {
-  if (previousSheet.scaleFtPerPx === null) return new Map();
+  if (previousSheet.scaleFtPerPx === null) return;
   const originals = listSheetMeasurements(project, previousSheet.id);
   const measurements = originals.map((original) =>
     moveMeasurement(original, sheetId, comparison.matrix),
@@ -65,44 +90,30 @@ function carryMeasurements(draft, project, { sheetId, previousSheet, comparison,
   const sheet = readSnapshot(getRecord(draft, 'sheets', sheetId));
 
   measurements.forEach((measurement, index) => {
-    const computedQty = remeasure(measurement, sheet);
+    const computedQty = computeCarriedQuantity(measurement, sheet);
     const needsReview =
       comparison.alignment === 'failed' ||
       (isDisputed && measurement.type !== 'count') ||
       computedQty !== measurement.computedQty ||
       isOffSheet(measurement, sheet) ||
       doesTouchChangedInk(measurement, comparison.changedInk);
-    const review = needsReview ? { reviewedAt: null, changedByAddendumId: sheet.addendumId } : {};
-    insertRecord(draft, 'measurements', { ...measurement, computedQty, ...review });
-    insertRecord(draft, 'measurementLinks', {
-      sheetId,
-      measurementId: measurement.id,
-      previousMeasurementId: originals[index].id,
-    });
+    const review = needsReview ? getChangedFields(sheet) : {};
+    insertCopy(draft, { ...measurement, computedQty, ...review }, originals[index].id);
   });
-  return new Map(originals.map(({ id }, index) => [id, measurements[index].id]));
 }
 
-function carryCallouts(draft, project, { sheetId, previousSheet, comparison: { matrix } }) {
-  for (const callout of listSheetCallouts(project, previousSheet.id)) {
-    insertRecord(draft, 'callouts', {
-      ...callout,
-      id: createId(),
-      sheetId,
-      point: transformPoint(matrix, callout.point),
-      leaderPoint: callout.leaderPoint && transformPoint(matrix, callout.leaderPoint),
-    });
-  }
+/** Copies callout onto sheet, and returns the copy's id. */
+export function carryCallout(draft, callout, sheet, matrix) {
+  return insertRecord(draft, 'callouts', {
+    ...callout,
+    id: createId(),
+    sheetId: sheet.id,
+    point: transformPoint(matrix, callout.point),
+    leaderPoint: callout.leaderPoint && transformPoint(matrix, callout.leaderPoint),
+  });
 }
 
-/** Without an alignment the placement would be wrong, so the new sheet gets none. */
-function carryPlacement(
-  draft,
-  project,
-  { sheetId, previousSheet, comparison: { matrix, alignment } },
-) {
-  const placement = findActivePlacement(project, previousSheet.id);
-  if (!placement || alignment === 'failed') return;
+function carryPlacement(draft, placement, sheet, matrix) {
   const moveControl = (control) => {
     const [sx, sy] = transformPoint(matrix, [control.sx, control.sy]);
     return { ...control, sx, sy };
@@ -110,7 +121,7 @@ function carryPlacement(
   insertRecord(draft, 'mapPlacements', {
     ...placement,
     id: createId(),
-    sheetId,
+    sheetId: sheet.id,
     controls: placement.controls.map(moveControl),
     checkPoint: placement.checkPoint && moveControl(placement.checkPoint),
     transform: multiplyMatrices(placement.transform, invertMatrix(matrix)),
@@ -119,10 +130,16 @@ function carryPlacement(
 
 /**
  * Copies what is attached to revision.previousSheet in project onto the sheet revision.sheetId in
- * draft. revision also has comparison and analysis. Returns a Map of measurement ids, old to new.
+ * draft. revision also has comparison and analysis.
  */
 export function carrySheetContent(draft, project, revision) {
-  carryCallouts(draft, project, revision);
-  carryPlacement(draft, project, revision);
-  return carryMeasurements(draft, project, revision);
+  const { sheetId, previousSheet, comparison } = revision;
+  const sheet = getRecord(draft, 'sheets', sheetId);
+  for (const callout of listSheetCallouts(project, previousSheet.id))
+    carryCallout(draft, callout, sheet, comparison.matrix);
+  // Without an alignment a placement would be wrong, so the new sheet gets none.
+  const placements = comparison.alignment === 'failed' ? [] : listPlacements(project);
+  for (const placement of placements.filter((other) => other.sheetId === previousSheet.id))
+    carryPlacement(draft, placement, sheet, comparison.matrix);
+  carryMeasurements(draft, project, revision);
 }

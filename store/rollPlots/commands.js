@@ -14,7 +14,7 @@ import { getRollPlotLayout } from './selectors';
 
 // A command's sheetId is the item's sheetId, which may be an earlier revision of the sheet shown.
 
-const NEW_ITEM = { offsetX: 0, offsetY: 0, rotationDegrees: 0, crop: null };
+const NEW_ITEM = { offsetX: 0, offsetY: 0, rotationDegrees: 0, crop: null, needsJoin: false };
 
 export function readLayout(draft, rollPlotId) {
   const project = readSnapshot(draft);
@@ -116,6 +116,16 @@ export function rotateRollPlotSheet(draft, { rotationDegrees, ...itemKey }) {
   updateItem(draft, itemKey, { rotationDegrees: normalizeDegrees(rotationDegrees) });
 }
 
+/** Records that the user has checked the joins (see findMisplacedLayer). */
+export function acceptRollPlotLayout(draft, { rollPlotId }) {
+  const { slots } = readLayout(draft, rollPlotId);
+  saveItems(
+    draft,
+    rollPlotId,
+    slots.map((slot) => ({ ...slot, item: { ...slot.item, needsJoin: false } })),
+  );
+}
+
 /** points is a polygon in sheet pixels, or null to show the whole sheet. */
 export function cropRollPlotSheet(draft, { points, ...itemKey }) {
   const { frame } = getSlot(readLayout(draft, itemKey.rollPlotId).slots, itemKey.sheetId);
@@ -149,7 +159,7 @@ export function joinRollPlotSheets(
   saveItemsAtOrigins(
     draft,
     rollPlotId,
-    replaceSlot(slots, slot, { origin, item: { ...slot.item, rotationDegrees } }),
+    replaceSlot(slots, slot, { origin, item: { ...slot.item, rotationDegrees, needsJoin: false } }),
   );
   return residualPx;
 }

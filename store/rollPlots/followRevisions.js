@@ -11,12 +11,13 @@ function moveItem({ item, sheet }, move) {
     const [movedX, movedY] = transformPoint(move.matrix, [x * sheet.widthPx, y * sheet.heightPx]);
     return [movedX / move.sheet.widthPx, movedY / move.sheet.heightPx];
   };
-  const turnDegrees = (Math.atan2(move.matrix[1], move.matrix[0]) * 180) / Math.PI;
+  const matrixDegrees = (Math.atan2(move.matrix[1], move.matrix[0]) * 180) / Math.PI;
   return {
     ...item,
     sheetId: move.sheet.id,
+    needsJoin: item.needsJoin || !move.isAligned,
     crop: item.crop?.map(moveCorner) ?? null,
-    rotationDegrees: normalizeDegrees(item.rotationDegrees - turnDegrees),
+    rotationDegrees: normalizeDegrees(item.rotationDegrees - matrixDegrees),
   };
 }
 
@@ -42,8 +43,9 @@ function followInRollPlot(draft, rollPlotId, previousLayout, movesBySheetId) {
 
 /**
  * Keeps each drawing at its position in every roll plot after draft changed the current revisions
- * of previousProject. movesBySheetId maps the id of a sheet that was current to { sheet, matrix }:
- * the sheet that is current now, and the matrix from the former's pixels to the latter's.
+ * of previousProject. movesBySheetId maps the id of a sheet that was current to
+ * { sheet, matrix, isAligned }: the sheet that is current now, the matrix from the former's pixels
+ * to the latter's, and whether that matrix aligns the two drawings.
  */
 export function followRevisions(draft, previousProject, movesBySheetId) {
   for (const rollPlot of Object.values(previousProject.rollPlots))

@@ -14,6 +14,8 @@ const itemSchema = z.strictObject({
   rotationDegrees: z.number().min(-180).max(180).default(0),
   /** Polygon in fractions of the sheet's width and height, so it fits a reissue at another size. */
   crop: withNullDefault(z.array(pointSchema).min(3)),
+  /** Set when a revision without an alignment replaced the sheet, until it is joined again. */
+  needsJoin: z.boolean().default(false),
   /** The sheet's size and scale at the last edit. It keeps the layout when the sheet is deleted. */
   savedFrame: z.strictObject({
     widthPx: z.number().positive(),

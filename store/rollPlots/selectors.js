@@ -2,6 +2,7 @@ import { findSharedGround } from '../../lib/rollPlot/findSharedGround';
 import { computeLayout } from '../../lib/rollPlot/layout';
 import { memoizeByReference } from '../memoizeByReference';
 import { listActiveRecords } from '../records';
+import { listRevisionsUpTo } from '../revisions/revisionChain';
 import { listCurrentSheets } from '../sheets/selectors';
 
 export function listRollPlots(project) {
@@ -14,13 +15,7 @@ export function findRollPlot(project, rollPlotId) {
 }
 
 function getFirstRevisionId(sheetsById, sheetId) {
-  const visitedIds = new Set();
-  let revisionId = sheetId;
-  while (sheetsById[revisionId]?.supersedesSheetId && !visitedIds.has(revisionId)) {
-    visitedIds.add(revisionId);
-    revisionId = sheetsById[revisionId].supersedesSheetId;
-  }
-  return revisionId;
+  return listRevisionsUpTo(sheetsById, sheetId).at(-1)?.id;
 }
 
 const getLayout = memoizeByReference((items, sheetsById, currentSheets) => {

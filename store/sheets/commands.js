@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { parseName } from '../../lib/parseName';
 import { deleteRecord, findRecord, getRecord, insertRecord, readSnapshot } from '../records';
+import { listRevisionsUpTo } from '../revisions/revisionChain';
 import { listCurrentSheets } from './selectors';
 
 function getDefaultName(fileName, pageIndex, pageCount) {
@@ -44,8 +45,11 @@ export function moveSheet(draft, { sheetId, toIndex }) {
   });
 }
 
+/** The earlier revisions go to Trash too, or their obsolete takeoffs would count again. */
 export function deleteSheet(draft, { sheetId }) {
+  const [, ...earlierRevisions] = listRevisionsUpTo(readSnapshot(draft.sheets), sheetId);
   deleteRecord(draft, 'sheets', sheetId);
+  for (const { id } of earlierRevisions) deleteRecord(draft, 'sheets', id);
 }
 
 /** titleBlocks is [{ sheetId, titleBlock }], from readTitleBlock. A name that the user gave stays. */

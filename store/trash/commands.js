@@ -1,12 +1,17 @@
 import { COLLECTIONS, COLLECTIONS_BY_NAME } from '../collections';
 import { findRecord, getRecord, listAllRecords, readSnapshot, removeRecord } from '../records';
+import { carryRestoredRecord, restoreRevisions } from '../revisions/restoreCommands';
 
 function restoreWithParents(draft, collectionName, id) {
   const record = findRecord(draft, collectionName, id);
   if (!record) return;
+  const wasDeleted = record.deletedAt !== null;
   record.deletedAt = null;
   const { parent } = COLLECTIONS_BY_NAME[collectionName];
   if (parent) restoreWithParents(draft, parent.collectionName, record[parent.field]);
+  if (!wasDeleted) return;
+  if (collectionName === 'sheets') restoreRevisions(draft, id);
+  else carryRestoredRecord(draft, collectionName, id);
 }
 
 /** Restores an item of listTrashItems, and the deleted sheet or other parent that it belongs to. */

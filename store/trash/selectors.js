@@ -1,6 +1,12 @@
 import { COLLECTIONS } from '../collections';
 import { memoizeByReference } from '../memoizeByReference';
 import { listAllRecords } from '../records';
+import { listRevisionsFrom } from '../revisions/revisionChain';
+
+function getItemId(project, collection, record) {
+  if (collection.name === 'sheets') return listRevisionsFrom(project.sheets, record.id).at(-1).id;
+  return record.spanId ?? record.id;
+}
 
 function sortByDeletion(items) {
   return items.sort((first, second) => second.deletedAt.localeCompare(first.deletedAt));
@@ -8,14 +14,15 @@ function sortByDeletion(items) {
 
 /**
  * Returns the project's deleted records, latest first, as { collection, id, deletedAt, records }.
- * Records that share a spanId are one item.
+ * Records that share a spanId are one item. So are the revisions of a sheet, with the newest first.
  */
 export const listTrashItems = memoizeByReference((project) => {
   const itemsByKey = new Map();
   for (const collection of COLLECTIONS.filter(({ trash }) => trash)) {
     for (const record of listAllRecords(project, collection.name)) {
       if (!record.deletedAt) continue;
-      const key = `${collection.name}/${record.spanId ?? record.id}`;
+      const itemId = getItemId(project, collection, record);
+      const key = `${collection.name}/${itemId}`;
       if (!itemsByKey.has(key))
         itemsByKey.set(key, {
           collection,
@@ -23,7 +30,9 @@ export const listTrashItems = memoizeByReference((project) => {
           deletedAt: record.deletedAt,
           records: [],
         });
-      itemsByKey.get(key).records.push(record);
+      const { records } = itemsByKey.get(key);
+      if (record.id === itemId) records.unshift(record);
+      else records.push(record);
     }
   }
   return sortByDeletion([...itemsByKey.values()]);

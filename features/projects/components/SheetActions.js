@@ -84,7 +84,7 @@ export function SheetMenu({ sheet, onRename, onClose }) {
           icon: 'trash-outline',
           isDestructive: true,
           description: sheet.supersedesSheetId
-            ? 'The earlier revision and its takeoffs count again. To move estimate links back too, undo the addendum instead.'
+            ? 'Its earlier revisions go too. To return to the one before, undo the addendum instead.'
             : 'Its takeoffs stop counting until you restore it.',
           onPress: () => tryCommand(deleteSheet, { sheetId }, `${sheet.name} moved to Trash`),
         },

@@ -23,7 +23,7 @@ function describeSlot({ item, sheet }) {
     sheet.title,
     item.crop && 'Cropped',
     item.rotationDegrees !== 0 && `Turned ${formatNumber(item.rotationDegrees)}°`,
-    sheet.id !== item.sheetId && 'Revised: check its joins',
+    item.needsJoin && 'Revised: check its joins',
   ]
     .filter(Boolean)
     .join(' · ');

@@ -17,42 +17,42 @@ export function getPartitionKey(collection, record) {
   return collection.partitionField ? record[collection.partitionField] : '';
 }
 
-function packRecords({ collectionName, partitionKey, records }, sequence) {
-  const batches = [];
-  for (const record of records.values()) {
+function createWrite({ collectionName, partitionKey }, { records, texts }, sequence) {
+  const text = `[${texts.join(',')}]`;
+  const parts = splitText(text, MAX_PART_LENGTH);
+  const chunk = {
+    collectionName,
+    partitionKey,
+    chunkId: `${sequence}-${createId().slice(-12)}`,
+    partCount: parts.length,
+    signature: computeChunkSignature(collectionName, text),
+    records,
+  };
+  return { chunk, parts };
+}
+
+function* packRecords(chunk, sequence) {
+  const createBatch = () => ({ records: new Map(), texts: [], textLength: 0 });
+  let batch = createBatch();
+  for (const record of chunk.records.values()) {
     const text = JSON.stringify(record);
-    if (batches.length === 0 || batches.at(-1).textLength + text.length > TARGET_CHUNK_LENGTH) {
-      batches.push({ records: new Map(), texts: [], textLength: 0 });
+    if (batch.textLength > 0 && batch.textLength + text.length > TARGET_CHUNK_LENGTH) {
+      yield createWrite(chunk, batch, sequence);
+      batch = createBatch();
     }
-    const batch = batches.at(-1);
     batch.records.set(record.id, record);
     batch.texts.push(text);
     batch.textLength += text.length;
   }
-  return batches.map((batch) => {
-    const text = `[${batch.texts.join(',')}]`;
-    const parts = splitText(text, MAX_PART_LENGTH);
-    const chunkId = `${sequence}-${createId().slice(-12)}`;
-    return {
-      chunk: {
-        collectionName,
-        partitionKey,
-        chunkId,
-        partCount: parts.length,
-        signature: computeChunkSignature(collectionName, text),
-        records: batch.records,
-      },
-      parts,
-    };
-  });
+  if (batch.textLength > 0) yield createWrite(chunk, batch, sequence);
 }
 
 /**
- * Applies changes (from diffProjects) to chunks. Returns the next chunks, and writes: the
- * [{ chunk, parts }] among them that are new. A record stays in its chunk; a new record joins the
- * last chunk of its partition.
+ * Applies changes (from diffProjects) to chunks, and yields { chunk, parts } for each of the next
+ * chunks. parts holds the texts to write, which are serialized on demand, and is empty for a chunk
+ * that is already stored. A record stays in its chunk; a new one joins the last of its partition.
  */
-export function planChunks(chunks, changes, sequence) {
+export function* planChunks(chunks, changes, sequence) {
   const nextChunks = [...chunks];
   const indexesByGroup = new Map();
   const dirtyIndexes = new Set();
@@ -92,12 +92,8 @@ export function planChunks(chunks, changes, sequence) {
     else records.delete(change.id);
   }
 
-  const writes = [];
-  const packedChunks = nextChunks.flatMap((chunk, index) => {
-    if (!dirtyIndexes.has(index)) return chunk;
-    const packed = packRecords(chunk, sequence);
-    writes.push(...packed);
-    return packed.map((write) => write.chunk);
-  });
-  return { chunks: packedChunks, writes };
+  for (const [index, chunk] of nextChunks.entries()) {
+    if (dirtyIndexes.has(index)) yield* packRecords(chunk, sequence);
+    else yield { chunk, parts: [] };
+  }
 }

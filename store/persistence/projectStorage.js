@@ -13,11 +13,11 @@ import {
 } from './manifests';
 import { getPartitionKey, planChunks } from './planChunks';
 import { getChunkKeyPrefix, getManifestKey, listChunkKeys, listProjectIds } from './storageKeys';
-import { computeChunkSignature, parseStoredRecords } from './storedRecords';
+import { parseChunkText } from './storedRecords';
 
 // A saved state is { project, manifest, previousManifest, chunks }: what storage holds.
 
-const CHUNKS_PER_READ = 16;
+const CHUNKS_PER_BATCH = 16;
 
 async function removeUnnamedChunks(keyValueStore, candidateKeys, manifests) {
   const namedKeys = new Set(manifests.flatMap(listManifestChunkKeys));
@@ -27,22 +27,30 @@ async function removeUnnamedChunks(keyValueStore, candidateKeys, manifests) {
   await keyValueStore.multiRemove(unnamedKeys).catch(() => {});
 }
 
-async function writeChunks(keyValueStore, projectId, writes) {
-  const entries = writes.flatMap(({ chunk, parts }) =>
-    listChunkKeys(projectId, chunk).map((key, partIndex) => [key, parts[partIndex]]),
-  );
-  if (entries.length === 0) return;
+/**
+ * Stores the result of planChunks and returns its chunks. Awaiting each batch leaves the UI
+ * responsive during a large save without a timer, which would stop in the background.
+ */
+async function writeChunks(keyValueStore, projectId, plannedChunks) {
+  const chunks = [];
+  const newKeys = [];
+  const entries = [];
   try {
-    await keyValueStore.multiSet(entries);
+    for (const { chunk, parts } of plannedChunks) {
+      chunks.push(chunk);
+      if (parts.length === 0) continue;
+      const keys = listChunkKeys(projectId, chunk);
+      newKeys.push(...keys);
+      entries.push(...keys.map((key, partIndex) => [key, parts[partIndex]]));
+      if (entries.length >= CHUNKS_PER_BATCH) await keyValueStore.multiSet(entries.splice(0));
+    }
+    if (entries.length > 0) await keyValueStore.multiSet(entries);
   } catch (error) {
     // multiSet is not atomic on iOS, and each retry would leave more partial output on a full disk.
-    await removeUnnamedChunks(
-      keyValueStore,
-      entries.map(([key]) => key),
-      [],
-    );
+    await removeUnnamedChunks(keyValueStore, newKeys, []);
     throw error;
   }
+  return chunks;
 }
 
 function writeManifest(keyValueStore, manifest) {
@@ -61,10 +69,9 @@ export async function saveProject(keyValueStore, savedState, project) {
   // A manifest has one schemaVersion, so the first save after a migration rewrites every chunk.
   const baseState = savedState?.manifest.schemaVersion === SCHEMA_VERSION ? savedState : null;
   const changes = diffProjects(baseState?.project ?? null, project);
-  const { chunks, writes } = planChunks(baseState?.chunks ?? [], changes, sequence);
+  const plannedChunks = planChunks(baseState?.chunks ?? [], changes, sequence);
+  const chunks = await writeChunks(keyValueStore, project.info.id, plannedChunks);
   const manifest = createManifest(project, sequence, chunks);
-
-  await writeChunks(keyValueStore, project.info.id, writes);
   await writeManifest(keyValueStore, manifest);
 
   if (savedState?.previousManifest) {
@@ -78,9 +85,9 @@ export async function saveProject(keyValueStore, savedState, project) {
 export async function overwriteProject(keyValueStore, project) {
   const { manifests } = await readManifests(keyValueStore, project.info.id);
   const sequence = (manifests[0]?.sequence ?? 0) + 1;
-  const { chunks, writes } = planChunks([], diffProjects(null, project), sequence);
+  const plannedChunks = planChunks([], diffProjects(null, project), sequence);
+  const chunks = await writeChunks(keyValueStore, project.info.id, plannedChunks);
   const manifest = createManifest(project, sequence + 1, chunks);
-  await writeChunks(keyValueStore, project.info.id, writes);
   await writeManifest(keyValueStore, { ...manifest, sequence });
   await writeManifest(keyValueStore, manifest);
   return manifest;
@@ -91,9 +98,7 @@ function parseChunk({ info, schemaVersion }, chunk, textsByKey) {
   const text = listChunkKeys(info.id, chunk)
     .map((key) => textsByKey.get(key))
     .join('');
-  const values = JSON.parse(text);
-  const isValidated = chunk.signature === computeChunkSignature(collectionName, text);
-  const records = isValidated ? values : parseStoredRecords(values, collectionName, schemaVersion);
+  const records = parseChunkText(text, chunk, schemaVersion);
   const recordsById = new Map();
   for (const record of records) recordsById.set(record.id, Object.freeze(record));
   const partitionKey = getPartitionKey(COLLECTIONS_BY_NAME[collectionName], records[0]);
@@ -115,8 +120,8 @@ export async function readManifestProject(keyValueStore, manifest) {
   const project = createEmptyProject(manifest.info);
   const namedChunks = listManifestChunks(manifest);
   const chunks = [];
-  for (let start = 0; start < namedChunks.length; start += CHUNKS_PER_READ) {
-    const batch = namedChunks.slice(start, start + CHUNKS_PER_READ);
+  for (let start = 0; start < namedChunks.length; start += CHUNKS_PER_BATCH) {
+    const batch = namedChunks.slice(start, start + CHUNKS_PER_BATCH);
     for (const chunk of await readChunks(keyValueStore, manifest, batch)) {
       chunks.push(chunk);
       for (const record of chunk.records.values()) putRecord(project, chunk.collectionName, record);

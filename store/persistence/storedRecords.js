@@ -26,10 +26,32 @@ const hashSchema = memoizeByReference((schema) => {
   return hash.toString(36);
 });
 
-/**
- * Identifies the schema that validated a chunk's records when they were written, and the length
- * of its text. While both are unchanged, loading skips validation, which dominates its cost.
- */
+/** Sums the 32-bit words of text. A CRC in JavaScript would triple the time of a load. */
+function computeChecksum(text) {
+  const bytes = new TextEncoder().encode(text);
+  const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
+  new Uint8Array(words.buffer).set(bytes);
+  return (words.reduce((sum, word) => sum + word, bytes.length) >>> 0).toString(36);
+}
+
+/** Identifies the schema that validated a chunk's records when they were written, and their text. */
 export function computeChunkSignature(collectionName, text) {
-  return `${hashSchema(COLLECTIONS_BY_NAME[collectionName].schema)}-${text.length}`;
+  return `${hashSchema(COLLECTIONS_BY_NAME[collectionName].schema)}:${computeChecksum(text)}`;
+}
+
+/**
+ * Returns the records in the text of chunk. Throws when text is not what was written. Under an
+ * unchanged schema it skips validation, which would dominate the cost of a load.
+ */
+export function parseChunkText(text, { collectionName, chunkId, signature }, schemaVersion) {
+  const values = JSON.parse(text);
+  const currentSignature = computeChunkSignature(collectionName, text);
+  if (signature === currentSignature) return values;
+  const [expectedChecksum, checksum] = [signature, currentSignature].map(
+    (value) => value.split(':')[1],
+  );
+  // A signature without a checksum has only validation to rely on.
+  if (expectedChecksum && checksum !== expectedChecksum)
+    throw new Error(`chunk ${chunkId} has checksum ${checksum}, expected ${expectedChecksum}`);
+  return parseStoredRecords(values, collectionName, schemaVersion);
 }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { toCents } from './cents';
+import { isRoundingCertain } from './roundFraction';
 
 export const COST_TYPES = ['labor', 'material', 'equipment', 'subcontract'];
 export const RATE_FIELDS = COST_TYPES.map((costType) => `${costType}Rate`);
@@ -45,17 +46,48 @@ export function computeUnitCost(line) {
   return sumCosts(computeCosts(line, 1));
 }
 
-/** Rounds running sums, so that the parts add up to the total that is rounded once. */
-function roundCosts(costs) {
-  const costCents = {};
+/** Returns the running sums of the costs of quantity, in the order of COST_TYPES, as rounded cents. */
+function roundRunningCostsExactly(line, quantity) {
+  const costs = computeCosts(line, quantity);
   let runningCost = new Big(0);
-  let roundedCents = 0;
-  for (const costType of COST_TYPES) {
+  return COST_TYPES.map((costType) => {
     runningCost = runningCost.plus(costs[costType]);
-    costCents[costType] = toCents(runningCost) - roundedCents;
-    roundedCents += costCents[costType];
+    return toCents(runningCost);
+  });
+}
+
+/** Like roundRunningCostsExactly in floating point, or null where its error could change a cent. */
+function roundRunningCostsIfCertain(line, quantity) {
+  const unitCosts = [
+    (line.laborRate ?? 0) / (line.productionPerHour || 1),
+    (line.materialRate ?? 0) * (1 + (line.wastePct ?? 0) / 100),
+    line.equipmentRate ?? 0,
+    line.subcontractRate ?? 0,
+  ];
+  const roundedSums = [];
+  let runningCents = 0;
+  let magnitude = 0;
+  for (const unitCost of unitCosts) {
+    const cents = unitCost * quantity * 100;
+    runningCents += cents;
+    magnitude += Math.abs(cents);
+    if (!isRoundingCertain(runningCents, magnitude)) return null;
+    // Adding zero turns -0 into 0.
+    roundedSums.push(Math.round(runningCents) + 0);
   }
-  return costCents;
+  return roundedSums;
+}
+
+/** Rounds running sums, so that the parts add up to the total that is rounded once. */
+function computeCostCents(line, quantity) {
+  const sums =
+    roundRunningCostsIfCertain(line, quantity) ?? roundRunningCostsExactly(line, quantity);
+  return {
+    labor: sums[0],
+    material: sums[1] - sums[0],
+    equipment: sums[2] - sums[1],
+    subcontract: sums[3] - sums[2],
+  };
 }
 
 export function sumCostCents({ labor, material, equipment, subcontract }) {
@@ -65,7 +97,7 @@ export function sumCostCents({ labor, material, equipment, subcontract }) {
 /** Returns the derived fields of line: { crewHours, costCents, total }. Absent rates are zero. */
 export function priceLine(line) {
   const quantity = getCostedQuantity(line);
-  const costCents = hasRates(line) ? roundCosts(computeCosts(line, quantity)) : NO_COST_CENTS;
+  const costCents = hasRates(line) ? computeCostCents(line, quantity) : NO_COST_CENTS;
   return {
     crewHours: line.productionPerHour ? quantity / line.productionPerHour : null,
     costCents,

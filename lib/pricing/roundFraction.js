@@ -21,6 +21,11 @@ function roundExactly(factors, divisors, decimalCount) {
     .toFixed();
 }
 
+/** Whether value rounds to the same integer despite the error of operands as large as magnitude. */
+export function isRoundingCertain(value, magnitude) {
+  return 0.5 - Math.abs(value - Math.round(value)) > magnitude * ERROR_BOUND;
+}
+
 /**
  * Returns the product of factors over the product of divisors, rounded half up to decimalCount
  * (0 to 5), as a decimal string. Operands are numbers or decimal strings.
@@ -33,7 +38,7 @@ export function roundFraction(factors, divisors, decimalCount) {
   let scaled = scale;
   for (let index = 0; index < factors.length; index += 1) scaled *= factors[index];
   for (let index = 0; index < divisors.length; index += 1) scaled /= divisors[index];
-  const rounded = Math.round(scaled);
-  const isCertain = 0.5 - Math.abs(scaled - rounded) > Math.abs(scaled) * ERROR_BOUND;
-  return isCertain ? String(rounded / scale) : roundExactly(factors, divisors, decimalCount);
+  return isRoundingCertain(scaled, Math.abs(scaled))
+    ? String(Math.round(scaled) / scale)
+    : roundExactly(factors, divisors, decimalCount);
 }

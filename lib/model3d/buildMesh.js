@@ -1,9 +1,10 @@
-import { ShapeUtils, Vector2 } from 'three';
+import { Box3, ShapeUtils, Vector2, Vector3 } from 'three';
 import { computeDistance, removeRepeatedPoints } from '../geometry/points';
 import { computeSignedArea } from '../geometry/polygon';
 
-// A mesh is { triangles, edges }: flat x, y, z coordinates in feet. x and z are the plan's x and y,
-// and y is up. Triangles wind counterclockwise as seen from outside.
+// A mesh is { triangles, edges, bounds }. The first two are flat x, y, z coordinates in feet. x and z
+// are the plan's x and y, and y is up. Triangles wind counterclockwise as seen from outside.
+// The inner loops index their points, because spreading or destructuring is slow without a JIT.
 
 const PIPE_SIDE_COUNT = 12;
 /** A turn sharper than about 150° gets square ends, where a miter would make a long spike. */
@@ -11,22 +12,46 @@ const MIN_MITER_DENOMINATOR = 0.13;
 /** A turn of less than about 20°, as along an arc, draws no vertical edge. */
 const SMOOTH_TURN_COSINE = 0.94;
 
+/** The [sine, cosine] of each corner of a pipe's section, from its crown. */
+const PIPE_CORNERS = Array.from({ length: PIPE_SIDE_COUNT }, (_, side) => {
+  const angle = (2 * Math.PI * side) / PIPE_SIDE_COUNT;
+  return [Math.sin(angle), Math.cos(angle)];
+});
+
+function computeBounds(coordinates) {
+  const min = [Infinity, Infinity, Infinity];
+  const max = [-Infinity, -Infinity, -Infinity];
+  for (let axis = 0; axis < 3; axis += 1) {
+    for (let index = axis; index < coordinates.length; index += 3) {
+      const value = coordinates[index];
+      if (value < min[axis]) min[axis] = value;
+      if (value > max[axis]) max[axis] = value;
+    }
+  }
+  return new Box3(new Vector3().fromArray(min), new Vector3().fromArray(max));
+}
+
 function createMeshBuilder() {
   const triangles = [];
   const edges = [];
-  const addTriangle = (first, second, third) => triangles.push(...first, ...second, ...third);
+  const addTriangle = (a, b, c) =>
+    triangles.push(a[0], a[1], a[2], b[0], b[1], b[2], c[0], c[1], c[2]);
   return {
     addTriangle,
     addQuad(first, second, third, fourth) {
       addTriangle(first, second, third);
       addTriangle(first, third, fourth);
     },
-    addEdge: (start, end) => edges.push(...start, ...end),
-    build: () => ({ triangles: Float32Array.from(triangles), edges: Float32Array.from(edges) }),
+    addEdge: (start, end) => edges.push(start[0], start[1], start[2], end[0], end[1], end[2]),
+    build: () => ({
+      triangles: new Float32Array(triangles),
+      edges: new Float32Array(edges),
+      bounds: computeBounds(edges),
+    }),
   };
 }
 
-const lift = ([x, y], elevation) => [x, elevation, y];
+const toVertex = (point, elevation) => [point[0], elevation, point[1]];
 
 /** The unit normal on the outer side of an edge of a ring with positive area. */
 function getNormal(start, end) {
@@ -36,18 +61,28 @@ function getNormal(start, end) {
 
 const computeDot = (first, second) => first[0] * second[0] + first[1] * second[1];
 
+/** Adds a vertical face with its bottom and top edges. */
 function addSide(builder, start, end, bottom, top) {
-  builder.addQuad(lift(start, bottom), lift(start, top), lift(end, top), lift(end, bottom));
+  const startBottom = toVertex(start, bottom);
+  const startTop = toVertex(start, top);
+  const endBottom = toVertex(end, bottom);
+  const endTop = toVertex(end, top);
+  builder.addQuad(startBottom, startTop, endTop, endBottom);
+  builder.addEdge(startBottom, endBottom);
+  builder.addEdge(startTop, endTop);
 }
 
-function addCaps(builder, [first, second, third], bottom, top) {
-  builder.addTriangle(lift(first, bottom), lift(second, bottom), lift(third, bottom));
-  builder.addTriangle(lift(first, top), lift(third, top), lift(second, top));
+function addCaps(builder, first, second, third, bottom, top) {
+  builder.addTriangle(toVertex(first, bottom), toVertex(second, bottom), toVertex(third, bottom));
+  builder.addTriangle(toVertex(first, top), toVertex(third, top), toVertex(second, top));
 }
 
-function addLevelEdges(builder, start, end, bottom, top) {
-  for (const elevation of [bottom, top])
-    builder.addEdge(lift(start, elevation), lift(end, elevation));
+function addVerticalEdge(builder, point, bottom, top) {
+  builder.addEdge(toVertex(point, bottom), toVertex(point, top));
+}
+
+function offsetPoint(point, direction, distance) {
+  return [point[0] + direction[0] * distance, point[1] + direction[1] * distance];
 }
 
 /** Returns the two corners of a wall segment at point, where neighborNormal may be undefined. */
@@ -57,9 +92,8 @@ function getWallEnd(point, normal, neighborNormal, halfThickness) {
   const direction = isMitered
     ? normal.map((value, axis) => (value + neighborNormal[axis]) / denominator)
     : normal;
-  const [outer, inner] = [halfThickness, -halfThickness].map((distance) =>
-    point.map((value, axis) => value + direction[axis] * distance),
-  );
+  const outer = offsetPoint(point, direction, halfThickness);
+  const inner = offsetPoint(point, direction, -halfThickness);
   return { outer, inner, isMitered, isSmooth: denominator - 1 > SMOOTH_TURN_COSINE };
 }
 
@@ -73,22 +107,16 @@ function addWall(builder, { path, height, thickness, baseElevationFt: bottom }) 
   normals.forEach((normal, index) => {
     const start = getWallEnd(points[index], normal, getNeighbor(index - 1), thickness / 2);
     const end = getWallEnd(points[index + 1], normal, getNeighbor(index + 1), thickness / 2);
-    addCaps(builder, [start.outer, end.outer, end.inner], bottom, top);
-    addCaps(builder, [start.outer, end.inner, start.inner], bottom, top);
-    const sides = [
-      [start.outer, end.outer],
-      [end.inner, start.inner],
-      !start.isMitered && [start.inner, start.outer],
-      !end.isMitered && [end.outer, end.inner],
-    ];
-    for (const side of sides.filter(Boolean)) {
-      addSide(builder, ...side, bottom, top);
-      addLevelEdges(builder, ...side, bottom, top);
-    }
-    for (const corner of [start, end]
-      .filter(({ isSmooth }) => !isSmooth)
-      .flatMap(({ outer, inner }) => [outer, inner])) {
-      builder.addEdge(lift(corner, bottom), lift(corner, top));
+    addCaps(builder, start.outer, end.outer, end.inner, bottom, top);
+    addCaps(builder, start.outer, end.inner, start.inner, bottom, top);
+    addSide(builder, start.outer, end.outer, bottom, top);
+    addSide(builder, end.inner, start.inner, bottom, top);
+    if (!start.isMitered) addSide(builder, start.inner, start.outer, bottom, top);
+    if (!end.isMitered) addSide(builder, end.outer, end.inner, bottom, top);
+    for (const { isSmooth, outer, inner } of [start, end]) {
+      if (isSmooth) continue;
+      addVerticalEdge(builder, outer, bottom, top);
+      addVerticalEdge(builder, inner, bottom, top);
     }
   });
 }
@@ -105,25 +133,18 @@ function addSlab(builder, { polygons, thickness, baseElevationFt: top }) {
     const [contour, ...holes] = rings.map((ring) => ring.map((point) => new Vector2(...point)));
     const points = rings.flat();
     for (const indexes of ShapeUtils.triangulateShape(contour, holes)) {
-      addCaps(
-        builder,
-        orientRing(
-          indexes.map((index) => points[index]),
-          true,
-        ),
-        bottom,
-        top,
-      );
+      const triangle = indexes.map((index) => points[index]);
+      addCaps(builder, ...orientRing(triangle, true), bottom, top);
     }
     for (const ring of rings) {
       ring.forEach((start, index) => {
         const end = ring[(index + 1) % ring.length];
         addSide(builder, start, end, bottom, top);
-        addLevelEdges(builder, start, end, bottom, top);
+
         const isSmooth =
           computeDot(getNormal(ring.at(index - 1), start), getNormal(start, end)) >
           SMOOTH_TURN_COSINE;
-        if (!isSmooth) builder.addEdge(lift(start, bottom), lift(start, top));
+        if (!isSmooth) addVerticalEdge(builder, start, bottom, top);
       });
     }
   }
@@ -142,20 +163,22 @@ function addPipe(builder, solid, invertDatum) {
     if (computeDistance(path[index - 1], path[index]) === 0) continue;
     const normal = getNormal(path[index - 1], path[index]);
     const [startRing, endRing] = [index - 1, index].map((pointIndex) =>
-      Array.from({ length: PIPE_SIDE_COUNT }, (_, side) => {
-        const angle = (2 * Math.PI * side) / PIPE_SIDE_COUNT;
-        const planPoint = path[pointIndex].map(
-          (value, axis) => value + normal[axis] * radius * Math.sin(angle),
-        );
-        return lift(planPoint, elevations[pointIndex] + radius * (1 + Math.cos(angle)));
-      }),
+      PIPE_CORNERS.map((corner) =>
+        toVertex(
+          offsetPoint(path[pointIndex], normal, radius * corner[0]),
+          elevations[pointIndex] + radius * (1 + corner[1]),
+        ),
+      ),
     );
     for (let side = 0; side < PIPE_SIDE_COUNT; side += 1) {
       const nextSide = (side + 1) % PIPE_SIDE_COUNT;
       builder.addQuad(startRing[side], endRing[side], endRing[nextSide], startRing[nextSide]);
-      builder.addTriangle(startRing[0], startRing[side], startRing[nextSide]);
-      builder.addTriangle(endRing[0], endRing[nextSide], endRing[side]);
-      for (const ring of [startRing, endRing]) builder.addEdge(ring[side], ring[nextSide]);
+      builder.addEdge(startRing[side], startRing[nextSide]);
+      builder.addEdge(endRing[side], endRing[nextSide]);
+    }
+    for (let side = 1; side < PIPE_SIDE_COUNT - 1; side += 1) {
+      builder.addTriangle(startRing[0], startRing[side], startRing[side + 1]);
+      builder.addTriangle(endRing[0], endRing[side + 1], endRing[side]);
     }
     // The crown line keeps a pipe visible when it is thinner than a pixel.
     builder.addEdge(startRing[0], endRing[0]);

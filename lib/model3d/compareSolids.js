@@ -13,13 +13,18 @@ const COMPARED_FIELDS = [
 ];
 const DIMENSIONS = ['length', 'area', 'volume'];
 
+export function isSameSolid(before, after) {
+  return COMPARED_FIELDS.every(
+    (field) =>
+      before[field] === after[field] ||
+      JSON.stringify(before[field]) === JSON.stringify(after[field]),
+  );
+}
+
 function getStatus(before, after) {
   if (!before) return 'added';
   if (!after) return 'removed';
-  const isSame = COMPARED_FIELDS.every(
-    (field) => JSON.stringify(before[field]) === JSON.stringify(after[field]),
-  );
-  return isSame ? 'unchanged' : 'changed';
+  return isSameSolid(before, after) ? 'unchanged' : 'changed';
 }
 
 function sumDimension(solids, dimension) {

@@ -1,4 +1,5 @@
 import { Box3, Color } from 'three';
+import { hasSameItems } from '../hasSameItems';
 import { buildMesh } from './buildMesh';
 import { getInvertDatum } from './solid';
 
@@ -27,7 +28,7 @@ function repeatColor(color, length) {
 }
 
 function createPart(solid, colorText, isHighlighted, invertDatum) {
-  const { triangles, edges } = buildMesh(solid, invertDatum);
+  const { triangles, edges, bounds } = buildMesh(solid, invertDatum);
   const color = new Color(colorText);
   const faceColor = isHighlighted ? color : color.clone().lerp(WHITE, FACE_WHITENESS);
   const edgeColor = isHighlighted ? color.clone().multiplyScalar(0.3) : color;
@@ -35,7 +36,7 @@ function createPart(solid, colorText, isHighlighted, invertDatum) {
     id: solid.id,
     triangles,
     edges,
-    bounds: new Box3().setFromArray(edges),
+    bounds,
     triangleColors: repeatColor(faceColor, triangles.length),
     edgeColors: repeatColor(edgeColor, edges.length),
   };
@@ -89,9 +90,7 @@ export function createMeshBatcher() {
     batches = Array.from({ length: Math.ceil(parts.length / batchSize) }, (_, index) => {
       const batchParts = parts.slice(index * batchSize, (index + 1) * batchSize);
       const previousParts = batches[index]?.parts;
-      const isUnchanged =
-        previousParts?.length === batchParts.length &&
-        batchParts.every((part, partIndex) => part === previousParts[partIndex]);
+      const isUnchanged = previousParts && hasSameItems(previousParts, batchParts);
       return isUnchanged ? batches[index] : createBatch(batchParts);
     });
     return batches;

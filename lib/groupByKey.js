@@ -3,7 +3,8 @@ export function groupByKey(values, getKey) {
   const groups = new Map();
   for (const value of values) {
     const key = getKey(value);
-    if (groups.has(key)) groups.get(key).push(value);
+    const group = groups.get(key);
+    if (group) group.push(value);
     else groups.set(key, [value]);
   }
   return groups;

@@ -1,53 +1,60 @@
-import { applyPatches, createDraft, enablePatches, finishDraft, produceWithPatches } from 'immer';
+import { createDraft, finishDraft, produce } from 'immer';
 import { toSynchronous } from '../lib/steps';
 import { diffProjects } from './diffProjects';
 import { projectInfoSchema } from './project/schema';
 import { isKnownValidRecord, parseRecord } from './records';
 
-enablePatches();
+/** Checks only the fields of record that differ from those of previousRecord, which is valid. */
+function isValidEdit({ shape }, record, previousRecord) {
+  const fields = Object.keys(record);
+  return (
+    fields.length === Object.keys(previousRecord).length &&
+    fields.every(
+      (field) =>
+        field in previousRecord &&
+        (record[field] === previousRecord[field] || shape[field].safeParse(record[field]).success),
+    )
+  );
+}
 
-/** A record that fails its schema would make the saved project unreadable. */
+/**
+ * Returns the undo step from before to after (see undoHistory.js). Throws on a record that fails
+ * its schema, which would make the saved project unreadable.
+ */
 function* validateChangesInSteps(before, after) {
   if (before.info !== after.info) parseRecord(projectInfoSchema, after.info);
-  for (const { collection, record } of diffProjects(before, after)) {
-    if (record && !isKnownValidRecord(record)) parseRecord(collection.schema, record);
+  const changes = diffProjects(before, after);
+  for (const { collection, record, previousRecord } of changes) {
+    if (!record || isKnownValidRecord(record)) continue;
+    if (!previousRecord || !isValidEdit(collection.schema, record, previousRecord))
+      parseRecord(collection.schema, record);
     yield;
   }
+  return { changes, info: after.info, previousInfo: before.info };
 }
 
 const validateChanges = toSynchronous(validateChangesInSteps);
 
 /**
- * Runs command(draft, input) and returns { project, result, patches, inversePatches }.
- * result is the command's return value, which must not be a draft. A throw changes nothing.
+ * Runs command(draft, input) and returns { project, result, step }. result is the command's return
+ * value, which must not be a draft. A throw changes nothing.
  */
 export function executeCommand(project, command, input) {
   let result;
-  const [nextProject, patches, inversePatches] = produceWithPatches(project, (draft) => {
+  const nextProject = produce(project, (draft) => {
     result = command(draft, input);
   });
-  validateChanges(project, nextProject);
-  return { project: nextProject, result, patches, inversePatches };
+  return { project: nextProject, result, step: validateChanges(project, nextProject) };
 }
 
 /** Like executeCommand, for a command that is a generator function. */
 export function* executeCommandInSteps(project, commandInSteps, input) {
   const draft = createDraft(project);
   const result = yield* commandInSteps(draft, input);
-  let undoStep;
-  const nextProject = finishDraft(draft, (patches, inversePatches) => {
-    undoStep = { patches, inversePatches };
-  });
+  const nextProject = finishDraft(draft);
   yield;
-  yield* validateChangesInSteps(project, nextProject);
-  return { project: nextProject, result, ...undoStep };
-}
-
-/** Returns project after an undo or redo step's patches. Throws when they no longer apply. */
-export function replayPatches(project, patches) {
-  const nextProject = applyPatches(project, patches);
-  validateChanges(project, nextProject);
-  return nextProject;
+  const step = yield* validateChangesInSteps(project, nextProject);
+  return { project: nextProject, result, step };
 }
 
 /** Returns project after command(draft, input). */

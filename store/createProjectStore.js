@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../lib/AppError';
 import { parseName } from '../lib/parseName';
 import { runInSlices, toSynchronous } from '../lib/steps';
-import { applyCommand, executeCommand, executeCommandInSteps, replayPatches } from './applyCommand';
+import { applyCommand, executeCommand, executeCommandInSteps } from './applyCommand';
 import { createSaver } from './persistence/createSaver';
 import { createTaskQueue } from './persistence/createTaskQueue';
 import {
@@ -15,7 +15,14 @@ import {
 } from './persistence/projectStorage';
 import { toStorageError } from './persistence/toStorageError';
 import { createEmptyProject } from './records';
-import { EMPTY_HISTORY, moveStepToRedo, moveStepToUndo, recordStep } from './undoHistory';
+import {
+  EMPTY_HISTORY,
+  invertStep,
+  moveStepToRedo,
+  moveStepToUndo,
+  recordStep,
+  replayStep,
+} from './undoHistory';
 
 function stampUpdatedAt(project) {
   return { ...project, info: { ...project.info, updatedAt: new Date().toISOString() } };
@@ -82,7 +89,7 @@ export function createProjectStore({ keyValueStore }) {
     return project;
   }
 
-  function commitExecution({ project, result, ...step }, { isUndoable = true } = {}) {
+  function commitExecution({ project, result, step }, { isUndoable = true } = {}) {
     const { project: openProject, history } = getState();
     if (project !== openProject)
       commitProject(project, isUndoable ? recordStep(history, step) : history);
@@ -107,10 +114,10 @@ export function createProjectStore({ keyValueStore }) {
     return runCommand(toSynchronous(commandInSteps), input, options);
   }
 
-  function replayStep(patches, nextHistory) {
+  function commitReplay(step, nextHistory) {
     let project;
     try {
-      project = replayPatches(getState().project, patches);
+      project = applyCommand(getState().project, replayStep, step);
     } catch {
       // An edit outside the history removed a record that the remaining steps depend on.
       setState({ history: EMPTY_HISTORY });
@@ -122,13 +129,13 @@ export function createProjectStore({ keyValueStore }) {
   function undo() {
     const { history } = getState();
     const step = history.undoSteps.at(-1);
-    if (step) replayStep(step.inversePatches, moveStepToRedo(history));
+    if (step) commitReplay(invertStep(step), moveStepToRedo(history));
   }
 
   function redo() {
     const { history } = getState();
     const step = history.redoSteps.at(-1);
-    if (step) replayStep(step.patches, moveStepToUndo(history));
+    if (step) commitReplay(step, moveStepToUndo(history));
   }
 
   /** Stores a complete new project without opening it, and returns its id. */

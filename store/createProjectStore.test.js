@@ -83,6 +83,25 @@ describe('undo history', () => {
     expect(stores.getProject().info.name).toBe('Renamed');
   });
 
+  test('undo keeps another field of the same record that changed outside the history', () => {
+    const edit = (changes, options) =>
+      stores.actions.runCommand(updateMeasurement, { measurementId: 'first', changes }, options);
+    edit({ label: 'Edited' });
+    edit({ multiplier: 3 }, { isUndoable: false });
+    stores.actions.undo();
+    expect(stores.getProject().measurements['A-101'].first).toMatchObject({
+      label: 'First',
+      multiplier: 3,
+    });
+  });
+
+  test('undo reverts an edit of the project info', () => {
+    const { name } = stores.getProject().info;
+    stores.actions.runCommand(renameProject, { name: 'Renamed' });
+    stores.actions.undo();
+    expect(stores.getProject().info.name).toBe(name);
+  });
+
   test('a step whose record was removed outside the history clears the history', () => {
     stores.actions.runCommand(updateMeasurement, {
       measurementId: 'first',

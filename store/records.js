@@ -74,8 +74,9 @@ function findPartition(project, collectionName, id) {
   const records = project[collectionName];
   if (!COLLECTIONS_BY_NAME[collectionName].partitionField) return records;
   // Searching the original first avoids creating a draft for every partition.
+  const baseRecords = isDraft(records) ? original(records) : records;
   const partitionKey =
-    (isDraft(records) ? getPartitionKeyFinder(original(records))(id) : undefined) ??
+    (Object.isFrozen(baseRecords) ? getPartitionKeyFinder(baseRecords)(id) : undefined) ??
     Object.keys(records).find((key) => id in records[key]);
   return records[partitionKey];
 }
@@ -85,7 +86,7 @@ export function findRecord(project, collectionName, id) {
   const partition = findPartition(project, collectionName, id);
   if (!partition || !Object.hasOwn(partition, id)) return null;
   // immer makes no draft of a value that the running command assigned, so a frozen one is copied.
-  if (isDraft(partition) && validRecords.has(partition[id]))
+  if (isDraft(project) && !isDraft(partition[id]) && Object.isFrozen(partition[id]))
     partition[id] = parseRecord(COLLECTIONS_BY_NAME[collectionName].schema, partition[id]);
   return partition[id];
 }
@@ -104,8 +105,18 @@ export function putRecord(project, collectionName, record) {
     records[record.id] = record;
     return;
   }
-  records[record[partitionField]] ??= {};
-  records[record[partitionField]][record.id] = record;
+  const partitionKey = record[partitionField];
+  const partition = records[partitionKey];
+  if (partition) partition[record.id] = record;
+  else records[partitionKey] = { [record.id]: record };
+}
+
+/**
+ * Replaces record, a snapshot, with a copy that has changes. For a bulk edit this is several times
+ * faster than assigning to drafts. Edit the copy only through getRecord.
+ */
+export function updateRecord(draft, collectionName, record, changes) {
+  putRecord(draft, collectionName, Object.freeze({ ...record, ...changes }));
 }
 
 function createRecord(collectionName, fields) {
@@ -124,7 +135,7 @@ export function insertRecord(draft, collectionName, fields) {
 }
 
 /**
- * Like insertRecord, for a bulk insert. Freezing the record now saves validating it again, and
+ * Like insertRecord, for many records or a large one. Freezing the record now saves validating it again, and
  * freezing all such records in one step, when the command ends. Edit it only through getRecord.
  */
 export function insertFrozenRecord(draft, collectionName, fields) {

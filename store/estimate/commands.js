@@ -4,7 +4,13 @@ import { hasRates, priceLine, RATE_FIELDS } from '../../lib/pricing/priceLine';
 import { mapInSteps, toSynchronous } from '../../lib/steps';
 import { getUnitDimension } from '../../lib/units/bidUnits';
 import { MAX_RATE_DECIMALS } from '../../lib/units/formatMoney';
-import { deleteRecord, getRecord, insertRecord, readSnapshot } from '../records';
+import {
+  deleteRecord,
+  getRecord,
+  insertFrozenRecord,
+  insertRecord,
+  readSnapshot,
+} from '../records';
 
 export const MAX_LINE_COUNT = 20_000;
 
@@ -71,9 +77,8 @@ function inferQuantityFields(fields) {
 /**
  * Appends lines, each with the fields of a LineItem (description is required), and returns their
  * ids. A line that has only ownerQty is costed on it. source applies if this starts the estimate.
- * insertLine is insertRecord or insertFrozenRecord.
  */
-export function* addLineItemsInSteps(draft, { lines, source }, insertLine = insertRecord) {
+export function* addLineItemsInSteps(draft, { lines, source }) {
   const existingLines = Object.values(readSnapshot(draft.lineItems));
   const lineCount = existingLines.filter((line) => !line.deletedAt).length + lines.length;
   if (lineCount > MAX_LINE_COUNT) {
@@ -90,7 +95,7 @@ export function* addLineItemsInSteps(draft, { lines, source }, insertLine = inse
       ...normalizeLineFields(fields),
       ...inferQuantityFields(fields),
     };
-    return insertLine(draft, 'lineItems', Object.assign(line, priceLine(line)));
+    return insertFrozenRecord(draft, 'lineItems', Object.assign(line, priceLine(line)));
   });
 }
 

@@ -1,27 +1,28 @@
 import { computeLineQuantity, getQuantityRule } from '../../lib/estimate/lineQuantity';
 import { memoizeByReference } from '../memoizeByReference';
 import { listLineItems } from './selectors';
+import { listMeasurementEvidence } from './sources/measurementSources';
 import { SOURCE_KINDS } from './sources/sourceKinds';
 
 const NO_EVIDENCE = Object.freeze([]);
 
-function indexSources(sources) {
+const indexSources = memoizeByReference((sources) => {
   const sourcesById = new Map();
   for (const source of sources)
     for (const id of source.aliasIds ?? [source.id]) sourcesById.set(id, source);
   return sourcesById;
-}
+});
 
-const buildSourceIndex = memoizeByReference((...sourceLists) =>
-  Object.fromEntries(
-    Object.keys(SOURCE_KINDS).map((kind, index) => [kind, indexSources(sourceLists[index])]),
-  ),
-);
-
-/** Returns { [kind]: Map of id to source }. The reference changes only when a takeoff does. */
-export function getSourceIndex(project) {
-  return buildSourceIndex(...Object.values(SOURCE_KINDS).map((kind) => kind.listSources(project)));
-}
+/** Returns { [kind]: Map of id to source }. A kind's Map is built when it is first read. */
+export const getSourceIndex = memoizeByReference((project) => {
+  const sourceIndex = {};
+  for (const [kind, { listSources }] of Object.entries(SOURCE_KINDS)) {
+    let sourcesById = null;
+    const get = () => (sourcesById ??= indexSources(listSources(project)));
+    Object.defineProperty(sourceIndex, kind, { enumerable: true, get });
+  }
+  return sourceIndex;
+});
 
 /** Returns the sources of quantitySources that still exist. */
 export function resolveSources(sourceIndex, quantitySources) {
@@ -40,21 +41,36 @@ export function computeLinkedQuantity(sourceIndex, link) {
   return computeLineQuantity(link, listDistinctEvidence(sources));
 }
 
-const measureLine = memoizeByReference((line, sourceIndex) => {
-  const evidence = listDistinctEvidence(resolveSources(sourceIndex, line.quantitySources));
-  const countedEvidence = evidence.filter(getQuantityRule(line).isCounted);
+function tryComputeQuantity(line, evidence) {
   try {
-    return {
-      evidence,
-      countedEvidence,
-      quantity: computeLineQuantity(line, evidence),
-      error: null,
-    };
+    return { quantity: computeLineQuantity(line, evidence), error: null };
   } catch (error) {
     if (error.name !== 'AppError') throw error;
-    return { evidence, countedEvidence, quantity: line.takeoffQty, error };
+    return { quantity: line.takeoffQty, error };
   }
+}
+
+/** A source keeps its identity until its evidence changes, so an edit measures only its own lines. */
+const measureSources = memoizeByReference((line, ...sources) => {
+  const evidence = listDistinctEvidence(sources);
+  const countedEvidence = evidence.filter(getQuantityRule(line).isCounted);
+  const { quantity, error } = tryComputeQuantity(line, evidence);
+  const isChanged = error !== null || quantity !== line.takeoffQty;
+  return {
+    evidence,
+    countedEvidence,
+    quantity,
+    error,
+    change: isChanged
+      ? { line, quantity, error, isEvidenceGone: countedEvidence.length === 0 }
+      : null,
+    isChangedByAddendum: countedEvidence.some((item) => item.isChangedByAddendum),
+  };
 });
+
+function measureLine(line, sourceIndex) {
+  return measureSources(line, ...resolveSources(sourceIndex, line.quantitySources));
+}
 
 /** Returns the current { evidence, countedEvidence, quantity, error } of a linked line, else null. */
 export function getLineMeasurement(project, line) {
@@ -76,34 +92,26 @@ export function listLineEvidence(project, line) {
   return measurement ? describeLineEvidence(measurement) : NO_EVIDENCE;
 }
 
-const measureLinkedLines = memoizeByReference((lines, sourceIndex) => {
-  const quantityChanges = [];
-  const addendumLineIds = new Set();
-  const usedEvidence = new Set();
-  for (const line of lines) {
-    if (line.quantityMode !== 'takeoff') continue;
-    const { countedEvidence, quantity, error } = measureLine(line, sourceIndex);
-    if (error || quantity !== line.takeoffQty)
-      quantityChanges.push({ line, quantity, error, isEvidenceGone: countedEvidence.length === 0 });
-    for (const evidence of countedEvidence) {
-      usedEvidence.add(evidence);
-      if (evidence.isChangedByAddendum) addendumLineIds.add(line.id);
-    }
-  }
-  const unusedEvidence = Object.keys(SOURCE_KINDS)
-    .filter((kind) => SOURCE_KINDS[kind].isOfferedAsLine)
-    .flatMap((kind) => listDistinctEvidence([...sourceIndex[kind].values()]))
-    .filter((evidence) => !usedEvidence.has(evidence));
-  return { quantityChanges, addendumLineIds, unusedEvidence };
-});
-
 /**
  * Compares the estimate with the current takeoffs. Returns
  * - quantityChanges: [{ line, quantity, error, isEvidenceGone }], what a refresh would do. With an
  *   error, the formula no longer evaluates and quantity is the line's own;
  * - addendumLineIds: the Set of lines with evidence that an addendum changed;
- * - unusedEvidence: the takeoffs that no line counts.
+ * - unusedEvidence: the measurements that no line counts.
  */
-export function getTakeoffStatus(project) {
-  return measureLinkedLines(listLineItems(project), getSourceIndex(project));
-}
+export const getTakeoffStatus = memoizeByReference((project) => {
+  const sourceIndex = getSourceIndex(project);
+  const quantityChanges = [];
+  const addendumLineIds = new Set();
+  const countedLists = [];
+  for (const line of listLineItems(project)) {
+    if (line.quantityMode !== 'takeoff') continue;
+    const { countedEvidence, change, isChangedByAddendum } = measureLine(line, sourceIndex);
+    if (change) quantityChanges.push(change);
+    if (isChangedByAddendum) addendumLineIds.add(line.id);
+    countedLists.push(countedEvidence);
+  }
+  const usedEvidence = new Set(countedLists.flat());
+  const unusedEvidence = listMeasurementEvidence(project).filter((item) => !usedEvidence.has(item));
+  return { quantityChanges, addendumLineIds, unusedEvidence };
+});

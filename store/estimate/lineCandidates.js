@@ -4,11 +4,7 @@ import { memoizeByReference } from '../memoizeByReference';
 import { getSourceIndex, getTakeoffStatus } from './evidence';
 
 function getCandidateKey(evidence) {
-  return JSON.stringify([
-    evidence.groupId ?? evidence.name,
-    getMainDimension(evidence),
-    evidence.scopeCode,
-  ]);
+  return `${getMainDimension(evidence)}\n${evidence.scopeCode ?? ''}\n${evidence.groupId ?? evidence.name}`;
 }
 
 function createCandidate(key, evidenceList, sourceIndex) {

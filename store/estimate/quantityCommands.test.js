@@ -6,7 +6,7 @@ import { addMeasurement, deleteMeasurements, updateMeasurement } from '../measur
 import { insertRecord } from '../records';
 import { listChecks } from './checks/listChecks';
 import { addLineItems } from './commands';
-import { getTakeoffStatus, listLineEvidence } from './evidence';
+import { getLineMeasurement, getTakeoffStatus, listLineEvidence } from './evidence';
 import { listLineCandidates } from './lineCandidates';
 import {
   addLinesFromTakeoffs,
@@ -309,5 +309,23 @@ test('each check lists the screens that fix its issues', () => {
     unreviewedTakeoffs: ['SheetViewer', 'SheetViewer', 'SheetViewer'],
     unusedTakeoffs: ['AddTakeoffLines', 'AddTakeoffLines'],
     ownerDifferences: ['LineEditor'],
+  });
+});
+
+describe('a line that a group feeds', () => {
+  const project = buildTakeoffs({ unit: 'LF', quantitySources: GROUP });
+  const measureAfterEdit = (measurementId, changes) => {
+    const editedProject = applyCommand(project, updateMeasurement, { measurementId, changes });
+    return getLineMeasurement(editedProject, editedProject.lineItems.line);
+  };
+
+  test('is not measured again after an edit outside the group', () => {
+    const measurement = getLineMeasurement(project, project.lineItems.line);
+    expect(measureAfterEdit('sewer', { multiplier: 2 })).toBe(measurement);
+  });
+
+  test('follows a measurement that joins the group', () => {
+    getLineMeasurement(project, project.lineItems.line);
+    expect(measureAfterEdit('sewer', { groupId: 'concrete' }).quantity).toBe(810);
   });
 });

@@ -1,6 +1,6 @@
 import { parseName } from '../../lib/parseName';
 import { toSynchronous } from '../../lib/steps';
-import { getRecord, insertRecord, putRecord, readSnapshot, removeRecord } from '../records';
+import { getRecord, insertFrozenRecord, putRecord, readSnapshot, removeRecord } from '../records';
 import { followCarriedMeasurements } from '../revisions/measurementReferences';
 import { editEstimate } from './commands';
 import { getEstimate, getEstimateTotals, listEstimateSnapshots, listLineItems } from './selectors';
@@ -35,7 +35,7 @@ export function* saveEstimateSnapshotInSteps(draft, { reason, name }) {
   const project = readSnapshot(draft);
   const estimate = getEstimate(project);
   if (!estimate) return null;
-  const snapshotId = insertRecord(draft, 'estimateSnapshots', {
+  const snapshotId = insertFrozenRecord(draft, 'estimateSnapshots', {
     estimateId: estimate.id,
     reason,
     name: name || reason === 'named' ? parseName(name ?? '') : null,

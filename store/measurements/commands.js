@@ -9,7 +9,7 @@ import {
   MIN_POINT_COUNT_BY_TYPE,
   UNIT_BY_TYPE,
 } from '../../lib/takeoff/quantities';
-import { deleteRecord, getRecord, insertRecord, readSnapshot } from '../records';
+import { getRecord, insertRecord, readSnapshot, updateRecord } from '../records';
 import { listSpanParts } from './selectors';
 
 /** The fields that all parts of a span have in common. */
@@ -53,12 +53,14 @@ function deriveFields(draft, measurement) {
 
 /** Returns snapshots of the measurements and of the other parts of their spans. */
 export function listAffectedParts(draft, measurementIds) {
+  // A snapshot of the project copies all that the command has changed, which a loop of single
+  // edits would repeat. For many measurements it is cheaper than a draft of each.
+  const source = measurementIds.length > 1 ? readSnapshot(draft) : draft;
   const measurements = measurementIds.map((id) =>
-    readSnapshot(getRecord(draft, 'measurements', id)),
+    readSnapshot(getRecord(source, 'measurements', id)),
   );
-  // A snapshot of the project copies all that the command has changed, which a bulk edit repeats.
   if (measurements.every(({ spanId }) => spanId === null)) return measurements;
-  const project = readSnapshot(draft);
+  const project = readSnapshot(source);
   const parts = measurements.flatMap((measurement) => listSpanParts(project, measurement));
   return [...new Map(parts.map((part) => [part.id, part])).values()];
 }
@@ -109,14 +111,15 @@ export function setMeasurementsReviewed(draft, { measurementIds, isReviewed }) {
   const changes = isReviewed
     ? { reviewedAt: new Date().toISOString(), changedByAddendumId: null }
     : { reviewedAt: null };
-  for (const { id } of listAffectedParts(draft, measurementIds)) {
-    Object.assign(getRecord(draft, 'measurements', id), changes);
+  for (const part of listAffectedParts(draft, measurementIds)) {
+    if (isReviewed || part.reviewedAt !== null) updateRecord(draft, 'measurements', part, changes);
   }
 }
 
 export function deleteMeasurements(draft, { measurementIds }) {
-  for (const { id } of listAffectedParts(draft, measurementIds))
-    deleteRecord(draft, 'measurements', id);
+  const deletedAt = new Date().toISOString();
+  for (const part of listAffectedParts(draft, measurementIds))
+    updateRecord(draft, 'measurements', part, { deletedAt });
 }
 
 /** Recomputes every measurement of a sheet, deleted ones too, so that a restore is current. */
@@ -124,6 +127,6 @@ export function recomputeSheetMeasurements(draft, { sheetId }) {
   for (const measurement of Object.values(readSnapshot(draft.measurements[sheetId] ?? {}))) {
     const computedQty = measureOnSheet(draft, measurement);
     if (computedQty !== measurement.computedQty)
-      Object.assign(draft.measurements[sheetId][measurement.id], { computedQty, reviewedAt: null });
+      updateRecord(draft, 'measurements', measurement, { computedQty, reviewedAt: null });
   }
 }

@@ -1,7 +1,7 @@
 import { AppError } from '../../lib/AppError';
 import { DIMENSIONS_BY_KIND, KIND_BY_MEASUREMENT_TYPE } from '../../lib/model3d/solid';
 import { listAffectedParts } from '../measurements/commands';
-import { deleteRecord, getRecord, insertRecord, readSnapshot } from '../records';
+import { deleteRecord, getRecord, insertFrozenRecord, readSnapshot } from '../records';
 
 const MAX_SIZE_FT = 2000;
 
@@ -24,7 +24,7 @@ export function indexElementsByMeasurement(draft) {
 
 /** A measurement has one element, and it keeps its id, so that versions and estimate lines match it. */
 export function putElement(draft, existingElement, fields) {
-  if (!existingElement) return insertRecord(draft, 'modelElements', fields);
+  if (!existingElement) return insertFrozenRecord(draft, 'modelElements', fields);
   Object.assign(getRecord(draft, 'modelElements', existingElement.id), fields, {
     id: existingElement.id,
     deletedAt: null,

@@ -4,8 +4,10 @@ import { listQuantityRows } from '../../lib/model3d/formatSolid';
 import { buildProject, insertSheet } from '../../tests/support/buildProject';
 import { applyCommand } from '../applyCommand';
 import { addLineItems } from '../estimate/commands';
+import { computeLinkedQuantity, getSourceIndex } from '../estimate/evidence';
 import { refreshQuantities } from '../estimate/quantityCommands';
 import { listLineItems } from '../estimate/selectors';
+import { addGroup } from '../groups/commands';
 import { addMeasurement, deleteMeasurements, updateMeasurement } from '../measurements/commands';
 import { calibrateSheet } from '../scale/commands';
 import { addModelElements, setElementDimension } from './commands';
@@ -148,4 +150,18 @@ test('a refresh brings a model quantity into its line', () => {
   const [line] = listLineItems(applyCommand(setHeight(buildModel(), 18), refreshQuantities));
 
   expect(line).toMatchObject({ takeoffQty: 8, needsReview: true });
+});
+
+test('an element counts once in a line that links both it and its group', () => {
+  const project = applyCommand(buildModel(), (draft) => {
+    const groupId = addGroup(draft, { name: 'Walls' });
+    updateMeasurement(draft, { measurementId: 'takeoff', changes: { groupId } });
+  });
+  const [{ id, groupId }] = listSolids(project);
+  const quantitySources = [
+    { kind: 'modelElement', id },
+    { kind: 'modelGroup', id: groupId },
+  ];
+
+  expect(computeLinkedQuantity(getSourceIndex(project), { unit: 'CY', quantitySources })).toBe(4);
 });

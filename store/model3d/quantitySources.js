@@ -24,7 +24,7 @@ const getEvidence = memoizeByReference((solid) => {
 
 const listElementSources = memoizeByReference((solids) =>
   solids
-    .map(getEvidence)
+    .map((solid) => getEvidence(solid))
     .map((evidence) => ({ id: evidence.id, name: evidence.name, evidence: [evidence] })),
 );
 
@@ -37,7 +37,7 @@ const listGroupSources = memoizeByReference((solids) =>
   ].map(([id, groupSolids]) => ({
     id,
     name: `${groupSolids[0].groupName} (3D)`,
-    evidence: groupSolids.map(getEvidence),
+    evidence: groupSolids.map((solid) => getEvidence(solid)),
   })),
 );
 

@@ -1,4 +1,4 @@
-import { compareSolids } from '../../lib/model3d/compareSolids';
+import { isSameSolid } from '../../lib/model3d/compareSolids';
 import { createSolid, KIND_BY_MEASUREMENT_TYPE } from '../../lib/model3d/solid';
 import { listCurrentMeasurements } from '../measurements/selectors';
 import { memoizeByReference } from '../memoizeByReference';
@@ -59,11 +59,13 @@ export function listModelVersions(project) {
   return sortNewestFirst(listActiveRecords(project.modelVersions));
 }
 
-const isSameModel = memoizeByReference(
-  (version, solids) =>
-    version.elements.length === solids.length &&
-    compareSolids(version.elements, solids).elements.every(({ status }) => status === 'unchanged'),
-);
+const isSameModel = memoizeByReference((version, solids) => {
+  if (version.elements.length !== solids.length) return false;
+  const savedById = indexById(version.elements);
+  return solids.every(
+    (solid) => savedById.has(solid.id) && isSameSolid(savedById.get(solid.id), solid),
+  );
+});
 
 /** Returns the newest version that equals the current model, or null. */
 export function findCurrentVersion(project) {

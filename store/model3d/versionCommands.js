@@ -4,7 +4,7 @@ import {
   deleteRecord,
   findRecord,
   getRecord,
-  insertRecord,
+  insertFrozenRecord,
   listActiveRecords,
   readSnapshot,
 } from '../records';
@@ -23,7 +23,7 @@ export function saveModelVersion(draft, { name }) {
     ...solid,
     shapeJson: encodeShape(getRecord(project, 'measurements', solid.measurementId)),
   }));
-  return insertRecord(draft, 'modelVersions', {
+  return insertFrozenRecord(draft, 'modelVersions', {
     projectId: project.info.id,
     name: parseName(name),
     elements,

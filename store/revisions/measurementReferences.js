@@ -1,16 +1,16 @@
-import { listAllRecords, readSnapshot } from '../records';
+import { getRecord, listAllRecords, readSnapshot } from '../records';
 
 /** Points estimate lines and 3D elements at other measurements. newIds maps old ids to new ones. */
 export function replaceMeasurementReferences(draft, newIds) {
   for (const line of Object.values(readSnapshot(draft.lineItems))) {
     line.quantitySources.forEach(({ kind, id }, index) => {
       if (kind === 'measurement' && newIds.has(id))
-        draft.lineItems[line.id].quantitySources[index].id = newIds.get(id);
+        getRecord(draft, 'lineItems', line.id).quantitySources[index].id = newIds.get(id);
     });
   }
   for (const { id, measurementId } of Object.values(readSnapshot(draft.modelElements))) {
     if (newIds.has(measurementId))
-      draft.modelElements[id].measurementId = newIds.get(measurementId);
+      getRecord(draft, 'modelElements', id).measurementId = newIds.get(measurementId);
   }
 }
 

@@ -2,14 +2,14 @@ import { AppError } from '../../lib/AppError';
 import { forEachInSteps, mapInSteps, toSynchronous } from '../../lib/steps';
 import { addLineItemsInSteps, deleteLineItems, updateLineItem } from '../estimate/commands';
 import { saveEstimateSnapshotInSteps } from '../estimate/snapshotCommands';
-import { insertFrozenRecord, putRecord, readSnapshot } from '../records';
-import { ensureScope } from '../scopes/commands';
+import { readSnapshot, updateRecord } from '../records';
+import { ensureScopes } from '../scopes/commands';
 
 const MAX_SECTION_COUNT = 1000;
 const FIELDS_THAT_AFFECT_PRICE = ['quantity', 'unit', 'description'];
 
 /** Returns a Map from the name of each section that items use to its scope's code. */
-function* ensureSectionScopesInSteps(draft, sections, items) {
+function ensureSectionScopes(draft, sections, items) {
   if (sections.length > MAX_SECTION_COUNT) {
     throw new AppError(
       'scheduleTooManySections',
@@ -18,9 +18,8 @@ function* ensureSectionScopesInSteps(draft, sections, items) {
   }
   const usedNames = new Set(items.map(({ section }) => section));
   const usedSections = sections.filter(({ name }) => usedNames.has(name));
-  return new Map(
-    yield* mapInSteps(usedSections, (section) => [section.name, ensureScope(draft, section)]),
-  );
+  const codes = ensureScopes(draft, usedSections);
+  return new Map(usedSections.map(({ name }, index) => [name, codes[index]]));
 }
 
 function toOwnerFields({ itemNumber, code, description, unit, quantity }) {
@@ -29,13 +28,13 @@ function toOwnerFields({ itemNumber, code, description, unit, quantity }) {
 
 /** Appends items as unpriced lines and returns their ids. sections is [{ name, isAlternate }]. */
 export function* importScheduleInSteps(draft, { items, sections }) {
-  const scopeCodes = yield* ensureSectionScopesInSteps(draft, sections, items);
+  const scopeCodes = ensureSectionScopes(draft, sections, items);
   const lines = yield* mapInSteps(items, (item) => ({
     ...toOwnerFields(item),
     scopeCode: scopeCodes.get(item.section) ?? null,
     quantityBasis: 'owner',
   }));
-  return yield* addLineItemsInSteps(draft, { lines, source: 'schedule' }, insertFrozenRecord);
+  return yield* addLineItemsInSteps(draft, { lines, source: 'schedule' });
 }
 
 export const importSchedule = toSynchronous(importScheduleInSteps);
@@ -48,7 +47,7 @@ function* reorderLinesInSteps(draft, placements) {
   const orders = lines.map(({ order }) => order).sort((first, second) => first - second);
   yield* forEachInSteps(lines, (line, index) => {
     if (line.order !== orders[index])
-      putRecord(draft, 'lineItems', { ...line, order: orders[index] });
+      updateRecord(draft, 'lineItems', line, { order: orders[index] });
   });
 }
 
@@ -63,7 +62,7 @@ export function* reviseScheduleInSteps(
   const movedItems = changed
     .filter(({ fields }) => fields.includes('section'))
     .map(({ item }) => item);
-  const scopeCodes = yield* ensureSectionScopesInSteps(draft, sections, movedItems);
+  const scopeCodes = ensureSectionScopes(draft, sections, movedItems);
   for (const { item, entry, fields } of changed) {
     const changes = toOwnerFields(item);
     if (!fields.includes('unit')) delete changes.unit;

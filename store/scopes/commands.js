@@ -1,17 +1,31 @@
 import { parseName } from '../../lib/parseName';
 import { insertRecord, readSnapshot } from '../records';
 
-/** Adds a scope unless one has this name, and returns its code. The code never changes. */
-export function ensureScope(draft, { name, isAlternate = false }) {
-  const scopeName = parseName(name);
+/** Like ensureScope for each of scopeFields. Returns their codes, in the same order. */
+export function ensureScopes(draft, scopeFields) {
   const scopes = Object.values(readSnapshot(draft.scopes));
-  const existingScope = scopes.find(
-    (scope) => !scope.deletedAt && scope.name.toLowerCase() === scopeName.toLowerCase(),
+  const takenCodes = new Set(scopes.map(({ code }) => code));
+  const codesByName = new Map(
+    scopes
+      .filter(({ deletedAt }) => !deletedAt)
+      .map(({ name, code }) => [name.toLowerCase(), code]),
   );
-  if (existingScope) return existingScope.code;
+  let scopeCount = scopes.length;
+  return scopeFields.map(({ name, isAlternate = false }) => {
+    const scopeName = parseName(name);
+    const existingCode = codesByName.get(scopeName.toLowerCase());
+    if (existingCode) return existingCode;
 
-  const isCodeTaken = scopes.some((scope) => scope.code === scopeName);
-  const code = isCodeTaken ? `${scopeName} (${scopes.length + 1})` : scopeName;
-  insertRecord(draft, 'scopes', { code, name: scopeName, order: scopes.length, isAlternate });
-  return code;
+    const code = takenCodes.has(scopeName) ? `${scopeName} (${scopeCount + 1})` : scopeName;
+    insertRecord(draft, 'scopes', { code, name: scopeName, order: scopeCount, isAlternate });
+    takenCodes.add(code);
+    codesByName.set(scopeName.toLowerCase(), code);
+    scopeCount += 1;
+    return code;
+  });
+}
+
+/** Adds a scope unless one has this name, and returns its code. The code never changes. */
+export function ensureScope(draft, { name, isAlternate }) {
+  return ensureScopes(draft, [{ name, isAlternate }])[0];
 }

@@ -25,7 +25,8 @@ function describeVersion(project) {
 
 /** Undo here never reaches an edit that this screen does not show. */
 function canUndoModelEdit({ history }) {
-  return history.undoSteps.at(-1)?.patches.some(({ path }) => path[0] === 'modelElements') ?? false;
+  const changes = history.undoSteps.at(-1)?.changes ?? [];
+  return changes.some(({ collection }) => collection.name === 'modelElements');
 }
 
 export function ModelScreen({ navigation, route }) {

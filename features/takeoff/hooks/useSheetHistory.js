@@ -1,13 +1,14 @@
 import { useProjectState, useProjectStore } from '../../../contexts/useProject';
 
-function isTakeoffPatch({ path: [collectionName] }) {
-  return ['measurements', 'callouts', 'groups', 'scopes'].includes(collectionName);
+function isTakeoffChange({ collection }) {
+  return ['measurements', 'callouts', 'groups', 'scopes'].includes(collection.name);
 }
 
 /** The history is project-wide, and the viewer must not revert an edit that it does not show. */
 function isStepOnSheet(step, sheetId) {
-  const isVisible = ({ path }) => path[0] === 'groups' || path[1] === sheetId;
-  return step !== undefined && step.patches.every(isTakeoffPatch) && step.patches.some(isVisible);
+  const isVisible = ({ collection, record, previousRecord }) =>
+    collection.name === 'groups' || (record ?? previousRecord).sheetId === sheetId;
+  return step !== undefined && step.changes.every(isTakeoffChange) && step.changes.some(isVisible);
 }
 
 /** Returns undo and redo, which are available while the next step is a takeoff edit on the sheet. */

@@ -74,17 +74,19 @@ export function checkOwnerDifferences(project) {
   };
 }
 
+const getStaleIssue = memoizeByReference(({ line, quantity, error }) => ({
+  key: line.id,
+  title: getLineTitle(line),
+  subtitle: error
+    ? 'Its formula no longer works'
+    : `${formatLineQuantity(line.takeoffQty, line.unit)} in the estimate, ${formatLineQuantity(quantity, line.unit)} measured`,
+  route: error
+    ? { name: 'LineTakeoffs', params: { lineItemId: line.id } }
+    : { name: 'RefreshQuantities' },
+}));
+
 export function checkStaleQuantities(project) {
-  const issues = getTakeoffStatus(project).quantityChanges.map(({ line, quantity, error }) => ({
-    key: line.id,
-    title: getLineTitle(line),
-    subtitle: error
-      ? 'Its formula no longer works'
-      : `${formatLineQuantity(line.takeoffQty, line.unit)} in the estimate, ${formatLineQuantity(quantity, line.unit)} measured`,
-    route: error
-      ? { name: 'LineTakeoffs', params: { lineItemId: line.id } }
-      : { name: 'RefreshQuantities' },
-  }));
+  const issues = getTakeoffStatus(project).quantityChanges.map((change) => getStaleIssue(change));
   return {
     id: 'staleQuantities',
     title: 'Quantities to refresh',

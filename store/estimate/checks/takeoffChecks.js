@@ -1,8 +1,9 @@
 import { describeEvidence } from '../../../lib/estimate/formatEvidence';
 import { listSheetMeasurements } from '../../measurements/selectors';
+import { memoizeByReference } from '../../memoizeByReference';
 import { listCurrentSheets } from '../../sheets/selectors';
 import { listLineCandidates } from '../lineCandidates';
-import { listMeasurementEvidence } from '../sources/measurementSources';
+import { listEvidenceBySheet } from '../sources/measurementSources';
 
 /** Only a sheet with a length or an area depends on its scale. */
 export function checkScales(project) {
@@ -26,15 +27,19 @@ export function checkScales(project) {
   };
 }
 
-export function checkUnreviewedTakeoffs(project) {
-  const issues = listMeasurementEvidence(project)
+const listUnreviewedIssues = memoizeByReference((evidenceList) =>
+  evidenceList
     .filter((evidence) => !evidence.isReviewed || evidence.isChangedByAddendum)
     .map(({ id, name, locationNames, isChangedByAddendum, route }) => ({
       key: id,
       title: name,
       subtitle: `${locationNames.join(', ')}${isChangedByAddendum ? ' · Changed by an addendum' : ''}`,
       route,
-    }));
+    })),
+);
+
+export function checkUnreviewedTakeoffs(project) {
+  const issues = listEvidenceBySheet(project).flatMap((list) => listUnreviewedIssues(list));
   return {
     id: 'unreviewedTakeoffs',
     title: 'Unreviewed takeoffs',

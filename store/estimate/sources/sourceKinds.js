@@ -5,8 +5,7 @@ import { groupSourceKind, measurementSourceKind, scopeSourceKind } from './measu
 /**
  * Everything that can feed a line's quantity, by the kind in its quantitySources. A kind has
  * - title: its heading in the source picker;
- * - listSources(project): a memoized [{ id, aliasIds?, name, evidence: Evidence[] }];
- * - isOfferedAsLine: when set, evidence that no line counts is offered as a new line.
+ * - listSources(project): a memoized [{ id, aliasIds?, name, evidence: Evidence[] }].
  *
  * Evidence is one measured thing, and is the same object in every source that includes it:
  * - kind, id: the source that holds only this evidence;

@@ -1,5 +1,5 @@
 import { isCancellationError } from '../../lib/cancellation';
-import { getThumbnailTile, getTileName } from '../../lib/sheets/tilePyramid';
+import { getBoundingTile, getThumbnailTile, getTileName } from '../../lib/sheets/tilePyramid';
 import { getPageKey, listLayerTiles } from './layers';
 
 /** Decoded pixels kept beyond what is in view, for panning back and for the zoom transition. */
@@ -93,7 +93,12 @@ export function createTileLoader({ sheetDocuments, images, pixelRatio, onChange 
 
   function acquireTiles(layer, view) {
     const tiles = view ? listLayerTiles(layer, view, pixelRatio) : [];
-    return tiles.map((tile) => acquireEntry(layer.sheet, tile, sheetDocuments.getTileUri));
+    const newTiles = tiles.filter((tile) => !entriesByKey.has(getEntryKey(layer.sheet, tile)));
+    const getUri = (sheet, tile, options) => {
+      const batch = getBoundingTile(newTiles.filter(({ scale }) => scale === tile.scale));
+      return sheetDocuments.getTileUri(sheet, tile, { ...options, batch });
+    };
+    return tiles.map((tile) => acquireEntry(layer.sheet, tile, getUri));
   }
 
   /** view and magnifierView (or null) are { box, scale } in world pixels. */

@@ -13,8 +13,8 @@ function createLoader() {
   const onChange = jest.fn();
   const sheetDocuments = {
     findCachedTileUri: async () => null,
-    getTileUri: (sheet, tile, { signal }) =>
-      new Promise((resolve) => requests.push({ sheet, tile, signal, resolve })),
+    getTileUri: (sheet, tile, { signal, batch }) =>
+      new Promise((resolve) => requests.push({ sheet, tile, signal, batch, resolve })),
   };
   const loader = createTileLoader({
     sheetDocuments,
@@ -55,4 +55,13 @@ test('a pending tile that leaves the view is cancelled', () => {
   loader.update([createLayer(0)], WHOLE_SHEET, null);
 
   expect(requests.map(({ signal }) => signal.aborted)).toEqual([false, true]);
+});
+
+test('after a pan, the batch covers only the tiles that entered the view', () => {
+  const { loader, requests } = createLoader();
+  loader.update([createLayer(0)], { box: [0, 0, 200, 500], scale: 4 }, null);
+
+  loader.update([createLayer(0)], { box: [200, 0, 400, 500], scale: 4 }, null);
+
+  expect(requests.at(-1).batch).toEqual({ scale: 4, x: 1024, y: 0, width: 1024, height: 2048 });
 });

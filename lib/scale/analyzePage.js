@@ -1,8 +1,7 @@
+import { isScanPage } from '../sheets/isScanPage';
 import { detectScales } from './detectScales';
 import { findDimensions } from './findDimensions';
 import { findViews } from './findViews';
-
-const MIN_SCAN_COVERAGE = 0.5;
 
 /**
  * Returns what a page says about its scale: { isScan, printedScales, views, dimensions }.
@@ -10,7 +9,7 @@ const MIN_SCAN_COVERAGE = 0.5;
  */
 export function analyzePage(page) {
   return {
-    isScan: page.imageAreaPx >= MIN_SCAN_COVERAGE * page.widthPx * page.heightPx,
+    isScan: isScanPage(page),
     printedScales: detectScales(page.textItems),
     views: findViews(page),
     dimensions: findDimensions(page.textItems, page.segments),

@@ -45,6 +45,15 @@ export function listTiles(sheet, level, [minX, minY, maxX, maxY]) {
   return tiles;
 }
 
+/** Returns the smallest window that contains tiles, which share one scale. */
+export function getBoundingTile(tiles) {
+  const x = Math.min(...tiles.map((tile) => tile.x));
+  const y = Math.min(...tiles.map((tile) => tile.y));
+  const width = Math.max(...tiles.map((tile) => tile.x + tile.width)) - x;
+  const height = Math.max(...tiles.map((tile) => tile.y + tile.height)) - y;
+  return { scale: tiles[0].scale, x, y, width, height };
+}
+
 /** Returns the part of the sheet that tile shows, in sheet pixels. */
 export function getTileBox({ scale, x, y, width, height }) {
   return [x / scale, y / scale, (x + width) / scale, (y + height) / scale];

@@ -43,12 +43,12 @@ export function createSheetDocuments({ documentEngine, fileStore, secureStore, t
 
   const getTileKey = (sheet, tile) => getCacheKey(sheet, `${getTileName(tile)}.png`);
 
-  /** Resolves to the URI of a PNG of tile (see lib/sheets/tilePyramid). */
-  async function getTileUri(sheet, tile, options) {
+  /** Resolves to the URI of a PNG of tile (see lib/sheets/tilePyramid). batch is as in renderTile. */
+  async function getTileUri(sheet, tile, { batch, ...options } = {}) {
     const key = getTileKey(sheet, tile);
     const cachedUri = await tileCache.getUri(key);
     if (cachedUri) return cachedUri;
-    const { pngBase64 } = await request('renderTile', sheet, { tile }, options);
+    const { pngBase64 } = await request('renderTile', sheet, { tile, batch }, options);
     // When the disk is full, the sheet is still drawn, without the cache.
     return tileCache.put(key, { base64: pngBase64 }).then(
       () => tileCache.getUri(key),

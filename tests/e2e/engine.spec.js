@@ -137,3 +137,14 @@ test('a PDF past the page limit is refused', async ({ page }) => {
     'pageCount 2001 > 2000',
   );
 });
+
+test('a scan tile from a batch equals the same tile rendered alone', async ({ page }) => {
+  const [sheet] = await storePlan(page, 'scan.png', await createImage(page, 'image/png', {}));
+  const tile = { scale: 1, x: 24, y: 8, width: 32, height: 32 };
+  const batch = { scale: 1, x: 0, y: 0, width: 200, height: 100 };
+  await requestEngine(page, 'renderTile', sheet, { tile: { ...tile, x: 0, y: 0 }, batch });
+
+  const batchedTile = await requestEngine(page, 'renderTile', sheet, { tile, batch });
+
+  expect(batchedTile).toEqual(await requestEngine(page, 'renderTile', sheet, { tile }));
+});

@@ -16,4 +16,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+/** Libraries print these on every run: two deprecations, and a native handle that Jest lacks. */
+const IGNORED_WARNING_PATTERN =
+  /^(InteractionManager|SafeAreaView) has been deprecated|^Couldn't find the scrollable node handle/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!IGNORED_WARNING_PATTERN.test(message)) printWarning(message, ...details);
+};
+
 configure({ asyncUtilTimeout: 30_000 });

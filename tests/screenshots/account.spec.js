@@ -1,0 +1,71 @@
+import { PORTS, TEST_LOGIN } from '../../dev/cloud/settings';
+import {
+  fillField,
+  getVisibleText,
+  launchApp,
+  openRoute,
+  tapButton,
+  tapTab,
+  test,
+  waitForApp,
+} from '../e2e/support/app';
+import { seedQuotes } from '../e2e/support/quotes';
+import { buildRequest, buildVendor } from '../support/buildQuotes';
+import { captureScreen } from './captureScreen';
+
+/** Screenshots run without the emulators, so this answers the two requests of a password sign-in. */
+async function stubSignIn(page) {
+  const localId = 'estimator';
+  const issuedAt = Math.floor(Date.now() / 1000);
+  const claims = JSON.stringify({ sub: localId, iat: issuedAt, exp: issuedAt + 3600 });
+  const idToken = `e30.${Buffer.from(claims).toString('base64url')}.`;
+  const users = [{ localId, email: TEST_LOGIN.email }];
+  await page.route(`**:${PORTS.auth}/identitytoolkit.googleapis.com/**`, (route) =>
+    route.fulfill({
+      json: { localId, idToken, refreshToken: 'refresh', expiresIn: '3600', users },
+    }),
+  );
+}
+
+async function signIn(page) {
+  await fillField(page, 'Email', TEST_LOGIN.email);
+  await fillField(page, 'Password', TEST_LOGIN.password);
+  await tapButton(page, 'Sign in');
+}
+
+test('welcome', async ({ page }) => {
+  await page.goto('/');
+  await waitForApp(page);
+  await captureScreen(page, 'welcome', { isMainScreen: true });
+  await tapButton(page, 'Create account');
+  await tapButton(page, 'Create account');
+  await captureScreen(page, 'welcome-create-account');
+  await tapButton(page, 'Back to sign in');
+  await page.context().setOffline(true);
+  await signIn(page);
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'welcome-offline');
+  await tapButton(page, 'Email me a code');
+  await captureScreen(page, 'welcome-code');
+});
+
+test('account and email provider', async ({ page }) => {
+  await launchApp(page);
+  await seedQuotes(page, { vendors: [buildVendor()], quoteRequests: [buildRequest()] });
+  await stubSignIn(page);
+  await tapTab(page, 'Quotes');
+  await tapButton(page, 'Account');
+  await captureScreen(page, 'account-signed-out');
+  await tapButton(page, 'Sign in');
+  await signIn(page);
+  await getVisibleText(page, 'Signed in').waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'account-offline');
+  await page.getByRole('button', { name: /Delete account/ }).tap();
+  await captureScreen(page, 'account-delete');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'quotes-offline');
+  await openRoute(page, 'EmailProvider');
+  await captureScreen(page, 'email-provider');
+});

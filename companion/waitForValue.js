@@ -6,10 +6,10 @@ import { POLL_TIMEOUT_MS } from '../lib/assistant/connection';
  */
 export function waitForValue(emitter, readValue, signal) {
   return new Promise((resolve) => {
-    const resolveEmpty = () => finish(null);
+    const resolveEmpty = () => resolveWith(null);
     const timer = setTimeout(resolveEmpty, POLL_TIMEOUT_MS);
 
-    function finish(value) {
+    function resolveWith(value) {
       clearTimeout(timer);
       emitter.off('change', checkValue);
       signal.removeEventListener('abort', resolveEmpty);
@@ -18,7 +18,7 @@ export function waitForValue(emitter, readValue, signal) {
 
     function checkValue() {
       const value = readValue();
-      if (value) finish(value);
+      if (value) resolveWith(value);
     }
 
     emitter.on('change', checkValue);

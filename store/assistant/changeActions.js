@@ -24,7 +24,7 @@ export function getOpenProject(services) {
   return project;
 }
 
-export function getSettings(services) {
+function getSettings(services) {
   return getStore(services, createSettingsStore).getState().value;
 }
 

@@ -32,7 +32,7 @@ const REVIEW_OFF = { aiRequireReview: false };
 const NOTE = { sheetId, text: 'Verify', point: [5, 5] };
 const SCALE = { sheetId, startPoint: [0, 0], endPoint: [90, 0], distanceFt: 10 };
 
-function populate(draft) {
+function populateProject(draft) {
   addMeasurement(draft, { id: 'wall', sheetId, type: 'length', points: TEN_FEET, label: 'Wall' });
   addCallout(draft, NOTE);
   addLineItems(draft, {
@@ -41,7 +41,7 @@ function populate(draft) {
   ensureScope(draft, { name: 'Concrete' });
 }
 
-const createHarness = (settings) => createAssistantHarness({ populate, settings });
+const createHarness = (settings) => createAssistantHarness({ populateProject, settings });
 const readContent = ({ listRecords }) =>
   ['sheets', 'measurements', 'callouts', 'lineItems'].map(listRecords);
 const formatRows = ({ rows }) =>

@@ -33,7 +33,7 @@ function decideChange(draft, changeId, fields) {
 }
 
 /** Adds a pending change and returns its id. fields needs callId, patch, stateBefore and summary. */
-export function addChange(draft, fields) {
+function addChange(draft, fields) {
   const changes = { aiChanges: readSnapshot(draft.aiChanges) };
   for (const { id } of listDecidedChanges(changes).slice(MAX_DECIDED_COUNT))
     removeRecord(draft, 'aiChanges', id);

@@ -35,7 +35,7 @@ const LINE_FIELDS = [
   'needsReview',
 ];
 
-function paginate(items, offset, toItem = (item) => item) {
+function getPage(items, offset, toItem = (item) => item) {
   const endIndex = offset + PAGE_SIZE;
   return {
     items: items.slice(offset, endIndex).map(toItem),
@@ -56,7 +56,7 @@ function listProjects(services, { offset }) {
     isOpen: id === project?.info.id,
   });
   return {
-    data: paginate(
+    data: getPage(
       summaries.filter(({ deletedAt }) => !deletedAt),
       offset,
       toItem,
@@ -78,7 +78,7 @@ function listSheets(services, { offset }) {
     ]),
     scale: formatScale(sheet, 'imperial'),
   });
-  return { data: paginate(listCurrentSheets(getOpenProject(services)), offset, toItem) };
+  return { data: getPage(listCurrentSheets(getOpenProject(services)), offset, toItem) };
 }
 
 async function viewRegion(services, { sheetId, box }, { signal }) {
@@ -122,7 +122,7 @@ async function readText(services, { sheetId, box, offset }, { signal }) {
     signal,
   );
   return {
-    data: paginate(
+    data: getPage(
       lines.filter((line) => !box || doBoxesIntersect(line.box, box)),
       offset,
     ),
@@ -136,7 +136,7 @@ async function searchText(services, { query, sheetId, offset }, { signal }) {
       matches.push({ sheetId: sheet.id, sheetName: sheet.name, ...line });
     if (matches.length > offset + PAGE_SIZE) break;
   }
-  return { data: paginate(matches, offset) };
+  return { data: getPage(matches, offset) };
 }
 
 function toTakeoffItem(project, record) {
@@ -169,7 +169,7 @@ function listTakeoffs(services, { sheetId, offset }) {
     ...listSheetMeasurements(project, id),
     ...listSheetCallouts(project, id),
   ]);
-  return { data: paginate(records, offset, (record) => toTakeoffItem(project, record)) };
+  return { data: getPage(records, offset, (record) => toTakeoffItem(project, record)) };
 }
 
 function readEstimate(services, { offset }) {
@@ -178,14 +178,14 @@ function readEstimate(services, { offset }) {
     data: {
       totals: getEstimateTotals(project),
       scopes: listScopes(project).map(({ code, name }) => ({ code, name })),
-      ...paginate(listLineItems(project), offset, (line) => pickFields(line, LINE_FIELDS)),
+      ...getPage(listLineItems(project), offset, (line) => pickFields(line, LINE_FIELDS)),
     },
   };
 }
 
 function listQuoteVendors(services, { offset }) {
   return {
-    data: paginate(listVendors(readQuoteData(services)), offset, ({ id, name, trade }) => ({
+    data: getPage(listVendors(readQuoteData(services)), offset, ({ id, name, trade }) => ({
       id,
       name,
       trade,

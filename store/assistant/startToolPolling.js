@@ -32,16 +32,16 @@ export function startToolPolling(services, client, listeners) {
     }
   }
 
-  function connect() {
+  function startConnection() {
     pollUntilFailure().catch((error) => {
       if (signal.aborted) return;
       connectionStore.setState({ status: 'off', error });
-      retryTimer = setTimeout(connect, retryDelayMs);
+      retryTimer = setTimeout(startConnection, retryDelayMs);
       retryDelayMs = Math.min(MAX_RETRY_DELAY_MS, retryDelayMs * 2);
     });
   }
 
-  connect();
+  startConnection();
   return () => {
     controller.abort();
     clearTimeout(retryTimer);

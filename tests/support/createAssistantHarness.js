@@ -9,7 +9,7 @@ import { buildSampleProject, SAMPLE_FILE_KEY } from './buildProject';
 import { createQuoteServices } from './createQuoteServices';
 
 /** Resolves to fake services with the sample project open, and shortcuts for calling tools in it. */
-export async function createAssistantHarness({ populate, settings } = {}) {
+export async function createAssistantHarness({ populateProject, settings } = {}) {
   const quotes = await createQuoteServices();
   const services = Object.assign(quotes.services, createFakeAssistantServices(quotes.services));
   const settingsStore = getStore(services, createSettingsStore);
@@ -18,7 +18,7 @@ export async function createAssistantHarness({ populate, settings } = {}) {
   const projectStore = getStore(services, createProjectStore);
   const { actions } = projectStore;
   await services.fileStore.put(SAMPLE_FILE_KEY, { text: '%PDF' });
-  await actions.openProject(await actions.addProject(buildSampleProject(populate)));
+  await actions.openProject(await actions.addProject(buildSampleProject(populateProject)));
 
   const getProject = () => projectStore.getState().project;
   const listeners = { onNavigate: jest.fn(), onChange: jest.fn() };

@@ -16,7 +16,7 @@ import { getErrorMessage } from '../../../lib/getErrorMessage';
 const ICONS_BY_STATUS = {
   running: { name: 'ellipsis-horizontal-circle-outline', color: 'muted' },
   done: { name: 'checkmark-circle-outline', color: 'success' },
-  pending: { name: 'git-pull-request-outline', color: 'info' },
+  pending: { name: 'time-outline', color: 'info' },
   failed: { name: 'alert-circle-outline', color: 'warning' },
 };
 const SETTINGS_ERROR_CODES = [

@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { navigateToTab } from '../../../components/navigateToTab';
 import { Screen } from '../../../components/Screen';
 import { Fill, Row } from '../../../components/Stack';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
-import { FORM_MAX_WIDTH, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import { useAppState } from '../../../contexts/useAppStore';
 import { useFocusedProject } from '../../../contexts/useFocusedProject';
 import { useProject } from '../../../contexts/useProject';
@@ -19,15 +19,10 @@ import { PendingChangeCard } from '../components/PendingChangeCard';
 import { useChangeDecisions } from '../useChangeDecisions';
 
 const NO_CHANGES = [];
-const LIST = { paddingTop: SPACING.gutter };
-const ITEM = {
-  width: '100%',
-  maxWidth: FORM_MAX_WIDTH,
-  alignSelf: 'center',
-  paddingHorizontal: SPACING.gutter,
-  paddingBottom: SPACING.md,
-};
-const KEEP_SCROLL_OFFSET = { disabled: true };
+const LIST = { paddingBottom: SPACING.xs };
+const ITEM = { paddingBottom: SPACING.md };
+/** Below this height the switches would push the first edit off the screen. */
+const MIN_TALL_HEIGHT = 700;
 
 function NoChanges({ navigation, hasProject, tab }) {
   const isPaired = useAppState(createConnectionStore, ({ client }) => client !== null);
@@ -77,6 +72,14 @@ export function AiChangesScreen({ navigation, route }) {
   const selectedIds = pendingIds.filter((id) => checkedIds.includes(id));
   const batchIds = selectedIds.length > 0 ? selectedIds : pendingIds;
   const batchLabel = selectedIds.length > 0 ? selectedIds.length : 'all';
+
+  const changes = tab === 'pending' ? pendingChanges : decidedChanges;
+  const areControlsFirst = useWindowDimensions().height >= MIN_TALL_HEIGHT || changes.length === 0;
+  const controls = (
+    <View style={ITEM}>
+      <ControlSettings />
+    </View>
+  );
 
   const renderChange = ({ item: change }) => (
     <View style={ITEM}>
@@ -142,18 +145,14 @@ export function AiChangesScreen({ navigation, route }) {
       }
       footer={footer}
     >
-      <FlashList
+      <CardList
         key={tab}
-        data={tab === 'pending' ? pendingChanges : decidedChanges}
+        data={changes}
         keyExtractor={({ id }) => id}
         renderItem={renderChange}
         contentContainerStyle={LIST}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        ListHeaderComponent={
-          <View style={ITEM}>
-            <ControlSettings />
-          </View>
-        }
+        ListHeaderComponent={areControlsFirst ? controls : null}
+        ListFooterComponent={areControlsFirst ? null : controls}
         ListEmptyComponent={
           <NoChanges navigation={navigation} hasProject={project !== null} tab={tab} />
         }

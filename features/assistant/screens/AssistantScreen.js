@@ -110,7 +110,7 @@ export function AssistantScreen({ navigation }) {
       {turns.length > 0 && (
         <IconButton icon="create-outline" label="New conversation" onPress={clearConversation} />
       )}
-      <IconButton icon="git-pull-request-outline" label="AI Changes" onPress={openChanges} />
+      <IconButton icon="checkmark-done-outline" label="AI Changes" onPress={openChanges} />
       <IconButton icon="settings-outline" label="Assistant settings" onPress={openSettings} />
     </>
   );

@@ -38,7 +38,7 @@ function SettingsForms({ navigation }) {
           />
         )}
         <ListRow
-          icon="git-pull-request-outline"
+          icon="checkmark-done-outline"
           title="AI Changes"
           subtitle="Review and live control"
           hasChevron

@@ -10,7 +10,7 @@ import { createSamplePlanSet, SAMPLE_FILE_NAME } from '../../../dev/sample/creat
 import { expect, fillField, getVisibleText, openRoute, tapButton, test as appTest } from './app';
 
 const TOKEN = 'test-pairing-token-0123';
-export const PROVIDER_KEY = 'test-provider-key';
+const PROVIDER_KEY = 'test-provider-key';
 
 /** Runs the program behind `npm run companion`, and resolves to { port, stop }. */
 async function spawnCompanion(args) {

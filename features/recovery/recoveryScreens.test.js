@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { exportToDirectory } from '../../store/portable/exportProject';
 import { createTestServices, renderApp } from '../../tests/support/renderApp';
 import { buildWallProject } from '../../tests/support/storageHarness';
 
 async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
+  const element = await screen.findByText(text);
+  await act(async () => fireEvent.press(element));
 }
 
 test('saving to a folder records the time of the export', async () => {

@@ -3,7 +3,8 @@ import { AppError } from '../../lib/AppError';
 import { createId } from '../../lib/createId';
 import { decodeJson, encodeJson } from '../../lib/portable/jsonBytes';
 import { concatenateBytes, openZip, writeZip } from '../../lib/portable/zip';
-import { idSchema, instantSchema } from '../fields';
+import { getEstimateTotals } from '../estimate/selectors';
+import { idSchema, instantSchema, withNullDefault } from '../fields';
 import { assertSupportedVersion, SCHEMA_VERSION } from '../migrations/schemaVersion';
 import { listFileKeys } from '../persistence/listFileKeys';
 import { decodeRecordFiles, encodeRecordFiles } from '../portable/recordFiles';
@@ -24,6 +25,8 @@ const checkpointSchema = z.object({
   reason: z.string(),
   archiveUri: z.string(),
   counts: z.record(z.string(), z.int()),
+  /** A decimal string, or null without an estimate. */
+  bidTotal: withNullDefault(z.string()),
   fileKeys: z.array(z.string()),
 });
 
@@ -71,6 +74,7 @@ export async function writeCheckpoint(fileStore, project, { reason, sequence, si
     reason,
     archiveUri: `${getCheckpointDirectoryKey(project.info.id)}/${id}.zip`,
     counts: countContents(project),
+    bidTotal: getEstimateTotals(project)?.bidTotal ?? null,
     fileKeys: listFileKeys(project),
   };
   const parts = [];

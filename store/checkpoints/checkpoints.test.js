@@ -7,6 +7,7 @@ import {
   readStoredProject,
   startStores,
 } from '../../tests/support/storageHarness';
+import { addLineItems } from '../estimate/commands';
 import { listCurrentMeasurements } from '../measurements/selectors';
 import { renameProject } from '../project/commands';
 import { readCheckpoint } from './checkpointFiles';
@@ -38,6 +39,17 @@ test('a checkpoint holds the state at the time of the call', async () => {
   addSouthWall();
   await pendingCheckpoint;
   expect(listCheckpoints()[0].counts).toMatchObject({ sheets: 4, measurements: 1, lineItems: 1 });
+});
+
+test('a checkpoint records the bid total', async () => {
+  stores.actions.runCommand((draft) => {
+    draft.lineItems = {};
+    addLineItems(draft, {
+      lines: [{ description: 'Slab', unit: 'SF', takeoffQty: 10, materialRate: 7 }],
+    });
+  });
+  await createCheckpoint();
+  expect(listCheckpoints()[0].bidTotal).toBe('70.00');
 });
 
 test('only the 20 newest checkpoints are kept', async () => {

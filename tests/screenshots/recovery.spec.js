@@ -37,6 +37,9 @@ test('Trash and storage', async ({ page }) => {
     }),
   );
   await captureRoute(page, 'ProjectTrash', 'deleted-items');
+  await tapButton(page, 'Empty Trash');
+  await captureScreen(page, 'deleted-items-purge');
+  await tapButton(page, 'Cancel');
   await captureRoute(page, 'Storage', 'storage');
 });
 

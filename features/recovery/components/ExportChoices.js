@@ -40,7 +40,10 @@ export function ExportChoices({ categories, counts, sourceFiles, onChange }) {
     },
   ];
   return (
-    <Section title="Include" note="Settings, AI keys and your company codebook are never included.">
+    <Section
+      title="Include"
+      note="Anyone with the folder can read the prices in it. Settings, AI keys, vendor quotes and your company codebook are never included."
+    >
       <RowCard>
         {choices.map(({ name, ...props }) => (
           <CheckRow

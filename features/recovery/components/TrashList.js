@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Card';
+import { CardList, CardListRow } from '../../../components/CardList';
 import { ConfirmDialog } from '../../../components/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
@@ -15,6 +15,9 @@ import { formatCount } from '../../../lib/units/formatNumber';
 import { createTrashClockStore } from '../../../store/trash/createTrashClockStore';
 import { computeDaysLeft } from '../../../store/trash/retention';
 
+/** On a narrower screen the thumbnail would leave too little room for the name. */
+const MIN_THUMBNAIL_SCREEN_WIDTH = 360;
+
 function formatDaysLeft(daysLeft) {
   return daysLeft === 0 ? 'Deleting soon' : `${formatCount(daysLeft, 'day')} left`;
 }
@@ -22,11 +25,12 @@ function formatDaysLeft(daysLeft) {
 function TrashRow({ item, describeItem, onRestore, onOpenMenu }) {
   const spans = useAppState(createTrashClockStore, (state) => state.value.spans);
   const { title, detail, leading } = describeItem(item);
+  const hasThumbnail = useWindowDimensions().width >= MIN_THUMBNAIL_SCREEN_WIDTH;
   return (
     <ListRow
       title={title}
       subtitle={`${detail}\n${formatDaysLeft(computeDaysLeft(item.deletedAt, spans))}`}
-      leading={leading}
+      leading={hasThumbnail && leading}
       trailing={
         <Button
           variant="link"
@@ -42,9 +46,9 @@ function TrashRow({ item, describeItem, onRestore, onOpenMenu }) {
 
 /**
  * items is [{ id, deletedAt }], and describeItem(item) returns { title, detail, leading }.
- * lossMessage names what a purge removes. onPurge(items) returns a promise.
+ * describeLoss(items) names what a purge removes. onPurge(items) returns a promise.
  */
-export function TrashList({ items, describeItem, emptyMessage, lossMessage, onRestore, onPurge }) {
+export function TrashList({ items, describeItem, emptyMessage, describeLoss, onRestore, onPurge }) {
   const [menuItem, setMenuItem] = useState(null);
   const [itemsToPurge, setItemsToPurge] = useState(null);
   const { progress, runTask } = useTask();
@@ -64,18 +68,18 @@ export function TrashList({ items, describeItem, emptyMessage, lossMessage, onRe
         actionLabel="Empty Trash"
         onAction={() => setItemsToPurge(items)}
       />
-      <FlashList
+      <CardList
         data={items}
         keyExtractor={(item) => item.id}
-        ItemSeparatorComponent={Divider}
-        ListFooterComponent={Divider}
-        renderItem={({ item }) => (
-          <TrashRow
-            item={item}
-            describeItem={describeItem}
-            onRestore={onRestore}
-            onOpenMenu={setMenuItem}
-          />
+        renderItem={({ item, index }) => (
+          <CardListRow isFirst={index === 0} isLast={index === items.length - 1}>
+            <TrashRow
+              item={item}
+              describeItem={describeItem}
+              onRestore={onRestore}
+              onOpenMenu={setMenuItem}
+            />
+          </CardListRow>
         )}
       />
       {menuItem && (
@@ -96,7 +100,7 @@ export function TrashList({ items, describeItem, emptyMessage, lossMessage, onRe
       {itemsToPurge && (
         <ConfirmDialog
           title={`Delete ${purgeSubject} permanently?`}
-          message={`${lossMessage} This can’t be undone.`}
+          message={`${describeLoss(itemsToPurge)} This can’t be undone.`}
           confirmLabel="Delete"
           isDestructive
           onClose={() => setItemsToPurge(null)}

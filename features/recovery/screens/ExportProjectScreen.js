@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ProgressDialog } from '../../../components/Progress';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { Row } from '../../../components/Stack';
 import { useTask } from '../../../components/useTask';
 import { useToast } from '../../../components/useToast';
 import { RECOVERY_ERROR_MESSAGES } from '../../../constants/errorMessages/recovery';
@@ -32,6 +33,8 @@ import { describeContents } from '../describeContents';
 import { useAsyncValue } from '../hooks/useAsyncValue';
 
 const TITLE = 'Export portable folder';
+const FOOTER = { flexWrap: 'wrap' };
+const FOOTER_BUTTON = { flexGrow: 1 };
 
 function ExportForm({ project }) {
   const services = useServices();
@@ -58,21 +61,22 @@ function ExportForm({ project }) {
     });
 
   const footer = (
-    <>
-      <Button
-        label="Save to a folder"
-        icon="folder-outline"
-        onPress={() => runExport(exportToDirectory)}
-      />
+    <Row style={FOOTER}>
       <Button
         variant="secondary"
         label="Share as zip"
-        icon="share-outline"
+        style={FOOTER_BUTTON}
         isDisabled={isTooLargeForZip}
         onPress={() => runExport(exportToZip)}
       />
-    </>
+      <Button
+        label="Save to a folder"
+        style={FOOTER_BUTTON}
+        onPress={() => runExport(exportToDirectory)}
+      />
+    </Row>
   );
+
   return (
     <Screen
       title={TITLE}

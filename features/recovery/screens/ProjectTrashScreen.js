@@ -49,6 +49,13 @@ function describeTrashItem({ collection, records }, project, units) {
   };
 }
 
+function describeLoss(items) {
+  const undoNote = 'Undo is cleared for your earlier edits.';
+  return items.some(({ collection }) => collection.name === 'sheets')
+    ? `A sheet takes its takeoffs, notes and map placements with it. ${undoNote}`
+    : undoNote;
+}
+
 export function ProjectTrashScreen() {
   const services = useServices();
   const project = useProject((openProject) => openProject);
@@ -61,7 +68,7 @@ export function ProjectTrashScreen() {
         items={listTrashItems(project)}
         describeItem={describeItem}
         emptyMessage={`Sheets, takeoffs and estimate lines that you delete from this project stay here for ${TRASH_RETENTION_DAYS} days.`}
-        lossMessage="A sheet takes its takeoffs, notes and map placements with it."
+        describeLoss={describeLoss}
         onRestore={(item) =>
           tryCommand(restoreTrashItem, item, `Restored ${describeItem(item).title}.`)
         }

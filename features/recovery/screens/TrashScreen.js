@@ -44,7 +44,9 @@ export function TrashScreen({ navigation }) {
         items={summaries}
         describeItem={describeSummary}
         emptyMessage={`A deleted project stays here for ${TRASH_RETENTION_DAYS} days, with all its sheets, takeoffs and prices.`}
-        lossMessage="The sheets, takeoffs, estimate and checkpoints are removed from this phone."
+        describeLoss={() =>
+          'The sheets, takeoffs, estimate and checkpoints are removed from this phone.'
+        }
         onRestore={restoreSummary}
         onPurge={purgeSummaries}
       />

@@ -7,7 +7,7 @@ import { SelectField } from './SelectField';
 import { useCommands } from './useCommands';
 
 /** Picks one of the open project's scopes, or names a new one. value is a scope code or null. */
-export function ScopeField({ value, onChange }) {
+export function ScopeField({ value, onChange, isRequired }) {
   const scopes = useProject(listScopes) ?? [];
   const { runCommand } = useCommands();
   const [isNaming, setIsNaming] = useState(false);
@@ -33,7 +33,8 @@ export function ScopeField({ value, onChange }) {
     <SelectField
       label="Scope"
       value={value}
-      options={[{ value: null, label: 'No scope' }, ...options]}
+      placeholder="Choose a scope"
+      options={isRequired ? options : [{ value: null, label: 'No scope' }, ...options]}
       onChange={onChange}
       createLabel="New scope"
       onCreate={() => setIsNaming(true)}

@@ -1,4 +1,5 @@
 import { QuoteHost } from './components/QuoteHost';
+import { AddScopeLinesScreen } from './screens/AddScopeLinesScreen';
 import { CompareQuotesScreen } from './screens/CompareQuotesScreen';
 import { NewQuoteRequestScreen } from './screens/NewQuoteRequestScreen';
 import { QuoteEmailScreen } from './screens/QuoteEmailScreen';
@@ -13,6 +14,7 @@ export const quotesFeature = {
     { name: 'Quotes', getComponent: () => QuotesScreen },
     { name: 'Vendors', getComponent: () => VendorsScreen },
     { name: 'NewQuoteRequest', getComponent: () => NewQuoteRequestScreen, needsProject: true },
+    { name: 'AddScopeLines', getComponent: () => AddScopeLinesScreen, needsProject: true },
     { name: 'CompareQuotes', getComponent: () => CompareQuotesScreen, needsProject: true },
     { name: 'QuoteRequest', getComponent: () => QuoteRequestScreen },
     { name: 'QuoteReply', getComponent: () => QuoteReplyScreen },

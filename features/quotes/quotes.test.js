@@ -1,12 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { addLineItems } from '../../store/estimate/commands';
 import { getStore } from '../../store/getStore';
 import { addReply, createDraftRequests, saveVendor } from '../../store/quotes/commands';
 import { createQuoteStore } from '../../store/quotes/createQuoteStore';
+import { ensureScope } from '../../store/scopes/commands';
+import { buildProject } from '../../tests/support/buildProject';
 import { buildSewerProject, SEWER_SCOPE } from '../../tests/support/buildQuotes';
 import { waitForState } from '../../tests/support/createQuoteServices';
 import { createTestServices, renderApp } from '../../tests/support/renderApp';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+/** The asynchronous act also covers the save that follows an edit. */
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 /** Renders the app with one draft request for projectInfo, which defaults to the open project. */
 async function renderWithRequest(route, { projectInfo, replyFields } = {}) {
@@ -67,4 +75,35 @@ test('a lump sum is used as a subcontract from the comparison', async () => {
   await pressButton('Use these rates');
 
   expect(getProject().lineItems.main).toMatchObject({ subcontractRate: 67.25, materialRate: 0 });
+});
+
+test('without an account the draft opens in the mail app', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderWithRequest('QuoteEmail');
+
+  await pressButton(/Open in your mail app/);
+
+  expect(openUrl).toHaveBeenCalledWith(
+    expect.stringMatching(/^mailto:quotes@example\.com\?subject=Quote/),
+  );
+});
+
+test('a new request starts on the project’s only scope', async () => {
+  await renderApp({ project: buildSewerProject(), route: 'NewQuoteRequest' });
+
+  expect(await screen.findByRole('button', { name: 'Scope: Sanitary sewer' })).toBeOnTheScreen();
+});
+
+test('a line with no scope is added to the scope of a new request', async () => {
+  const project = buildProject((draft) => {
+    ensureScope(draft, SEWER_SCOPE);
+    addLineItems(draft, { lines: [{ id: 'main', description: 'PVC main', unit: 'LF' }] });
+  });
+  const { getProject } = await renderApp({ project, route: 'NewQuoteRequest' });
+
+  await pressButton('Add lines');
+  await pressButton('Select all');
+  await pressButton('Add 1 line');
+
+  expect(getProject().lineItems.main.scopeCode).toBe(SEWER_SCOPE.code);
 });

@@ -12,10 +12,11 @@ export function toHeaderText(text) {
 
 function describeLine(line) {
   const quantity = getCostedQuantity(line);
-  return `- ${line.description}: ${quantity ? `${formatNumber(quantity)} ${line.unit}` : 'quantity to be confirmed'}`;
+  const itemPrefix = line.itemNumber ? `Item ${line.itemNumber}, ` : '';
+  return `- ${itemPrefix}${line.description}: ${quantity ? `${formatNumber(quantity)} ${line.unit}` : 'quantity to be confirmed'}`;
 }
 
-/** Returns { subject, body } for a request. It reads only each line's description, quantity and unit. */
+/** Returns { subject, body } for a request. It reads only each line's item number, description, quantity and unit. */
 export function buildQuoteEmail({ request, vendorName, lines, company }) {
   const { projectName, scopeName, followUpAt } = request;
   const deadline = followUpAt ? ` by ${format(parseISO(followUpAt), 'MMMM d')}` : '';
@@ -30,4 +31,11 @@ export function buildQuoteEmail({ request, vendorName, lines, company }) {
     subject: toHeaderText(`Quote request: ${scopeName}, ${projectName}`),
     body: paragraphs.filter(Boolean).join('\n\n'),
   };
+}
+
+/** Returns a mailto: URL (RFC 6068). to may be null. */
+export function buildMailtoUrl({ to, subject, body }) {
+  const recipient = encodeURIComponent(to ?? '').replace('%40', '@');
+  const encodedBody = encodeURIComponent(body.replace(/\r?\n/g, '\r\n'));
+  return `mailto:${recipient}?subject=${encodeURIComponent(toHeaderText(subject))}&body=${encodedBody}`;
 }

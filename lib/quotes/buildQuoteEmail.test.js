@@ -1,6 +1,6 @@
 import { listLineItems } from '../../store/estimate/selectors';
 import { buildRequest, buildSewerProject } from '../../tests/support/buildQuotes';
-import { buildQuoteEmail } from './buildQuoteEmail';
+import { buildMailtoUrl, buildQuoteEmail } from './buildQuoteEmail';
 
 const lines = listLineItems(buildSewerProject());
 const INPUT = {
@@ -27,5 +27,19 @@ test('a line break in a name does not reach the subject', () => {
 
   expect(buildQuoteEmail({ ...INPUT, request }).subject).toBe(
     'Quote request: Sanitary sewer, Oak Bcc: other@example.com',
+  );
+});
+
+test('a line with an item number is listed under it', () => {
+  const { body } = buildQuoteEmail({ ...INPUT, lines: [{ ...lines[0], itemNumber: '12A' }] });
+
+  expect(body).toContain('- Item 12A, 8" PVC main: 1,100 LF');
+});
+
+test('text in a mailto URL cannot add a header', () => {
+  const email = { to: 'a+b@example.com', subject: 'Curb &bcc=x', body: 'One\nTwo?' };
+
+  expect(buildMailtoUrl(email)).toBe(
+    'mailto:a%2Bb@example.com?subject=Curb%20%26bcc%3Dx&body=One%0D%0ATwo%3F',
   );
 });

@@ -52,18 +52,24 @@ export function isLumpSumQuote(cells) {
   return cells.length === 0 || cells.some(({ kind }) => kind === 'included');
 }
 
+function sumExtendedCents(cells, lines) {
+  return sumCents(cells.map(({ rate = 0 }, index) => extendRateCents(lines[index], rate)));
+}
+
 function priceQuote(reply, lines, { costType, shouldPlugGaps }) {
-  const cells = listQuoteCells(reply, lines).map((cell, index) => {
+  const quotedCells = listQuoteCells(reply, lines);
+  const cells = quotedCells.map((cell, index) => {
     const ownRate = shouldPlugGaps && isGap(cell) ? getOwnRate(lines[index], costType) : 0;
     return ownRate > 0 ? { kind: 'plugged', rate: ownRate } : cell;
   });
-  const extendedCents = sumCents(
-    cells.map(({ rate = 0 }, index) => extendRateCents(lines[index], rate)),
-  );
+  const priceCents = toCents(reply.price);
+  const lumpSumCents = isLumpSumQuote(cells) ? priceCents : 0;
   return {
     reply,
     cells,
-    totalCents: extendedCents + (isLumpSumQuote(cells) ? toCents(reply.price) : 0),
+    totalCents: lumpSumCents + sumExtendedCents(cells, lines),
+    /** The vendor's own total minus its extended rates: freight, tax or a changed quantity. */
+    statedDifferenceCents: priceCents - lumpSumCents - sumExtendedCents(quotedCells, lines),
     isComplete: !cells.some(isGap),
     isLeveled: cells.some(({ kind }) => kind === 'plugged'),
   };
@@ -100,10 +106,21 @@ export function compareQuotes(replies, lines, options) {
 }
 
 /** A line keeps a rate's source after the rate is cleared, so a rate of zero does not count. */
-export function isReplyInEstimate(reply, lines) {
-  return lines.some((line) =>
-    Object.entries(line.rateSources).some(
-      ([field, { referenceId }]) => referenceId === reply.id && line[field] !== 0,
-    ),
+function listQuoteSources(lines) {
+  return lines.flatMap((line) =>
+    Object.entries(line.rateSources)
+      .filter(([field, { kind }]) => kind === 'quote' && line[field] !== 0)
+      .map(([field, { referenceId }]) => ({ field, replyId: referenceId })),
   );
+}
+
+/** Returns a Set of the ids of the replies that price any of lines. */
+export function collectUsedReplyIds(lines) {
+  return new Set(listQuoteSources(lines).map(({ replyId }) => replyId));
+}
+
+/** Returns the cost type that a quote is already used as on lines, and otherwise 'material'. */
+export function getInitialCostType(lines) {
+  const hasSubcontract = listQuoteSources(lines).some(({ field }) => field === 'subcontractRate');
+  return hasSubcontract ? 'subcontract' : 'material';
 }

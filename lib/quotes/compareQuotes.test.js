@@ -97,3 +97,18 @@ test('rates match by description in a copy with new line ids', () => {
 test('a rate does not apply after the line changes unit', () => {
   expect(listQuoteCells(valley, [{ ...lines[0], unit: 'M' }])).toEqual([{ kind: 'missing' }]);
 });
+
+test('a stated total above the extended rates is reported as a difference', () => {
+  const reply = { ...valley, price: 78_600 };
+
+  expect(compareQuotes([reply], lines, OPTIONS).quotes[0].statedDifferenceCents).toBe(250_000);
+});
+
+test.each([
+  ['a lump sum', buildReply({ price: 70_000 })],
+  ['a plugged gap', { ...delta, price: 45_690 }],
+])('%s causes no stated difference', (_, reply) => {
+  const { quotes } = compareQuotes([reply], lines, { ...OPTIONS, shouldPlugGaps: true });
+
+  expect(quotes[0].statedDifferenceCents).toBe(0);
+});

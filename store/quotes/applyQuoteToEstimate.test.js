@@ -1,4 +1,4 @@
-import { isReplyInEstimate } from '../../lib/quotes/compareQuotes';
+import { collectUsedReplyIds, getInitialCostType } from '../../lib/quotes/compareQuotes';
 import { buildProject } from '../../tests/support/buildProject';
 import {
   buildLineRates,
@@ -50,11 +50,15 @@ test('a material quote is no longer in use once a subcontract replaces it', () =
     applyQuote(subcontractReply, 'subcontract', applyQuote(ratedReply, 'material')),
   );
 
-  expect([ratedReply, subcontractReply].map((reply) => isReplyInEstimate(reply, lines))).toEqual([
-    false,
-    true,
-  ]);
+  expect([...collectUsedReplyIds(lines)]).toEqual(['subcontract']);
 });
+
+test.each(['material', 'subcontract'])(
+  'a comparison opens on the %s cost type in use',
+  (costType) => {
+    expect(getInitialCostType(listLineItems(applyQuote(ratedReply, costType)))).toBe(costType);
+  },
+);
 
 test('an excluded line is unchanged', () => {
   expect(applyQuote(ratedReply, 'subcontract').lineItems.manhole).toBe(

@@ -76,7 +76,7 @@ export const QUOTE_SCHEMAS = {
 export const QUOTE_COLLECTION_NAMES = Object.keys(QUOTE_SCHEMAS);
 
 /**
- * A record of the offline copy, with its place in the write queue. syncState is one of:
+ * A record of the offline copy, with its state in the write queue. syncState is one of:
  * - edited: changed at editedAt on the device's clock; record.updatedAt is not yet set.
  * - queued: record.updatedAt is set, to at least minUpdatedAt, and the server has not acknowledged it.
  * - synced, or refused by the rules.

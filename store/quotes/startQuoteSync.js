@@ -22,11 +22,11 @@ export function startQuoteSync({ network, onStatus, ...connectionOptions }) {
   function scheduleRetry() {
     closeConnection();
     onStatus('unreachable');
-    retryTimer = setTimeout(reconnect, retryDelayMs);
+    retryTimer = setTimeout(restartConnection, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
-  function reconnect() {
+  function restartConnection() {
     closeConnection();
     onStatus(network.isOnline() ? 'connecting' : 'offline');
     if (!network.isOnline()) return;
@@ -41,9 +41,9 @@ export function startQuoteSync({ network, onStatus, ...connectionOptions }) {
     if (network.isOnline() === wasOnline) return;
     wasOnline = network.isOnline();
     retryDelayMs = FIRST_RETRY_DELAY_MS;
-    reconnect();
+    restartConnection();
   });
-  reconnect();
+  restartConnection();
   return () => {
     unsubscribe();
     closeConnection();

@@ -43,9 +43,9 @@ test('an imported copy links its origin’s quotes, and levels an incomplete one
   await tapButton(page, 'Link');
   await tapButton(page, 'Compare Sanitary sewer');
   const column = page.getByRole('radio', { name: /Valley Pipe/ });
-  await expect(column).toContainText('$45,690.00Incomplete');
+  await expect(column).toHaveAccessibleName('Valley Pipe, $45,690.00, Incomplete');
 
   await page.getByRole('switch', { name: 'Plug gaps with my rates' }).click();
 
-  await expect(column).toContainText('$75,390.00LeveledLowest');
+  await expect(column).toHaveAccessibleName('Valley Pipe, $75,390.00, Leveled, Lowest');
 });

@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns';
 import { toCalendarDate } from '../../lib/formatDate';
+import { addLineItems } from '../../store/estimate/commands';
 import { listLineItems } from '../../store/estimate/selectors';
+import { ensureScope } from '../../store/scopes/commands';
 import {
   getVisibleText,
   launchApp,
@@ -9,15 +11,16 @@ import {
   tapButton,
   tapTab,
   test,
-  waitForApp,
 } from '../e2e/support/app';
 import { seedQuotes } from '../e2e/support/quotes';
+import { buildProject } from '../support/buildProject';
 import {
   buildLineRates,
   buildReply,
   buildRequest,
   buildSewerProject,
   buildVendor,
+  SEWER_SCOPE,
 } from '../support/buildQuotes';
 import { captureScreen } from './captureScreen';
 
@@ -32,13 +35,33 @@ const SAMPLE_QUOTES = [
   { name: 'Lakeview Waterworks', request: { status: 'draft', sentAt: null } },
 ];
 
-async function launchWithQuotes(page) {
-  const project = buildSewerProject();
+const LONG_LINES = Array.from({ length: 14 }, (_, index) => ({
+  itemNumber: `${index + 21}`,
+  description: `Furnish and install 8-inch PVC SDR 35 sewer main, ${index + 6} to ${index + 7} ft deep`,
+  unit: 'LF',
+  takeoffQty: 2500,
+  materialRate: 40 + index,
+}));
+const LONG_QUOTES = [
+  'Valley Pipe and Waterworks Supply Company',
+  'Ridge Supply',
+  'Delta Civil Underground',
+  'Northside Precast',
+  'Summit Aggregates',
+].map((name, vendorIndex) => ({
+  name,
+  sourceRef: 'Revised quote 2027-0148, page 2',
+  note: 'Freight is $2,500 extra. Excludes tax and unloading. The price holds for 30 days.',
+  price: 1_452_500 + vendorIndex * 35_000 + (vendorIndex === 0 ? 2500 : 0),
+  rates: LONG_LINES.map((line, index) => 35 + index + vendorIndex),
+}));
+
+async function launchWithQuotes(page, project = buildSewerProject(), quotes = SAMPLE_QUOTES) {
   await launchApp(page);
   await seedProject(page, project);
   await seedQuotes(page, {
-    vendors: SAMPLE_QUOTES.map(({ name }, index) => buildVendor({ id: `vendor${index}`, name })),
-    quoteRequests: SAMPLE_QUOTES.map(({ request }, index) =>
+    vendors: quotes.map(({ name }, index) => buildVendor({ id: `vendor${index}`, name })),
+    quoteRequests: quotes.map(({ request }, index) =>
       buildRequest({
         id: `request${index}`,
         vendorId: `vendor${index}`,
@@ -48,34 +71,44 @@ async function launchWithQuotes(page) {
         ...request,
       }),
     ),
-    quoteReplies: SAMPLE_QUOTES.filter(({ rates }) => rates).map(
-      ({ rates, price, sourceRef }, index) =>
+    quoteReplies: quotes
+      .filter(({ rates }) => rates)
+      .map(({ rates, price, sourceRef, note = '' }, index) =>
         buildReply({
           id: `reply${index}`,
           requestId: `request${index}`,
           receivedAt: getDate(index - 4),
           price,
           sourceRef,
+          note,
           lineRates: buildLineRates(listLineItems(project), rates),
         }),
-    ),
+      ),
   });
   await tapTab(page, 'Quotes');
   await getVisibleText(page, 'By scope').waitFor();
 }
 
-test('welcome', async ({ page }) => {
-  await page.goto('/');
-  await waitForApp(page);
-  await captureScreen(page, 'welcome', { isMainScreen: true });
-  await tapButton(page, 'Create account');
-  await tapButton(page, 'Create account');
-  await captureScreen(page, 'welcome-create-account');
-  await tapButton(page, 'Continue without an account');
+test('empty quotes and vendors', async ({ page }) => {
+  await launchApp(page);
   await tapTab(page, 'Quotes');
   await captureScreen(page, 'quotes-empty');
-  await tapButton(page, 'Account');
-  await captureScreen(page, 'account-signed-out');
+  await tapButton(page, 'Vendors');
+  await captureScreen(page, 'quotes-vendors-empty');
+  await seedProject(
+    page,
+    buildProject((draft) => {
+      ensureScope(draft, SEWER_SCOPE);
+      addLineItems(draft, { lines: LONG_LINES });
+    }),
+  );
+  await openRoute(page, 'CompareQuotes', { scopeCode: SEWER_SCOPE.code });
+  await captureScreen(page, 'quotes-compare-empty');
+  await tapButton(page, 'Request quotes');
+  await captureScreen(page, 'quotes-new-request-empty');
+  await tapButton(page, 'Add lines');
+  await page.getByRole('checkbox').first().tap();
+  await captureScreen(page, 'quotes-add-lines');
 });
 
 test('quote list and comparison', async ({ page }) => {
@@ -85,6 +118,21 @@ test('quote list and comparison', async ({ page }) => {
   await captureScreen(page, 'quotes-compare', { isMainScreen: true });
   await tapButton(page, 'Use Valley Pipe in estimate');
   await captureScreen(page, 'quotes-use');
+});
+
+test('a long comparison', async ({ page }) => {
+  const project = buildProject((draft) => {
+    const scopeCode = ensureScope(draft, SEWER_SCOPE);
+    addLineItems(draft, { lines: LONG_LINES.map((line) => ({ ...line, scopeCode })) });
+  });
+  await launchWithQuotes(page, project, LONG_QUOTES);
+  await tapButton(page, 'Compare Sanitary sewer');
+  await captureScreen(page, 'quotes-compare-long', { isMainScreen: true });
+  await tapButton(page, `Use ${LONG_QUOTES[0].name} in estimate`);
+  await captureScreen(page, 'quotes-use-long');
+  await tapButton(page, 'Use these rates');
+  await page.getByText('Notes and terms').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'quotes-compare-notes');
 });
 
 test('quote forms', async ({ page }) => {
@@ -100,6 +148,8 @@ test('quote forms', async ({ page }) => {
     await openRoute(page, route, params);
     await captureScreen(page, name);
   }
-  await tapButton(page, 'New vendor');
-  await captureScreen(page, 'quotes-new-vendor');
+  await tapButton(page, 'Actions for Delta Civil');
+  await captureScreen(page, 'quotes-vendor-menu');
+  await page.getByText('Edit', { exact: true }).tap();
+  await captureScreen(page, 'quotes-edit-vendor');
 });

@@ -5,18 +5,24 @@ import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../constants/theme';
+import { getLineTitle } from '../../../lib/estimate/lineLabels';
 import { getCostedQuantity } from '../../../lib/pricing/priceLine';
 import { formatNumber } from '../../../lib/units/formatNumber';
 
 const FIELD = { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md };
 const CHECKBOX = { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm };
 
-/** A vendor's rate for one line, or its exclusion. Memoized, since a scope may have hundreds. */
+/**
+ * A vendor's rate for one line, or its exclusion. Memoized, since a scope may have hundreds. Each
+ * field registers in the Map inputsByLineId, so that the keyboard's Next key reaches nextLineId.
+ */
 export const LineRateField = memo(function LineRateField({
   line,
   text,
   error,
   isExcluded,
+  inputsByLineId,
+  nextLineId,
   onChangeText,
   onToggleExcluded,
 }) {
@@ -24,7 +30,7 @@ export const LineRateField = memo(function LineRateField({
     <Stack gap="sm" style={FIELD}>
       <Row>
         <Fill>
-          <Text numberOfLines={3}>{line.description}</Text>
+          <Text numberOfLines={3}>{getLineTitle(line)}</Text>
         </Fill>
         <Text variant="caption" color="muted" isNumeric>
           {formatNumber(getCostedQuantity(line))} {line.unit}
@@ -34,7 +40,13 @@ export const LineRateField = memo(function LineRateField({
         <Fill>
           <TextField
             aria-label={`Rate for ${line.description}`}
+            ref={(input) => {
+              inputsByLineId.set(line.id, input);
+            }}
             inputMode="decimal"
+            returnKeyType={nextLineId ? 'next' : 'done'}
+            submitBehavior={nextLineId ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={() => inputsByLineId.get(nextLineId)?.focus()}
             suffix={`per ${line.unit}`}
             editable={!isExcluded}
             placeholder={isExcluded ? 'Excluded' : 'No rate'}

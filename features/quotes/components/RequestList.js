@@ -1,25 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Card';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import { CardList, CardListRow } from '../../../components/CardList';
 import { Fill, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { SPACING, TOUCH_TARGET } from '../../../constants/theme';
+import { useFocusedProject } from '../../../contexts/useFocusedProject';
 import { useProjectState } from '../../../contexts/useProject';
-import { useStyles } from '../../../contexts/useTheme';
+import { collectUsedReplyIds } from '../../../lib/quotes/compareQuotes';
 import { groupRequests } from '../../../lib/quotes/requestStatus';
 import { formatCount } from '../../../lib/units/formatNumber';
+import { listLineItems } from '../../../store/estimate/selectors';
 import { getVendorName, listReplies, withCurrentNames } from '../../../store/quotes/selectors';
 import { useQuoteData } from '../hooks/useQuotes';
 import { RequestRow } from './RequestRow';
 
-const CONTENT = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
+const CONTENT = { paddingTop: 0 };
+const HEADER = { minHeight: TOUCH_TARGET, marginTop: SPACING.sm };
 const GROUP_FIELDS = { scope: 'scopeCode', vendor: 'vendorId', project: 'projectId' };
 
 function listItems(data, requests, grouping, { summaries, project }) {
+  const usedReplyIds = collectUsedReplyIds(project ? listLineItems(project) : []);
   function getLabels(request) {
     const vendorName = getVendorName(data, request);
     const { projectName, scopeName } = withCurrentNames(request, summaries, project);
@@ -38,10 +39,13 @@ function listItems(data, requests, grouping, { summaries, project }) {
           ? group.key
           : null,
     },
-    ...group.requests.map((request) => ({
+    ...group.requests.map((request, index) => ({
       type: 'request',
       key: request.id,
       request,
+      isFirst: index === 0,
+      isLast: index === group.requests.length - 1,
+      isInEstimate: listReplies(data, request.id).some(({ id }) => usedReplyIds.has(id)),
       ...getLabels(request),
     })),
   ]);
@@ -50,9 +54,9 @@ function listItems(data, requests, grouping, { summaries, project }) {
 function GroupHeader({ title, requestCount, comparableScopeCode }) {
   const navigation = useNavigation();
   return (
-    <Row style={useStyles(createStyles).header}>
+    <Row style={HEADER}>
       <Fill>
-        <Text variant="captionMedium" color="secondary" role="heading" numberOfLines={2}>
+        <Text variant="bodyMedium" role="heading" numberOfLines={2}>
           {title}
         </Text>
       </Fill>
@@ -82,38 +86,34 @@ function renderItem({ item }) {
       />
     );
   return (
-    <View>
-      <RequestRow request={item.request} title={item.title} caption={item.caption} />
-      <Divider />
-    </View>
+    <CardListRow isFirst={item.isFirst} isLast={item.isLast}>
+      <RequestRow
+        request={item.request}
+        title={item.title}
+        caption={item.caption}
+        isInEstimate={item.isInEstimate}
+      />
+    </CardListRow>
   );
 }
 
 /** grouping is 'scope', 'vendor' or 'project'. Overdue requests and their groups come first. */
 export function RequestList({ requests, grouping }) {
   const data = useQuoteData();
-  const projectState = useProjectState((state) => state);
+  const summaries = useProjectState((state) => state.summaries);
+  const project = useFocusedProject();
   const items = useMemo(
-    () => listItems(data, requests, grouping, projectState),
-    [data, requests, grouping, projectState],
+    () => listItems(data, requests, grouping, { summaries, project }),
+    [data, requests, grouping, summaries, project],
   );
   return (
-    <FlashList
+    <CardList
       key={grouping}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={CONTENT}
     />
   );
 }
-
-const createStyles = (colors) => ({
-  header: {
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACING.gutter,
-    backgroundColor: colors.section,
-  },
-});

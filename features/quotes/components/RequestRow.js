@@ -30,16 +30,16 @@ export function RequestBadge({ request }) {
 
 function describeDates(request, reply) {
   const dates = [
-    request.sentAt && `Sent ${formatDate(request.sentAt)}`,
-    request.followUpAt && isRequestOpen(request)
-      ? `Follow up ${formatDate(request.followUpAt)}`
-      : reply && `Replied ${formatDate(reply.receivedAt)}`,
+    reply
+      ? `Replied ${formatDate(reply.receivedAt)}`
+      : request.sentAt && `Sent ${formatDate(request.sentAt)}`,
+    request.followUpAt && isRequestOpen(request) && `Follow up ${formatDate(request.followUpAt)}`,
   ];
   return dates.filter(Boolean).join(' · ') || 'Not sent yet';
 }
 
 /** caption is an optional line above the dates. */
-export function RequestRow({ request, title, caption }) {
+export function RequestRow({ request, title, caption, isInEstimate }) {
   const navigation = useNavigation();
   const data = useQuoteData();
   const currency = useSetting('currency');
@@ -52,6 +52,7 @@ export function RequestRow({ request, title, caption }) {
         caption,
         describeDates(request, reply),
         excludedCount > 0 && `Excludes ${formatCount(excludedCount, 'line')}`,
+        isInEstimate && 'Used in the estimate',
       ]
         .filter(Boolean)
         .join('\n')}

@@ -25,7 +25,7 @@ const COST_TYPE_EFFECTS = {
   material: 'Replaces each line’s material rate. Your labor, equipment and waste stay.',
   subcontract: 'Replaces each line’s labor, material and equipment with the vendor’s rate.',
 };
-const MAX_LISTED_RATE_COUNT = 6;
+const MAX_LISTED_RATE_COUNT = 3;
 
 const sumLineTotals = (lines) => sumCents(lines.map(({ total }) => toCents(total))) / 100;
 
@@ -46,9 +46,14 @@ function describeCoverage({ isLumpSum, lineRates }, lines, costType) {
   return notes.filter(Boolean).join(' ');
 }
 
+function describeStatedDifference(differenceCents, currency) {
+  const amount = formatMoney(Math.abs(differenceCents) / 100, currency);
+  return `The vendor’s total is ${amount} ${differenceCents > 0 ? 'more' : 'less'} than these rates at your quantities. Only the rates are used, so check for freight, tax, a discount or changed quantities.`;
+}
+
 /** Shows what using a quote does to the scope's cost, and applies it. */
 export function UseQuoteSheet({
-  quote: { reply, vendorName },
+  quote: { reply, vendorName, statedDifferenceCents },
   scope,
   costType,
   onChangeCostType,
@@ -97,6 +102,13 @@ export function UseQuoteSheet({
         </Text>
       )}
       {coverage !== '' && <Banner isInset tone="warning" message={coverage} />}
+      {statedDifferenceCents !== 0 && (
+        <Banner
+          isInset
+          tone="warning"
+          message={describeStatedDifference(statedDifferenceCents, currency)}
+        />
+      )}
       <Divider />
       <ValueRow label="Scope cost now" value={formatMoney(sumLineTotals(lines), currency)} />
       <ValueRow

@@ -1,8 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Divider } from '../../../components/Card';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import { CardList, CardListRow } from '../../../components/CardList';
 import { SearchField } from '../../../components/SearchField';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -12,29 +9,26 @@ import { listVendors } from '../../../store/quotes/selectors';
 import { useQuoteData } from '../hooks/useQuotes';
 
 const MIN_SEARCHABLE_COUNT = 8;
-const PADDED = { padding: SPACING.gutter };
-const CONTENT = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
+const HEADER = { paddingBottom: SPACING.sm };
+const MESSAGE = { padding: SPACING.gutter };
 
 /** Lists the vendors with renderVendor(vendor), below an optional header. A long list has a search field. */
 export function VendorList({ header, renderVendor }) {
   const vendors = listVendors(useQuoteData());
   const [query, setQuery] = useState('');
   const isSearchable = vendors.length >= MIN_SEARCHABLE_COUNT || query !== '';
+  const shownVendors = filterVendors(vendors, query);
   return (
-    <FlashList
-      data={filterVendors(vendors, query)}
+    <CardList
+      data={shownVendors}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={CONTENT}
-      renderItem={({ item }) => (
-        <View>
+      renderItem={({ item, index }) => (
+        <CardListRow isFirst={index === 0} isLast={index === shownVendors.length - 1}>
           {renderVendor(item)}
-          <Divider />
-        </View>
+        </CardListRow>
       )}
       ListHeaderComponent={
-        <Stack style={(header || isSearchable) && PADDED}>
+        <Stack style={(header || isSearchable) && HEADER}>
           {header}
           {isSearchable && (
             <SearchField placeholder="Search name or trade" value={query} onChangeText={setQuery} />
@@ -42,7 +36,7 @@ export function VendorList({ header, renderVendor }) {
         </Stack>
       }
       ListEmptyComponent={
-        <Text color="muted" align="center" style={PADDED}>
+        <Text color="muted" align="center" style={MESSAGE}>
           {query ? 'No vendor matches that search.' : 'Add the suppliers and subs you want to ask.'}
         </Text>
       }

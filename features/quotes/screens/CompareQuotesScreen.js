@@ -1,136 +1,132 @@
 import { useMemo, useState } from 'react';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { Screen, ScrollBody } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { Stack } from '../../../components/Stack';
+import { Fill, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useProject } from '../../../contexts/useProject';
-import { compareQuotes, isReplyInEstimate } from '../../../lib/quotes/compareQuotes';
-import { isRequestOpen, sortByUrgency } from '../../../lib/quotes/requestStatus';
+import { useFocusedProject } from '../../../contexts/useFocusedProject';
+import { useIsShortLayout } from '../../../contexts/useTheme';
+import { getInitialCostType } from '../../../lib/quotes/compareQuotes';
 import { formatCount } from '../../../lib/units/formatNumber';
-import {
-  getVendorName,
-  listReplies,
-  listScopeLines,
-  listScopeRequests,
-} from '../../../store/quotes/selectors';
-import { findScopeByCode } from '../../../store/scopes/selectors';
+import { compareScope } from '../../../store/quotes/compareScope';
+import { getVendorName, listScopeLines } from '../../../store/quotes/selectors';
 import { ComparisonTable } from '../components/ComparisonTable';
 import { OwnCostSection } from '../components/OwnCostSection';
+import { QuoteNotes } from '../components/QuoteNotes';
 import { QuotesGate } from '../components/QuotesGate';
 import { RequestRow } from '../components/RequestRow';
 import { UseQuoteSheet } from '../components/UseQuoteSheet';
 import { useQuoteData } from '../hooks/useQuotes';
 
-/** Compares each vendor's latest reply. A vendor who declined has withdrawn any earlier one. */
-function compareScope(data, project, scopeCode, options) {
-  const requests = listScopeRequests(data, project.info.id, scopeCode);
-  const lines = listScopeLines(project, scopeCode);
-  const replies = requests
-    .filter(({ status }) => status !== 'declined')
-    .flatMap(({ id }) => listReplies(data, id).slice(0, 1));
-  const { quotes, own } = compareQuotes(replies, lines, options);
-  return {
-    lines,
-    own,
-    scopeName: findScopeByCode(project, scopeCode)?.name ?? requests[0]?.scopeName ?? scopeCode,
-    quotes: quotes.map((quote) => ({
-      ...quote,
-      vendorName: getVendorName(data, data.quoteRequests.get(quote.reply.requestId)),
-    })),
-    waitingRequests: sortByUrgency(
-      requests.filter(
-        (request) => isRequestOpen(request) && listReplies(data, request.id).length === 0,
-      ),
-    ),
-  };
+const HEADER_BUTTON = { maxWidth: '45%' };
+
+function WaitingRequests({ requests }) {
+  const data = useQuoteData();
+  return (
+    <Section title="Still waiting">
+      <RowCard>
+        {requests.map((request) => (
+          <RequestRow key={request.id} request={request} title={getVendorName(data, request)} />
+        ))}
+      </RowCard>
+    </Section>
+  );
 }
 
 /** Params: { scopeCode }. */
-export function CompareQuotesScreen({
-  navigation,
-  route: {
-    params: { scopeCode },
-  },
-}) {
+export function CompareQuotesScreen({ navigation, route }) {
+  const { scopeCode } = route.params;
   const data = useQuoteData();
-  const project = useProject((openProject) => openProject);
-  const [costType, setCostType] = useState('material');
+  const project = useFocusedProject();
+  const isShortLayout = useIsShortLayout();
+  const [costType, setCostType] = useState(() =>
+    getInitialCostType(listScopeLines(project, scopeCode)),
+  );
   const [shouldPlugGaps, setShouldPlugGaps] = useState(false);
-  const [selectedReplyId, setSelectedReplyId] = useState(null);
+  const [selectedRequestId, setSelectedRequestId] = useState(null);
   const [isUsingQuote, setIsUsingQuote] = useState(false);
-  const { lines, own, scopeName, quotes, waitingRequests } = useMemo(
+  const comparison = useMemo(
     () => compareScope(data, project, scopeCode, { costType, shouldPlugGaps }),
     [data, project, scopeCode, costType, shouldPlugGaps],
   );
-  const selectedQuote = quotes.find(({ reply }) => reply.id === selectedReplyId) ?? quotes[0];
-  const usedNames = quotes
-    .filter(({ reply }) => isReplyInEstimate(reply, lines))
-    .map(({ vendorName }) => vendorName);
-  const hasGaps = quotes.some(({ isComplete, isLeveled }) => !isComplete || isLeveled);
+  const { lines, own, scopeName, quotes, outdatedVendorNames, waitingRequests } = comparison;
+  const selectedQuote =
+    quotes.find(({ reply }) => reply.requestId === selectedRequestId) ?? quotes[0];
+  const selectQuote = ({ reply }) => setSelectedRequestId(reply.requestId);
   const requestQuotes = () => navigation.navigate('NewQuoteRequest', { scopeCode });
 
   function openUseSheet() {
     // Changing the cost type in the sheet can reorder the quotes.
-    setSelectedReplyId(selectedQuote.reply.id);
+    selectQuote(selectedQuote);
     setIsUsingQuote(true);
   }
+
+  const mainButton = selectedQuote && (
+    <Button
+      label={`Use ${selectedQuote.vendorName} in estimate`}
+      style={isShortLayout && HEADER_BUTTON}
+      onPress={openUseSheet}
+    />
+  );
 
   return (
     <Screen
       title="Compare quotes"
       subtitle={`${scopeName} · ${formatCount(quotes.length, 'reply', 'replies')}`}
-      actions={<IconButton icon="add" label="Ask another vendor" onPress={requestQuotes} />}
+      actions={
+        <>
+          {isShortLayout && mainButton}
+          <IconButton icon="add" label="Ask another vendor" onPress={requestQuotes} />
+        </>
+      }
+      footer={!isShortLayout && mainButton}
     >
       <QuotesGate>
+        {outdatedVendorNames.length > 0 && (
+          <Banner
+            tone="warning"
+            message={`The estimate still uses a revised or withdrawn quote from ${outdatedVendorNames.join(' and ')}.`}
+          />
+        )}
         {selectedQuote ? (
-          <ScrollBody>
-            <Stack>
-              <ComparisonTable
-                lines={lines}
-                quotes={quotes}
-                own={own}
-                selectedQuote={selectedQuote}
-                onSelect={({ reply }) => setSelectedReplyId(reply.id)}
-              />
+          <ComparisonTable
+            comparison={comparison}
+            selectedQuote={selectedQuote}
+            onSelect={selectQuote}
+          >
+            <Row gap="md">
+              <Fill>
+                <Text variant="caption" color="muted">
+                  Tap a column to choose it. Totals use your quantities. Check scope and exclusions.
+                </Text>
+              </Fill>
               <Button
-                label={`Use ${selectedQuote.vendorName} in estimate`}
-                onPress={openUseSheet}
+                variant="link"
+                label="Open quote"
+                aria-label={`Open the quote from ${selectedQuote.vendorName}`}
+                onPress={() =>
+                  navigation.navigate('QuoteRequest', { requestId: selectedQuote.reply.requestId })
+                }
               />
-              <Text variant="caption" color="muted">
-                {usedNames.length > 0 && `The estimate uses ${usedNames.join(' and ')}. `}
-                Tap a column to choose it, and swipe for more. Check scope and exclusions before you
-                rely on a total.
-              </Text>
-            </Stack>
-            {waitingRequests.length > 0 && (
-              <Section title="Still waiting">
-                <RowCard>
-                  {waitingRequests.map((request) => (
-                    <RequestRow
-                      key={request.id}
-                      request={request}
-                      title={getVendorName(data, request)}
-                    />
-                  ))}
-                </RowCard>
-              </Section>
-            )}
+            </Row>
+            <QuoteNotes quotes={quotes} />
+            {waitingRequests.length > 0 && <WaitingRequests requests={waitingRequests} />}
             {lines.length > 0 && (
               <OwnCostSection
                 own={own}
                 selectedQuote={selectedQuote}
-                hasGaps={hasGaps}
+                hasGaps={quotes.some(({ isComplete, isLeveled }) => !isComplete || isLeveled)}
                 costType={costType}
                 onChangeCostType={setCostType}
                 shouldPlugGaps={shouldPlugGaps}
                 onChangePlugGaps={setShouldPlugGaps}
               />
             )}
-          </ScrollBody>
+          </ComparisonTable>
         ) : (
           <EmptyState
             icon="git-compare-outline"

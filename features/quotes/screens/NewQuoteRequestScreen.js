@@ -4,27 +4,34 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CheckRow } from '../../../components/CheckRow';
 import { DateField } from '../../../components/DateField';
-import { ScopeField } from '../../../components/ScopeField';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { commitPendingFields } from '../../../components/useAutosaveText';
+import { useToast } from '../../../components/useToast';
 import { useProject } from '../../../contexts/useProject';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
-import { describeVendor } from '../../../lib/quotes/vendors';
 import { createDraftRequests } from '../../../store/quotes/commands';
 import { listScopeRequests } from '../../../store/quotes/selectors';
-import { findScopeByCode } from '../../../store/scopes/selectors';
+import { findScopeByCode, listScopes } from '../../../store/scopes/selectors';
 import { QuotesGate } from '../components/QuotesGate';
+import { RequestScopeField } from '../components/RequestScopeField';
 import { VendorDialog } from '../components/VendorDialog';
 import { VendorList } from '../components/VendorList';
 import { useQuoteCommands, useQuoteData } from '../hooks/useQuotes';
 
-/** Params: { scopeCode?, vendorId? }, which start selected. */
+function findOnlyScopeCode(project) {
+  const scopes = listScopes(project);
+  return scopes.length === 1 ? scopes[0].code : null;
+}
+
+/** Params: { scopeCode?, vendorId? }, which start selected. So does a project's only scope. */
 export function NewQuoteRequestScreen({ navigation, route: { params = {} } }) {
   const data = useQuoteData();
   const { runCommand } = useQuoteCommands();
   const projectInfo = useProject((project) => project.info);
-  const [scopeCode, setScopeCode] = useState(params.scopeCode ?? null);
+  const onlyScopeCode = useProject(findOnlyScopeCode);
+  const { showToast } = useToast();
+  const [scopeCode, setScopeCode] = useState(params.scopeCode ?? onlyScopeCode);
   const [vendorIds, setVendorIds] = useState(params.vendorId ? [params.vendorId] : []);
   const [followUpAt, setFollowUpAt] = useState(null);
   const [isAddingVendor, setIsAddingVendor] = useState(false);
@@ -53,8 +60,12 @@ export function NewQuoteRequestScreen({ navigation, route: { params = {} } }) {
         vendorIds,
         followUpAt,
       });
-      if (ids.length === 1) navigation.replace('QuoteRequest', { requestId: ids[0] });
-      else navigation.goBack();
+      if (ids.length === 1) {
+        navigation.replace('QuoteRequest', { requestId: ids[0] });
+      } else {
+        navigation.goBack();
+        showToast(`${ids.length} drafts created. Open each one to send it.`);
+      }
     } catch (commandError) {
       setError(getErrorMessage(commandError));
     }
@@ -62,7 +73,7 @@ export function NewQuoteRequestScreen({ navigation, route: { params = {} } }) {
 
   const header = (
     <>
-      <ScopeField value={scopeCode} onChange={selectScope} />
+      <RequestScopeField scopeCode={scopeCode} onChange={selectScope} />
       <DateField
         label="Follow up"
         placeholder="3 working days after sending"
@@ -76,7 +87,7 @@ export function NewQuoteRequestScreen({ navigation, route: { params = {} } }) {
   const renderVendor = (vendor) => (
     <CheckRow
       title={vendor.name}
-      subtitle={describeVendor(vendor)}
+      subtitle={[vendor.trade, !vendor.contactEmail && 'No email'].filter(Boolean).join(' · ')}
       trailing={askedVendorIds.has(vendor.id) && <Badge label="Asked" />}
       isChecked={vendorIds.includes(vendor.id)}
       onChange={(isChecked) => selectVendor(vendor.id, isChecked)}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card, RowCard } from '../../../components/Card';
@@ -17,6 +18,7 @@ import { useSetting } from '../../../contexts/useSettings';
 import { toCalendarDate } from '../../../lib/formatDate';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
 import {
+  buildMailtoUrl,
   buildQuoteEmail,
   MAX_EMAIL_BODY_LENGTH,
   toHeaderText,
@@ -41,8 +43,7 @@ function useMissingPrerequisite(vendor, editVendor) {
   const provider = useAppState(createEmailProviderStore, (state) => state.provider);
   if (!auth.isConfigured)
     return {
-      message:
-        'This copy of Tallyrod can’t send email. Copy the text into your mail app, then mark it as sent.',
+      message: 'This copy of Tallyrod can’t send email itself.',
     };
   if (!vendor) return { message: 'This vendor was deleted.' };
   if (!vendor.contactEmail)
@@ -111,6 +112,20 @@ function EmailDraft({ request }) {
     }
   }
 
+  async function openMailApp() {
+    try {
+      await Linking.openURL(
+        buildMailtoUrl({
+          to: vendor?.contactEmail,
+          subject: subjectField.value,
+          body: bodyField.value,
+        }),
+      );
+    } catch {
+      showToast('No mail app opened. Copy the message instead.');
+    }
+  }
+
   function markSent() {
     navigation.goBack();
     tryCommand(
@@ -133,7 +148,7 @@ function EmailDraft({ request }) {
   const footer = (
     <>
       {sendError && <Banner isInset tone="danger" message={sendError} />}
-      {missingPrerequisite && <Banner isInset tone="warning" {...missingPrerequisite} />}
+
       <Row align="stretch">
         <Fill>
           <Button
@@ -160,6 +175,7 @@ function EmailDraft({ request }) {
     <Screen title="Review email" subtitle="Nothing is sent until you tap Send" footer={footer}>
       {!lines && <ClosedProjectBanner request={request} />}
       <ScrollBody>
+        {missingPrerequisite && <Banner isInset tone="warning" {...missingPrerequisite} />}
         <RowCard>
           <ListRow
             title={`To ${vendorName}`}
@@ -173,6 +189,15 @@ function EmailDraft({ request }) {
               subtitle={fromEmail}
               hasChevron
               onPress={() => navigation.navigate('EmailProvider')}
+            />
+          )}
+          {missingPrerequisite && (
+            <ListRow
+              title="Open in your mail app"
+              subtitle="Send it from there, then tap Mark as sent"
+              color="accent"
+              hasChevron
+              onPress={openMailApp}
             />
           )}
         </RowCard>

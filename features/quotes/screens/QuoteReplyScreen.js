@@ -1,12 +1,11 @@
 import { useCallback, useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { RowCard } from '../../../components/Card';
 import { DateField } from '../../../components/DateField';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { Fill, Row, Stack } from '../../../components/Stack';
+import { Fill, Row } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
 import { useSaveAndClose } from '../../../components/useSaveAndClose';
 import { useTextForm } from '../../../components/useTextForm';
@@ -21,7 +20,7 @@ import { addReply } from '../../../store/quotes/commands';
 import { MAX_LINE_RATE_COUNT } from '../../../store/quotes/schema';
 import { getVendorName, listReplies } from '../../../store/quotes/selectors';
 import { ClosedProjectBanner } from '../components/ClosedProjectBanner';
-import { LineRateField } from '../components/LineRateField';
+import { LineRateFields } from '../components/LineRateFields';
 import { RequestGate } from '../components/QuotesGate';
 import { useQuoteCommands, useQuoteData, useRequestLines } from '../hooks/useQuotes';
 
@@ -31,7 +30,7 @@ function formatRateText(rate) {
     : '';
 }
 
-/** A revised quote starts from the rates of the reply before it. */
+/** A revised quote starts from the rates and the note of the reply before it. */
 function getInitialValues(previousReply, lines) {
   const entries = previousReply ? matchLineRates(previousReply, lines) : [];
   const rateTexts = Object.fromEntries(
@@ -44,7 +43,7 @@ function getInitialValues(previousReply, lines) {
       sourceRef: '',
       price: '',
       unitRate: '',
-      note: '',
+      note: previousReply?.note ?? '',
     },
     excludedIds: lines.filter((line, index) => entries[index]?.rate === null).map(({ id }) => id),
   };
@@ -97,7 +96,12 @@ function ReplyForm({ request }) {
   const footer = (
     <>
       {errorMessage && <Banner isInset tone="danger" message={errorMessage} />}
-      <Button label="Save reply" isDisabled={isSaved} onPress={saveReply} />
+      <Button
+        aria-label="Save reply"
+        label={amounts ? `Save reply · ${formatMoney(amounts.price, currency)}` : 'Save reply'}
+        isDisabled={isSaved}
+        onPress={saveReply}
+      />
     </>
   );
 
@@ -127,61 +131,48 @@ function ReplyForm({ request }) {
             />
           </Fill>
         </Row>
-        {lines.length > 0 && (
+        <TextField
+          label="Total price"
+          inputMode="decimal"
+          placeholder={extendedPrice === null ? undefined : formatMoney(extendedPrice, currency)}
+          hint={
+            lines.length > 0
+              ? 'For a lump sum, enter only this. Leave it blank to add up the rates below.'
+              : undefined
+          }
+          {...form.getFieldProps('price')}
+        />
+        {lines.length > 0 ? (
           <Section
             title="Unit rates"
             note={
               scopeLines.length > lines.length
                 ? `A reply holds rates for the first ${MAX_LINE_RATE_COUNT} lines of a scope.`
-                : 'For a lump sum, leave the rates blank and enter the total price.'
+                : undefined
             }
           >
-            <RowCard>
-              {lines.map((line) => {
-                const { value, error } = form.getFieldProps(line.id);
-                return (
-                  <LineRateField
-                    key={line.id}
-                    line={line}
-                    text={value}
-                    error={error}
-                    isExcluded={excludedIds.includes(line.id)}
-                    onChangeText={form.setText}
-                    onToggleExcluded={toggleExcluded}
-                  />
-                );
-              })}
-            </RowCard>
-          </Section>
-        )}
-        <Stack>
-          <TextField
-            label="Total price"
-            inputMode="decimal"
-            placeholder={extendedPrice === null ? undefined : formatMoney(extendedPrice, currency)}
-            hint={
-              extendedPrice === null
-                ? undefined
-                : 'Leave blank to use the rates times your quantities.'
-            }
-            {...form.getFieldProps('price')}
-          />
-          {lines.length === 0 && (
-            <TextField
-              label="Unit rate"
-              inputMode="decimal"
-              placeholder="Optional"
-              {...form.getFieldProps('unitRate')}
+            <LineRateFields
+              lines={lines}
+              form={form}
+              excludedIds={excludedIds}
+              onToggleExcluded={toggleExcluded}
             />
-          )}
+          </Section>
+        ) : (
           <TextField
-            label="Note"
-            multiline
-            placeholder="Freight, tax, lead time, how long the price holds"
-            maxLength={MAX_TEXT_LENGTH}
-            {...form.getFieldProps('note')}
+            label="Unit rate"
+            inputMode="decimal"
+            placeholder="Optional"
+            {...form.getFieldProps('unitRate')}
           />
-        </Stack>
+        )}
+        <TextField
+          label="Note"
+          multiline
+          placeholder="Freight, tax, lead time, how long the price holds"
+          maxLength={MAX_TEXT_LENGTH}
+          {...form.getFieldProps('note')}
+        />
       </ScrollBody>
       <DiscardGuard
         hasChanges={!isSaved && (form.hasChanges || excludedIds !== initialValues.excludedIds)}

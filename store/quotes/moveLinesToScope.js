@@ -1,0 +1,7 @@
+import { updateLineItem } from '../estimate/commands';
+
+/** A project command. */
+export function moveLinesToScope(draft, { lineItemIds, scopeCode }) {
+  for (const lineItemId of lineItemIds)
+    updateLineItem(draft, { lineItemId, changes: { scopeCode } });
+}

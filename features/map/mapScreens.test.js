@@ -63,6 +63,17 @@ describe('Map', () => {
     expect(screen.getByText(MILE_TEXT)).toBeTruthy();
   });
 
+  test('back online, the map opens where the user left it', async () => {
+    const { services } = await openSavedLine();
+    const camera = { center: [-99, 41], zoom: 15 };
+    await fireMapEvent('cameraChange', camera);
+
+    for (const isOnline of [false, true])
+      await act(async () => services.network.setOnline(isOnline));
+
+    expect(screen.UNSAFE_getByType(services.MapView).props.camera).toEqual(camera);
+  });
+
   test('without a token, the map says that it is not configured', async () => {
     await renderApp({
       project: buildMeasuredProject(),

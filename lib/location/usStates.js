@@ -1,4 +1,4 @@
-export const STATE_NAMES = {
+const STATE_NAMES = {
   AL: 'Alabama',
   AK: 'Alaska',
   AZ: 'Arizona',

@@ -19,7 +19,11 @@ export function createMapboxView(accessToken) {
       startPromise ??= startMapbox();
       startPromise.then(
         () => setIsStarted(true),
-        () => reportError(),
+        () => {
+          // Retry mounts the map again, which must start the SDK again.
+          startPromise = null;
+          reportError();
+        },
       );
     }, []);
     return isStarted && <MapboxMap {...props} />;

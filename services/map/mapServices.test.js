@@ -30,6 +30,15 @@ const OVERLAY = {
   corners: getOverlayCorners(NORTH_UP_PLACEMENT, { widthPx: 200, heightPx: 100 }),
 };
 
+const MAP_PROPS = {
+  camera: { center: [-100, 40], zoom: 15 },
+  mapType: 'streets',
+  overlays: [],
+  scene: EMPTY_SCENE,
+  activeScene: EMPTY_SCENE,
+  handles: [],
+};
+
 /** Returns the props that the installed library hands to native views whose type matches. */
 function listNativeProps(typePattern) {
   return screen.root
@@ -41,15 +50,7 @@ async function renderMap(props) {
   const MapboxView = createMapboxView('pk.test');
   render(
     <View>
-      <MapboxView
-        camera={{ center: [-100, 40], zoom: 15 }}
-        mapType="streets"
-        overlays={[]}
-        scene={EMPTY_SCENE}
-        activeScene={EMPTY_SCENE}
-        handles={[]}
-        {...props}
-      />
+      <MapboxView {...MAP_PROPS} {...props} />
     </View>,
   );
   // The library mounts its native views after its first layout.
@@ -64,6 +65,19 @@ describe('Mapbox', () => {
 
     expect(NativeModules.RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.test');
     expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+  });
+
+  test('starts again on the mount after a failed start', async () => {
+    const { setAccessToken } = NativeModules.RNMBXModule;
+    setAccessToken.mockClear().mockRejectedValueOnce(new Error('the SDK did not start'));
+    const MapboxView = createMapboxView('pk.test');
+    render(<MapboxView key="first" {...MAP_PROPS} onError={() => {}} />);
+    await act(async () => {});
+
+    screen.rerender(<MapboxView key="second" {...MAP_PROPS} />);
+    await act(async () => {});
+
+    expect(setAccessToken).toHaveBeenCalledTimes(2);
   });
 
   test('shows satellite imagery with its attribution', async () => {

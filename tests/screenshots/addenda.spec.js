@@ -25,12 +25,15 @@ test('addenda', async ({ page }) => {
   await captureScreen(page, 'addenda-empty');
   await importAddendum(page, await createAddendumFile([0, 0]));
   await captureScreen(page, 'addenda-confirm');
+  await tapButton(page, 'Actions for A-101');
+  await captureScreen(page, 'addenda-pair-menu');
+  await tapButton(page, 'Close');
   await applyAddendum(page);
   await captureScreen(page, 'addenda-list', { isMainScreen: true });
   await getVisibleText(page, '3 changes to view').tap();
-  await captureScreen(page, 'addenda-compare');
+  await captureScreen(page, 'addenda-compare', { isMainScreen: true });
   await tapButton(page, 'Step through');
-  await captureScreen(page, 'addenda-change', { isMainScreen: true });
+  await captureScreen(page, 'addenda-change');
   await tapButton(page, 'List the changes');
   await captureScreen(page, 'addenda-changes');
 });

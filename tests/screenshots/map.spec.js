@@ -10,7 +10,7 @@ import {
   tapButton,
   test,
 } from '../e2e/support/app';
-import { readCanvasView } from '../e2e/support/canvas';
+import { readCanvasView, tapCanvas } from '../e2e/support/canvas';
 import { tapMap } from '../e2e/support/map';
 import { buildSampleProject } from '../support/buildProject';
 import { captureScreen } from './captureScreen';
@@ -82,14 +82,59 @@ test('map', async ({ page, context }) => {
     [90, 220],
   ])
     await tapMap(page, offset);
-  await captureScreen(page, 'map-drawing');
+  await captureScreen(page, 'map-drawing', { isMainScreen: true });
   await tapButton(page, 'Done');
   await captureScreen(page, 'map-measurement');
   await tapButton(page, 'Saved');
   await captureScreen(page, 'map-saved');
   await page.getByRole('button', { name: /Line 1/ }).tap();
   await context.setOffline(true);
-  await captureScreen(page, 'map-offline');
+  await captureScreen(page, 'map-offline', { isMainScreen: true });
+});
+
+test('map search and selections', async ({ page }) => {
+  await openSite(page, 'Map');
+  await page
+    .getByRole('textbox', { name: 'Town, ZIP code or coordinates' })
+    .fill('39.821, -89.657');
+  await captureScreen(page, 'map-search');
+  await page.getByRole('button', { name: /Latitude and longitude/ }).tap();
+  await tapButton(page, 'Place pin');
+  await captureScreen(page, 'map-pin');
+  await tapButton(page, 'Saved');
+  await page.getByRole('button', { name: /C-301/ }).tap();
+  await captureScreen(page, 'map-sheet');
+});
+
+test('first alignment', async ({ page, context }) => {
+  await launchApp(page);
+  await seedProject(page, buildSampleProject());
+  await openRoute(page, 'Placements');
+  await captureScreen(page, 'placements-empty');
+  await tapButton(page, 'Align a sheet');
+  await captureScreen(page, 'align-choose-sheet');
+  await page.getByRole('button', { name: /C-301/ }).tap();
+  await tapCanvas(page, [400, 900]);
+  await captureScreen(page, 'align-first-point', { isMainScreen: true });
+  await context.setOffline(true);
+  await captureScreen(page, 'align-offline');
+});
+
+test('locate from plan without a result', async ({ page }) => {
+  await launchApp(page);
+  await seedProject(page, buildSampleProject());
+  await page.evaluate(() => {
+    const { sheetDocuments, textRecognizer } = globalThis.tallyrod.services;
+    const ocrResult = new Promise((resolve) => {
+      globalThis.finishOcr = () => resolve([]);
+    });
+    sheetDocuments.getTextItems = async () => [];
+    textRecognizer.recognizeText = () => ocrResult;
+  });
+  await openRoute(page, 'LocateFromPlan');
+  await captureScreen(page, 'locate-reading');
+  await page.evaluate(() => globalThis.finishOcr());
+  await captureScreen(page, 'locate-none');
 });
 
 test('locate from plan', async ({ page }) => {
@@ -98,7 +143,7 @@ test('locate from plan', async ({ page }) => {
   await captureScreen(page, 'locate');
   await page.getByRole('button', { name: /1200 MILL CREEK RD/ }).tap();
   await fillField(page, 'Text on page 1', 'N 1,142,337.20 E 2,441,908.75');
-  await captureScreen(page, 'locate-zone');
+  await captureScreen(page, 'locate-zone', { isMainScreen: true });
   await fillField(page, 'Text on page 1', '39.8199, -89.6592');
   await captureScreen(page, 'locate-preview');
 });

@@ -2,15 +2,16 @@ import { toUtilityPlanPoint } from '../../dev/sample/drawUtilityPlan';
 import { ensureGroup } from '../../store/groups/commands';
 import { insertRecord } from '../../store/records';
 import { addRollPlotMeasurement } from '../../store/rollPlots/addRollPlotMeasurement';
+import { calibrateSheet } from '../../store/scale/commands';
 import { launchApp, openRoute, seedProject, tapButton, test } from '../e2e/support/app';
 import { readCanvasView, tapCanvas, zoomCanvasTo } from '../e2e/support/canvas';
-import { buildSampleProject } from '../support/buildProject';
+import { buildProject, buildSampleProject } from '../support/buildProject';
 import { insertSewerRollPlot } from '../support/buildRollPlot';
 import { captureScreen } from './captureScreen';
 
 const JOIN_BOX = [...toUtilityPlanPoint(350, -150), ...toUtilityPlanPoint(650, 150)];
 
-async function seedRollPlot(page) {
+async function seedRollPlot(page, editProject = () => {}) {
   let rollPlotId;
   const project = buildSampleProject((draft) => {
     rollPlotId = insertSewerRollPlot(draft);
@@ -37,6 +38,7 @@ async function seedRollPlot(page) {
       leaderPoint: toUtilityPlanPoint(120, 8),
       text: 'Drop manhole',
     });
+    editProject(draft);
   });
   await launchApp(page);
   await seedProject(page, project);
@@ -53,9 +55,30 @@ test('roll plot lists', async ({ page }) => {
   await openRoute(page, 'RollPlotOrder', { rollPlotId });
   await captureScreen(page, 'roll-plot-order');
   await openRoute(page, 'RollPlotPickSheets');
+  for (const name of [/^C-302/, /^C-301/]) await page.getByRole('checkbox', { name }).tap();
   await captureScreen(page, 'roll-plot-new');
   await openRoute(page, 'ExportMarkups');
   await captureScreen(page, 'export-markups');
+});
+
+test('no roll plots', async ({ page }) => {
+  await launchApp(page);
+  await seedProject(page, buildProject());
+  await openRoute(page, 'RollPlots');
+  await captureScreen(page, 'roll-plots-empty');
+  await tapButton(page, 'New roll plot');
+  await captureScreen(page, 'roll-plot-no-plans');
+});
+
+test('roll plot with a long name and a recalibrated sheet', async ({ page }) => {
+  const rollPlotId = await seedRollPlot(page, (draft) => {
+    Object.values(draft.rollPlots)[0].name =
+      'Mill Creek Road sanitary sewer replacement, stations 0+00 to 10+00';
+    calibrateSheet(draft, { sheetId: 'C-302', scaleFtPerPx: 30 / 72 });
+  });
+  await openRoute(page, 'RollPlot', { rollPlotId });
+  await readCanvasView(page);
+  await captureScreen(page, 'roll-plot-rescaled');
 });
 
 test('roll plot canvas', async ({ page }) => {
@@ -68,13 +91,13 @@ test('roll plot canvas', async ({ page }) => {
   await tapButton(page, 'Close');
   await tapButton(page, 'Length');
   for (const stationFt of [400, 600]) await tapCanvas(page, toUtilityPlanPoint(stationFt, 30));
-  await captureScreen(page, 'roll-plot-measuring');
+  await captureScreen(page, 'roll-plot-measuring', { isMainScreen: true });
 });
 
 test('roll plot editor', async ({ page }) => {
   await openRoute(page, 'RollPlotEditor', { rollPlotId: await seedRollPlot(page) });
   await readCanvasView(page);
-  await captureScreen(page, 'roll-plot-editor');
+  await captureScreen(page, 'roll-plot-editor', { isMainScreen: true });
   await tapButton(page, 'Position');
   await captureScreen(page, 'roll-plot-position');
   await tapButton(page, 'Close');
@@ -84,5 +107,5 @@ test('roll plot editor', async ({ page }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Join');
   await tapCanvas(page, toUtilityPlanPoint(0, 0));
-  await captureScreen(page, 'roll-plot-join');
+  await captureScreen(page, 'roll-plot-join', { isMainScreen: true });
 });

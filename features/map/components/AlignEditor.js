@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
-import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Screen } from '../../../components/Screen';
 import { Fill } from '../../../components/Stack';
 import { useCommands } from '../../../components/useCommands';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { SPACING, TOUCH_TARGET } from '../../../constants/theme';
 import { useProject, useProjectStore } from '../../../contexts/useProject';
 import { useStyles } from '../../../contexts/useTheme';
@@ -37,26 +37,30 @@ export function AlignEditor({ sheet }) {
   const savedPlacement = useProject((project) => findActivePlacement(project, sheet.id));
   const [initialAlignment] = useState(() => startAlignment(savedPlacement));
   const [alignment, setAlignment] = useState(initialAlignment);
-  const [opacity, setOpacity] = useState(savedPlacement?.opacity ?? DEFAULT_OPACITY);
+  const initialOpacity = savedPlacement?.opacity ?? DEFAULT_OPACITY;
+  const [opacity, setOpacity] = useState(initialOpacity);
   const [focus, setFocus] = useState(() =>
     getMapFocus(store.getState().project, savedPlacement?.id),
   );
   const [gridSystem, setGridSystem] = useState(UNKNOWN_GRID_SYSTEM);
   const [isEnteringPoint, setIsEnteringPoint] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
+
   const locator = usePosition();
 
   const fit = useMemo(() => evaluateAlignment(alignment.pairs), [alignment.pairs]);
   const activePair = fit.pairs.find(({ id }) => id === alignment.activeId);
-  const hasChanges = JSON.stringify(alignment.pairs) !== JSON.stringify(initialAlignment.pairs);
+  const hasChanges =
+    opacity !== initialOpacity ||
+    JSON.stringify(alignment.pairs) !== JSON.stringify(initialAlignment.pairs);
   const isLandscape = width > height;
   const handleUpdatePair = (id, changes) =>
     setAlignment((current) => updatePair(current, id, changes));
 
-  // The screen closes after the render that releases DiscardGuard.
-  useEffect(() => {
-    if (isSaved) navigation.popTo('Placements');
-  }, [isSaved, navigation]);
+  const { allowLeaving, discardDialog } = useDiscardGuard(
+    hasChanges,
+    'Your changes are not saved until you tap Save.',
+    'Discard this alignment?',
+  );
 
   function closePointSheet() {
     setIsEnteringPoint(false);
@@ -82,7 +86,9 @@ export function AlignEditor({ sheet }) {
       checkPoint: fit.checkPoint,
       opacity,
     };
-    setIsSaved(tryCommand(savePlacement, input).isApplied);
+    if (!tryCommand(savePlacement, input).isApplied) return;
+    allowLeaving();
+    navigation.popTo('Placements');
   }
 
   return (
@@ -93,7 +99,7 @@ export function AlignEditor({ sheet }) {
       actions={
         <Button
           label="Save"
-          isDisabled={!fit.placement || isSaved}
+          isDisabled={!fit.placement}
           style={styles.saveButton}
           onPress={saveAlignment}
         />
@@ -132,11 +138,7 @@ export function AlignEditor({ sheet }) {
           onClose={closePointSheet}
         />
       )}
-      <DiscardGuard
-        hasChanges={hasChanges && !isSaved}
-        title="Discard this alignment?"
-        message="The points you placed are not saved."
-      />
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { ScrollView } from 'react-native';
-import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Fill, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -7,16 +6,21 @@ import { SPACING } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/useTheme';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
 import { addPair, deletePair, togglePair } from '../../../lib/placement/alignment';
+import { useMapStatus } from '../hooks/useMapStatus';
 import { FitSummary } from './FitSummary';
 import { OpacityRow } from './OpacityRow';
 import { PairChips } from './PairChips';
 
-function getInstruction({ sheetPoint, coord }) {
-  if (sheetPoint && coord) return 'Tap the sheet or the map to move this point.';
-  if (sheetPoint) return 'Now tap the same spot on the map, or enter it.';
-  return coord
-    ? 'Now tap the same spot on the sheet.'
-    : 'Tap a spot on the sheet that you can find on the map.';
+function getInstruction({ sheetPoint, coord }, hasMap) {
+  if (sheetPoint && coord) return `Tap the sheet${hasMap ? ' or the map' : ''} to move this point.`;
+  if (coord) return 'Now tap the same spot on the sheet.';
+  if (sheetPoint)
+    return hasMap
+      ? 'Now tap the same spot on the map, or enter it.'
+      : 'Now enter its coordinates, or use your position.';
+  return hasMap
+    ? 'Tap a spot on the sheet that you can find on the map.'
+    : 'Tap a spot with known coordinates, or where you stand.';
 }
 
 /** The pairs, the next step and the fit's quality. editAlignment takes a function of the alignment. */
@@ -31,6 +35,7 @@ export function AlignPanel({
   onEnterPoint,
 }) {
   const styles = useStyles(createStyles);
+  const hasMap = useMapStatus() === 'ready';
   const { pairs, placement, error } = fit;
   const checkPair = pairs.find(({ isCheck }) => isCheck);
   return (
@@ -42,12 +47,13 @@ export function AlignPanel({
         pairs={pairs}
         activeId={activePair?.id}
         onSelect={(id) => editAlignment((alignment) => togglePair(alignment, id))}
+        onAdd={(isCheck) => editAlignment((alignment) => addPair(alignment, isCheck))}
       />
-      {activePair ? (
+      {activePair && (
         <Row>
           <Fill>
             <Text variant="captionMedium" aria-live="polite">
-              {getInstruction(activePair)}
+              {getInstruction(activePair, hasMap)}
             </Text>
           </Fill>
           <IconButton
@@ -64,27 +70,6 @@ export function AlignPanel({
             color="danger"
             onPress={() => editAlignment((alignment) => deletePair(alignment, activePair.id))}
           />
-        </Row>
-      ) : (
-        <Row align="stretch">
-          <Button
-            variant="secondary"
-            icon="add"
-            label="Control"
-            aria-label="Add control"
-            style={styles.addButton}
-            onPress={() => editAlignment((alignment) => addPair(alignment, false))}
-          />
-          {!checkPair && (
-            <Button
-              variant="secondary"
-              icon="add"
-              label="Check point"
-              aria-label="Add check point"
-              style={styles.addButton}
-              onPress={() => editAlignment((alignment) => addPair(alignment, true))}
-            />
-          )}
         </Row>
       )}
       {error && (
@@ -111,8 +96,7 @@ export function AlignPanel({
 
 const createStyles = (colors) => ({
   panel: { flexGrow: 0, borderColor: colors.border, backgroundColor: colors.surface },
-  below: { maxHeight: '36%', borderTopWidth: 1 },
+  below: { maxHeight: '40%', borderTopWidth: 1 },
   beside: { width: 300, borderLeftWidth: 1 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
-  addButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });

@@ -1,19 +1,25 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
 import { Fill } from '../../../components/Stack';
 import { useDrawingSnap } from '../../../components/useDrawingSnap';
 import { SPACING } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/useTheme';
 import { MAP_COLORS } from '../../../lib/geodesy/mapScene';
+import { isComplete } from '../../../lib/placement/alignment';
 import { toMapCoordinate } from '../../../lib/placement/placementGeometry';
 import { EMPTY_SCENE } from '../../../lib/takeoff/markupScene';
+import { useMapStatus } from '../hooks/useMapStatus';
 import { useSheetOverlays } from '../hooks/useSheetOverlays';
 import { MapButton } from './MapButton';
 import { MapHandle } from './MapHandle';
 import { MapPane } from './MapPane';
+import { MAP_NOTICES } from './MapUnavailable';
 
 const LABEL_OFFSET_Y = -26;
+/** In a shorter window, half of the space is too little to place a point in. */
+const MIN_EVEN_SPLIT_HEIGHT = 700;
 
 function getPairColor(pair, activeId) {
   if (pair.id === activeId) return MAP_COLORS.active;
@@ -65,6 +71,8 @@ function MapSide({ sheet, pairs, activeId, placement, opacity, onUpdatePair, ...
     [sheet, placement, opacity],
   );
   const { overlays, takeoffScene } = useSheetOverlays(placedSheets);
+  // A takeoff's label would cover the control points.
+  const scene = useMemo(() => ({ ...takeoffScene, labels: [] }), [takeoffScene]);
   const placedPairs = pairs.filter(({ coord }) => coord);
   const handles = placedPairs.map((pair) => {
     const [color, text] = [getPairColor(pair, activeId), getPairMark(pair)];
@@ -85,9 +93,9 @@ function MapSide({ sheet, pairs, activeId, placement, opacity, onUpdatePair, ...
   return (
     <MapPane
       search="button"
-      unavailableHint="You can still enter coordinates or use your position."
+
       overlays={overlays}
-      scene={takeoffScene}
+      scene={scene}
       activeScene={{ ...EMPTY_SCENE, shapes: residualLines }}
       handles={handles}
       onTap={(coord) => activeId !== null && onUpdatePair(activeId, { coord })}
@@ -97,10 +105,24 @@ function MapSide({ sheet, pairs, activeId, placement, opacity, onUpdatePair, ...
   );
 }
 
-/** The sheet and the map together. Either can take most of the space. */
+/** Returns the side that the next tap goes to, or null when either can take it. */
+function getNextSide({ pairs, activeId }) {
+  const pair = pairs.find(({ id }) => id === activeId);
+  if (!pair || isComplete(pair)) return null;
+  return pair.sheetPoint ? 'map' : 'sheet';
+}
+
+/**
+ * The sheet and the map together. Either can take most of the space, and on a small phone the one
+ * that the next tap goes to does. Without a map, the sheet takes it all.
+ */
 export function AlignPanes({ isSideBySide, placement, opacity, focus, ...pairProps }) {
   const styles = useStyles(createStyles);
-  const [enlargedSide, setEnlargedSide] = useState(null);
+  const mapStatus = useMapStatus();
+  const isSmall = useWindowDimensions().height < MIN_EVEN_SPLIT_HEIGHT && !isSideBySide;
+  const defaultSide = isSmall ? getNextSide(pairProps) : null;
+  const [choice, setChoice] = useState(null);
+  const enlargedSide = choice?.defaultSide === defaultSide ? choice.side : defaultSide;
 
   function renderSizeButton(side) {
     const isEnlarged = side === enlargedSide;
@@ -108,26 +130,30 @@ export function AlignPanes({ isSideBySide, placement, opacity, focus, ...pairPro
       <MapButton
         icon={isEnlarged ? 'contract-outline' : 'expand-outline'}
         label={`${isEnlarged ? 'Shrink' : 'Enlarge'} the ${side}`}
-        onPress={() => setEnlargedSide(isEnlarged ? null : side)}
+        onPress={() => setChoice({ defaultSide, side: isEnlarged ? null : side })}
       />
     );
   }
 
+  const hasMap = mapStatus === 'ready';
   return (
     <Fill style={[styles.panes, isSideBySide && styles.row]}>
       <Fill style={enlargedSide === 'sheet' && styles.enlarged}>
+        {!hasMap && <Banner message={MAP_NOTICES[mapStatus].title} />}
         <SheetSide {...pairProps} />
-        <View style={styles.sheetButton}>{renderSizeButton('sheet')}</View>
+        {hasMap && <View style={styles.sheetButton}>{renderSizeButton('sheet')}</View>}
       </Fill>
-      <Fill style={enlargedSide === 'map' && styles.enlarged}>
-        <MapSide
-          {...pairProps}
-          placement={placement}
-          opacity={opacity}
-          focus={focus}
-          extraButton={renderSizeButton('map')}
-        />
-      </Fill>
+      {hasMap && (
+        <Fill style={enlargedSide === 'map' && styles.enlarged}>
+          <MapSide
+            {...pairProps}
+            placement={placement}
+            opacity={opacity}
+            focus={focus}
+            extraButton={renderSizeButton('map')}
+          />
+        </Fill>
+      )}
     </Fill>
   );
 }

@@ -17,13 +17,7 @@ export function DraftBar({ drawing, onDone }) {
   const units = useSetting('units');
   const { shape, selectedIndex, canUndo, canFinish, undo, removeSelectedPoint } = drawing;
   return (
-    <DrawingBar
-      {...describeShape(shape, units)}
-      canUndo={canUndo}
-      canFinish={canFinish}
-      onUndo={undo}
-      onDone={onDone}
-    >
+    <>
       {selectedIndex !== null && (
         <Banner
           message={`Point ${selectedIndex + 1}. Hold and drag it to move it.`}
@@ -31,6 +25,13 @@ export function DraftBar({ drawing, onDone }) {
           onAction={removeSelectedPoint}
         />
       )}
-    </DrawingBar>
+      <DrawingBar
+        {...describeShape(shape, units)}
+        canUndo={canUndo}
+        canFinish={canFinish}
+        onUndo={undo}
+        onDone={onDone}
+      />
+    </>
   );
 }

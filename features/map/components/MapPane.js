@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -6,9 +6,10 @@ import { Row, Stack } from '../../../components/Stack';
 import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { buildPositionScene } from '../../../lib/geodesy/mapScene';
-import { fitCamera, wrapCoordinate } from '../../../lib/geodesy/webMercator';
+import { wrapCoordinate } from '../../../lib/geodesy/webMercator';
 import { getPlaceFocus, PLACE_KINDS } from '../../../lib/location/placeKinds';
 import { EMPTY_SCENE, mergeScenes } from '../../../lib/takeoff/markupScene';
+import { useMapCamera } from '../hooks/useMapCamera';
 import { useMapStatus } from '../hooks/useMapStatus';
 import { usePosition } from '../hooks/usePosition';
 import { LocationErrorBanner } from './LocationErrorBanner';
@@ -16,12 +17,6 @@ import { MapButton } from './MapButton';
 import { MapUnavailable } from './MapUnavailable';
 import { PlaceSearch } from './PlaceSearch';
 
-const UNITED_STATES = {
-  coords: [
-    [-124, 25],
-    [-67, 49],
-  ],
-};
 /** Below this zoom, the map's center says nothing about where the user works. */
 const MIN_NEAR_ZOOM = 6;
 const PANE = { flex: 1, overflow: 'hidden' };
@@ -29,13 +24,9 @@ const CONTROLS = { position: 'absolute', top: SPACING.sm, left: SPACING.sm, righ
 const SEARCH = { width: '100%', maxWidth: 420 };
 const BUTTONS = { alignSelf: 'flex-end' };
 
-function toCamera({ coords, zoom }, size) {
-  return zoom ? { center: coords[0], zoom } : fitCamera(coords, size);
-}
-
 /**
  * The map with its search, style and location controls, or the reason that it cannot show.
- * - focus: { coords, zoom? } or null. The map moves to each new object, and stays for null.
+ * - focus: see useMapCamera.
  * - search: 'field' or 'button', if any. onSelectPlace(place) follows a move to a result.
  * - onTap(coord, zoom). overlays, scenes and handles are those of services.MapView.
  */
@@ -54,32 +45,27 @@ export function MapPane({
   onHandleMove,
   onHandleDrop,
 }) {
-  const { MapView } = useServices();
+  const { MapView, network } = useServices();
   const status = useMapStatus();
-  const [size, setSize] = useState(null);
-  const [view, setView] = useState(null);
+  const { camera, getLiveCamera, setLiveCamera, keepLiveCamera, moveTo, handleLayout } =
+    useMapCamera(focus);
   const [isSatellite, setIsSatellite] = useState(false);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [load, setLoad] = useState({ attempt: 0, status: 'loading' });
-  const liveCameraRef = useRef(null);
-
-  // The camera is fitted once for each focus, so a bar that resizes the map does not move it.
-  if (size && view?.focus !== focus) {
-    setView({
-      focus,
-      camera: view && !focus ? view.camera : toCamera(focus ?? UNITED_STATES, size),
-    });
-  }
-  const moveTo = (target) => setView({ focus, camera: toCamera(target, size) });
   const { position, error, isWaiting, requestPosition, stopWatching } = usePosition({
     onFirstPosition: ({ coord }) => moveTo({ coords: [coord], zoom: PLACE_KINDS.coordinates.zoom }),
   });
   const isLocating = isWaiting || position !== null;
 
+  // The map unmounts while the phone is offline.
+  const handleNetworkChange = useEffectEvent(keepLiveCamera);
+  useEffect(() => network.subscribe(() => handleNetworkChange()), [network]);
+
   function getNear() {
-    if (!(liveCameraRef.current?.zoom >= MIN_NEAR_ZOOM)) return null;
+    const { center, zoom } = getLiveCamera();
+    if (zoom < MIN_NEAR_ZOOM) return null;
     // Whole degrees are enough for ranking, and keep the site's position off the server.
-    const [lng, lat] = wrapCoordinate(liveCameraRef.current.center).map(Math.round);
+    const [lng, lat] = wrapCoordinate(center).map(Math.round);
     return { lat, lng };
   }
 
@@ -92,17 +78,11 @@ export function MapPane({
   if (status !== 'ready') return <MapUnavailable status={status} hint={unavailableHint} />;
   const Buttons = search === 'button' ? Row : Stack;
   return (
-    <View
-      testID="map-pane"
-      style={PANE}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setSize([layout.width, layout.height])
-      }
-    >
-      {view && (
+    <View testID="map-pane" style={PANE} onLayout={handleLayout}>
+      {camera && (
         <MapView
           key={load.attempt}
-          camera={view.camera}
+          camera={camera}
           mapType={isSatellite ? 'satellite' : 'streets'}
           overlays={overlays}
           scene={scene}
@@ -110,15 +90,11 @@ export function MapPane({
             position ? mergeScenes([buildPositionScene(position), activeScene]) : activeScene
           }
           handles={handles}
-          onTap={(coord) =>
-            onTap(wrapCoordinate(coord), (liveCameraRef.current ?? view.camera).zoom)
-          }
+          onTap={(coord) => onTap(wrapCoordinate(coord), getLiveCamera().zoom)}
           onHandleTap={(id) => onHandleTap?.(id)}
           onHandleMove={(id, coord) => onHandleMove?.(id, wrapCoordinate(coord))}
           onHandleDrop={(id, coord) => onHandleDrop(id, wrapCoordinate(coord))}
-          onCameraChange={(camera) => {
-            liveCameraRef.current = camera;
-          }}
+          onCameraChange={setLiveCamera}
           onLoad={() => setLoad({ ...load, status: 'loaded' })}
           // A single failed tile is also reported as an error, and needs no message.
           onError={() => load.status === 'loading' && setLoad({ ...load, status: 'failed' })}

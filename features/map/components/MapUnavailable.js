@@ -4,7 +4,7 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/useTheme';
 
-const NOTICES = {
+export const MAP_NOTICES = {
   offline: { icon: 'cloud-offline-outline', title: 'Map and search need internet.' },
   notConfigured: {
     icon: 'map-outline',
@@ -14,7 +14,7 @@ const NOTICES = {
 
 /** The blank map. status is useMapStatus's, and hint says what still works. */
 export function MapUnavailable({ status, hint }) {
-  const { icon, title } = NOTICES[status];
+  const { icon, title } = MAP_NOTICES[status];
   return (
     <Stack gap="sm" style={useStyles(createStyles).blank}>
       <Icon name={icon} size={32} color="secondary" />

@@ -48,7 +48,7 @@ function CandidateCard({
   );
 }
 
-function ScanProgress({ message, fraction, cancel }) {
+function ScanProgress({ message, fraction, cancelScan }) {
   return (
     <Card>
       <Row gap="md">
@@ -56,7 +56,7 @@ function ScanProgress({ message, fraction, cancel }) {
         <Fill>
           <Text aria-live="polite">{message}…</Text>
         </Fill>
-        <Button variant="link" label="Cancel" onPress={cancel} />
+        <Button variant="link" label="Cancel" onPress={cancelScan} />
       </Row>
       <ProgressBar label="Reading the plan" fraction={fraction} />
     </Card>
@@ -67,13 +67,13 @@ function ScanProgress({ message, fraction, cancel }) {
 export function ScanResults({ file }) {
   const navigation = useNavigation();
   const scan = usePlanScan(file);
-  const { status, candidates, pages, error, restart } = scan;
+  const { status, candidates, pages, error, restartScan } = scan;
   const openMap = () => navigation.popTo('Map');
   const stopMessage =
     status === 'failed' ? getErrorMessage(error) : 'The pages were not read to the end.';
 
   function previewCandidate({ text, sourcePage, gridSystem }) {
-    if (status === 'scanning') scan.cancel();
+    if (status === 'scanning') scan.cancelScan();
     navigation.navigate('ConfirmLocation', { text, sourcePage, gridSystem });
   }
 
@@ -95,7 +95,7 @@ export function ScanResults({ file }) {
         title="Reading stopped"
         message={stopMessage}
         actionLabel="Read again"
-        onAction={restart}
+        onAction={restartScan}
       >
         <Button variant="link" label="Search the map" onPress={openMap} />
       </EmptyState>
@@ -111,7 +111,7 @@ export function ScanResults({ file }) {
             tone={status === 'failed' ? 'danger' : 'info'}
             message={stopMessage}
             actionLabel="Read again"
-            onAction={restart}
+            onAction={restartScan}
           />
         )}
         {candidates.length > 0 && (

@@ -136,7 +136,9 @@ export function PlacePanel({ place: { kind, name, coord }, onPlaced, onClose }) 
   const { description, isApproximate } = PLACE_KINDS[kind];
 
   function placePin() {
-    const { isApplied, result } = tryCommand(addLocationPin, { coord, label: name });
+    // The panel lists a pin's coordinates, and they change when it is moved.
+    const label = kind === 'coordinates' ? 'Site' : name;
+    const { isApplied, result } = tryCommand(addLocationPin, { coord, label });
     if (isApplied) onPlaced(result);
   }
 

@@ -24,7 +24,7 @@ function getImageSize(angle) {
   return angle % 180 === 0 ? { width: WIDTH, height: HEIGHT } : { width: HEIGHT, height: WIDTH };
 }
 
-/** Shows box of a page, turned so that text which reads at angle is upright. */
+/** Shows box of a page, rotated so that text which reads at angle is upright. */
 export function SheetCrop({ page, box: [minX, minY, maxX, maxY], angle }) {
   const styles = useStyles(createStyles);
   const { sheetDocuments } = useServices();

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useCommands } from '../../../components/useCommands';
 import { useProject } from '../../../contexts/useProject';
 import { useSetting } from '../../../contexts/useSettings';
+import { useIsShortLayout } from '../../../contexts/useTheme';
 import { findMeasureAt } from '../../../lib/geodesy/findMeasureAt';
 import { buildMeasuresScene, buildOutline, MAP_COLORS } from '../../../lib/geodesy/mapScene';
 import { EMPTY_SCENE, mergeScenes } from '../../../lib/takeoff/markupScene';
@@ -35,6 +36,7 @@ function listDrawingHandles({ handles, selectedIndex }) {
  */
 export function SiteMap({ focus, selectedId, drawing, place, onSelect, onChangePlace }) {
   const units = useSetting('units');
+  const isShort = useIsShortLayout();
   const { tryCommand } = useCommands();
   const measures = useProject(listMapMeasures);
   const pins = useProject(listLocationPins);
@@ -102,7 +104,7 @@ export function SiteMap({ focus, selectedId, drawing, place, onSelect, onChangeP
   return (
     <MapPane
       focus={focus}
-      search="field"
+      search={isShort ? 'button' : 'field'}
       unavailableHint="Your saved measurements, pins and sheets are still listed."
       overlays={overlays}
       scene={scene}

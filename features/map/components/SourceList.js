@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { Divider } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
+import { NoPlansState } from '../../../components/NoPlansState';
 import { SectionBand } from '../../../components/Section';
 import { SheetThumbnail } from '../../../components/SheetThumbnail';
 import { RADIUS } from '../../../constants/theme';
@@ -11,18 +10,7 @@ const THUMBNAIL = { width: 72, height: 48, borderRadius: RADIUS.badge };
 
 /** Chooses a sheet or a file to work from. describeSheet(sheet) returns ListRow props. */
 export function SourceList({ heading, sheets, describeSheet, onSelect }) {
-  const navigation = useNavigation();
-  if (sheets.length === 0) {
-    return (
-      <EmptyState
-        icon="documents-outline"
-        title="No plans yet"
-        message="Import a PDF or an image on the project’s home screen first."
-        actionLabel="Go back"
-        onAction={() => navigation.goBack()}
-      />
-    );
-  }
+  if (sheets.length === 0) return <NoPlansState message="Import a PDF or an image first." />;
   return (
     <FlashList
       data={sheets}

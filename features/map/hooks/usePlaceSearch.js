@@ -7,11 +7,11 @@ const DEBOUNCE_MS = 350;
 
 /**
  * Searches the gazetteer for text once typing pauses, and returns { places, error, isSearching,
- * retry }. places is null until there is an answer. getNear returns a { lat, lng } to favor, or null.
+ * retry }. places is null until there is a response. getNear returns a { lat, lng } to favor, or null.
  */
 export function usePlaceSearch(text, getNear) {
   const { cloudFunctions } = useServices();
-  const [answer, setAnswer] = useState(null);
+  const [response, setResponse] = useState(null);
   const [attempt, setAttempt] = useState(0);
   const query = text.trim().slice(-MAX_QUERY_LENGTH);
   const isSearchable = query.length >= MIN_QUERY_LENGTH;
@@ -22,9 +22,9 @@ export function usePlaceSearch(text, getNear) {
   useEffect(() => {
     if (!isSearchable) return undefined;
     let isActive = true;
-    const settle = (fields) => isActive && setAnswer({ query, attempt, ...fields });
+    const saveResponse = (fields) => isActive && setResponse({ query, attempt, ...fields });
     const timer = setTimeout(
-      () => callSearch().then(settle, (error) => settle({ error })),
+      () => callSearch().then(saveResponse, (error) => saveResponse({ error })),
       DEBOUNCE_MS,
     );
     return () => {
@@ -33,12 +33,12 @@ export function usePlaceSearch(text, getNear) {
     };
   }, [query, isSearchable, attempt]);
 
-  const isAnswered = answer?.query === query && answer.attempt === attempt;
-  const { places = null, error = null } = isAnswered ? answer : {};
+  const hasResponse = response?.query === query && response.attempt === attempt;
+  const { places = null, error = null } = hasResponse ? response : {};
   return {
     places,
     error,
-    isSearching: isSearchable && !isAnswered,
+    isSearching: isSearchable && !hasResponse,
     retry: () => setAttempt(attempt + 1),
   };
 }

@@ -36,11 +36,11 @@ export function usePlanScan({ fileUri, kind }) {
 
   return {
     ...scan,
-    cancel() {
+    cancelScan() {
       controllerRef.current.abort();
       setScan({ ...scan, status: 'cancelled' });
     },
-    restart() {
+    restartScan() {
       setScan(STARTING);
       setAttempt(attempt + 1);
     },

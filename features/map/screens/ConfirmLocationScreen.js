@@ -1,13 +1,15 @@
 import { useMemo, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
-import { Stack } from '../../../components/Stack';
+import { Fill, Stack } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
 import { useCommands } from '../../../components/useCommands';
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
 import { SPACING } from '../../../constants/theme';
+import { useIsShortLayout, useIsWideLayout, useStyles } from '../../../contexts/useTheme';
 import { formatCoordinate } from '../../../lib/geodesy/formatMapValue';
 import { UNKNOWN_GRID_SYSTEM } from '../../../lib/geodesy/gridZones';
 import { MAP_COLORS } from '../../../lib/geodesy/mapScene';
@@ -20,8 +22,6 @@ import { MapHandle } from '../components/MapHandle';
 import { MapPane } from '../components/MapPane';
 import { useMapStatus } from '../hooks/useMapStatus';
 import { useResolvedPlace } from '../hooks/useResolvedPlace';
-
-const FORM = { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md };
 
 /** Returns the Banner props that say how exact the pin is, or why there is none. */
 function getNotice({ error, isSearching, places, retry }, place, movedCoord) {
@@ -52,6 +52,9 @@ function getNotice({ error, isSearching, places, retry }, place, movedCoord) {
 
 /** Params: a candidate's text, sourcePage and gridSystem. Only Confirm stores anything. */
 export function ConfirmLocationScreen({ navigation, route: { params } }) {
+  const styles = useStyles(createStyles);
+  const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
   const { tryCommand } = useCommands();
   const [text, setText] = useState(params.text);
   const [gridSystem, setGridSystem] = useState(params.gridSystem ?? UNKNOWN_GRID_SYSTEM);
@@ -78,7 +81,7 @@ export function ConfirmLocationScreen({ navigation, route: { params } }) {
   }
 
   const form = (
-    <Stack gap="sm" style={FORM}>
+    <Stack gap="sm" style={styles.form}>
       <TextField
         label={`Text on page ${params.sourcePage}`}
         value={text}
@@ -98,24 +101,38 @@ export function ConfirmLocationScreen({ navigation, route: { params } }) {
       )}
     </Stack>
   );
+  const isBeside = isWide || isShort;
+  const confirmButton = <Button label="Confirm" isDisabled={!coord} onPress={confirmPin} />;
   return (
-    <Screen
-      title="Preview location"
-      headerContent={form}
-      footer={<Button label="Confirm" isDisabled={!coord} onPress={confirmPin} />}
-    >
-      {notice && <Banner {...notice} />}
-      <MapPane
-        focus={focus}
-        unavailableHint="Without the map, only coordinates can be confirmed."
-        handles={
-          coord
-            ? [{ id: 'pin', coord, element: <MapHandle kind="pin" color={MAP_COLORS.pin} /> }]
-            : []
-        }
-        onTap={movePin}
-        onHandleDrop={(_, nextCoord) => movePin(nextCoord)}
-      />
+    <Screen title="Preview location" footer={!isBeside && confirmButton}>
+      <Fill style={isBeside && styles.row}>
+        <View style={[styles.panel, isBeside ? styles.beside : styles.above]}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {form}
+            {notice && <Banner {...notice} />}
+          </ScrollView>
+          {isBeside && <View style={styles.form}>{confirmButton}</View>}
+        </View>
+        <MapPane
+          focus={focus}
+          unavailableHint="Without the map, only coordinates can be confirmed."
+          handles={
+            coord
+              ? [{ id: 'pin', coord, element: <MapHandle kind="pin" color={MAP_COLORS.pin} /> }]
+              : []
+          }
+          onTap={movePin}
+          onHandleDrop={(_, nextCoord) => movePin(nextCoord)}
+        />
+      </Fill>
     </Screen>
   );
 }
+
+const createStyles = (colors) => ({
+  row: { flexDirection: 'row' },
+  panel: { backgroundColor: colors.surface },
+  above: { maxHeight: '65%' },
+  beside: { width: 360, borderRightWidth: 1, borderRightColor: colors.border },
+  form: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+});

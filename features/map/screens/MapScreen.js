@@ -46,7 +46,7 @@ function MapWorkspace({ navigation, initialId }) {
   const { draftKind } = drawing;
   const isListInline = isWide || !isMapReady;
 
-  function select(id) {
+  function selectItem(id) {
     setPlace(null);
     setSelectedId(id);
   }
@@ -59,18 +59,18 @@ function MapWorkspace({ navigation, initialId }) {
   function showSavedItem(id) {
     setIsListOpen(false);
     if (!drawing.closeDraft().isClosed) return;
-    select(id);
+    selectItem(id);
     setFocus(getMapFocus(store.getState().project, id));
   }
 
   function toggleTool(kind) {
     if (!drawing.closeDraft().isClosed) return;
-    select(null);
+    selectItem(null);
     if (kind !== draftKind) drawing.startDraft(kind);
   }
 
   const openRoute = (name) => drawing.closeDraft().isClosed && navigation.navigate(name);
-  const clearSelection = () => select(null);
+  const clearSelection = () => selectItem(null);
   const tools = [
     ...DRAWING_TOOLS.map((tool) => ({
       ...tool,
@@ -96,7 +96,7 @@ function MapWorkspace({ navigation, initialId }) {
   const panel = (
     <>
       {draftKind && (
-        <DraftBar drawing={drawing} onDone={() => select(drawing.closeDraft().mapMeasureId)} />
+        <DraftBar drawing={drawing} onDone={() => selectItem(drawing.closeDraft().mapMeasureId)} />
       )}
       {measure && (
         <MeasurePanel
@@ -108,7 +108,7 @@ function MapWorkspace({ navigation, initialId }) {
       )}
       {pin && <PinPanel pin={pin} onClose={clearSelection} />}
       {placedSheet && <PlacedSheetPanel placedSheet={placedSheet} onClose={clearSelection} />}
-      {place && <PlacePanel place={place} onPlaced={select} onClose={clearSelection} />}
+      {place && <PlacePanel place={place} onPlaced={selectItem} onClose={clearSelection} />}
     </>
   );
 
@@ -132,7 +132,7 @@ function MapWorkspace({ navigation, initialId }) {
           selectedId={selectedId}
           drawing={drawing}
           place={place}
-          onSelect={select}
+          onSelect={selectItem}
           onChangePlace={changePlace}
         />
         <View style={[styles.details, isWide ? styles.sidebar : isListInline && styles.lowerList]}>

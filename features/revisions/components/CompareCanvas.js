@@ -1,17 +1,9 @@
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { ColorSwatch } from '../../../components/ColorSwatch';
+import { useMemo } from 'react';
 import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
-import { Slider } from '../../../components/Slider';
-import { Fill, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { SPACING } from '../../../constants/theme';
-import { useStyles } from '../../../contexts/useTheme';
 import { getBoxCorners } from '../../../lib/geometry/points';
 import { ADDED_COLOR, MARKER_COLOR, REMOVED_COLOR } from './inkColors';
 
 const OUTLINE_PADDING_PX = 8;
-const OVERLAY_POSITION = 0.5;
 
 export function padBox(box, padding) {
   return box.map((value, index) => value + (index < 2 ? -padding : padding));
@@ -47,31 +39,16 @@ function findRegionAt(regions, [x, y], tolerancePx) {
   return regions.indexOf(hits.sort((first, second) => getArea(first) - getArea(second))[0]);
 }
 
-function SliderEnd({ color, title, meaning }) {
-  return (
-    <Row>
-      <ColorSwatch color={color} />
-      <View>
-        <Text variant="captionMedium">{title}</Text>
-        <Text variant="small" color="muted">
-          {meaning}
-        </Text>
-      </View>
-    </Row>
-  );
-}
-
-/** Both revisions in the new sheet's pixels, above the slider that fades from one to the other. */
+/** Both revisions in the new sheet's pixels. fade is the value of FadeSlider. */
 export function CompareCanvas({
   canvasRef,
   sheet,
   previousSheet,
   comparison,
+  fade,
   selectedIndex,
   onSelectRegion,
 }) {
-  const styles = useStyles(createStyles);
-  const [position, setPosition] = useState(OVERLAY_POSITION);
   const matrix = comparison?.matrix;
   const regions = comparison?.regions;
   const layers = useMemo(
@@ -80,11 +57,11 @@ export function CompareCanvas({
         sheet: previousSheet,
         matrix,
         tint: REMOVED_COLOR,
-        opacity: Math.min(1, 2 * (1 - position)),
+        opacity: Math.min(1, 2 * (1 - fade)),
       },
-      { sheet, tint: ADDED_COLOR, opacity: Math.min(1, 2 * position) },
+      { sheet, tint: ADDED_COLOR, opacity: Math.min(1, 2 * fade) },
     ],
-    [sheet, previousSheet, matrix, position],
+    [sheet, previousSheet, matrix, fade],
   );
   const scene = useMemo(
     () => buildRegionScene(regions ?? [], selectedIndex),
@@ -97,31 +74,12 @@ export function CompareCanvas({
   }
 
   return (
-    <>
-      <SheetCanvas
-        ref={canvasRef}
-        label={`Both revisions of ${sheet.name}`}
-        layers={layers}
-        scene={scene}
-        onTap={selectRegionAt}
-      />
-      <Row gap="md" style={styles.sliderBar}>
-        <SliderEnd color={REMOVED_COLOR} title="Old" meaning="Removed" />
-        <Fill>
-          <Slider label="Old to new" value={position} onChange={setPosition} />
-        </Fill>
-        <SliderEnd color={ADDED_COLOR} title="New" meaning="Added" />
-      </Row>
-    </>
+    <SheetCanvas
+      ref={canvasRef}
+      label={`Both revisions of ${sheet.name}`}
+      layers={layers}
+      scene={scene}
+      onTap={selectRegionAt}
+    />
   );
 }
-
-const createStyles = (colors) => ({
-  sliderBar: {
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-});

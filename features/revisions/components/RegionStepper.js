@@ -1,8 +1,8 @@
 import { Button } from '../../../components/Button';
+import { CanvasBar } from '../../../components/CanvasBar';
 import { IconButton } from '../../../components/IconButton';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { countUnviewedRegions } from '../../../store/revisions/selectors';
-import { BottomBar } from './BottomBar';
 import { describeRegion } from './RegionList';
 
 /** selectedIndex is null before the first step. */
@@ -11,27 +11,27 @@ export function RegionStepper({ sheet, comparison, selectedIndex, onSelect, onDo
   const doneButton = <Button label="Done" onPress={onDone} />;
   if (regions.length === 0)
     return (
-      <BottomBar title="No changes found" caption="The two drawings match.">
+      <CanvasBar title="No changes found" caption="The two drawings match.">
         {doneButton}
-      </BottomBar>
+      </CanvasBar>
     );
 
   const unviewedCount = countUnviewedRegions(comparison);
   const firstUnviewedIndex = regions.findIndex(({ isViewed }) => !isViewed);
   if (selectedIndex === null) {
     return (
-      <BottomBar
+      <CanvasBar
         title={formatCount(regions.length, 'change')}
         caption={unviewedCount > 0 ? `${unviewedCount} not viewed` : 'All viewed'}
       >
         <Button label="Step through" onPress={() => onSelect(Math.max(0, firstUnviewedIndex))} />
-      </BottomBar>
+      </CanvasBar>
     );
   }
 
   const nextIndex = selectedIndex + 1 < regions.length ? selectedIndex + 1 : firstUnviewedIndex;
   return (
-    <BottomBar
+    <CanvasBar
       title={`Change ${selectedIndex + 1} of ${regions.length}`}
       caption={describeRegion(regions[selectedIndex], sheet)}
     >
@@ -44,6 +44,6 @@ export function RegionStepper({ sheet, comparison, selectedIndex, onSelect, onDo
         onPress={() => onSelect(selectedIndex - 1)}
       />
       {nextIndex >= 0 ? <Button label="Next" onPress={() => onSelect(nextIndex)} /> : doneButton}
-    </BottomBar>
+    </CanvasBar>
   );
 }

@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { CanvasBar } from '../../../components/CanvasBar';
 import { IconButton } from '../../../components/IconButton';
 import { Spinner } from '../../../components/Progress';
 import { Screen } from '../../../components/Screen';
@@ -14,8 +15,8 @@ import { getErrorMessage } from '../../../lib/getErrorMessage';
 import { runUntrackedCommand } from '../../../store/revisions/addendumTasks';
 import { markRegionViewed } from '../../../store/revisions/comparisonCommands';
 import { findPair } from '../../../store/revisions/selectors';
-import { BottomBar } from '../components/BottomBar';
 import { CompareCanvas, padBox } from '../components/CompareCanvas';
+import { FadeSlider } from '../components/FadeSlider';
 import { NoRevisionScreen } from '../components/NoRevisionScreen';
 import { RegionList } from '../components/RegionList';
 import { RegionStepper } from '../components/RegionStepper';
@@ -23,6 +24,8 @@ import { useMissingComparison } from '../hooks/useMissingComparison';
 
 /** The drawing shown around a region, as a fraction of the sheet's width. */
 const CONTEXT_FRACTION = 0.025;
+/** The fade at which both revisions show in full. */
+const OVERLAY_FADE = 0.5;
 
 function describeRevisions({ addenda, pendingPages }, { sheet, previousSheet }) {
   const previousName = addenda[previousSheet.addendumId]?.name ?? 'Original';
@@ -33,14 +36,14 @@ function describeRevisions({ addenda, pendingPages }, { sheet, previousSheet }) 
 function ComparingBar({ error, onRetry }) {
   if (!error)
     return (
-      <BottomBar title="Comparing" caption="Lining up the two drawings">
+      <CanvasBar title="Comparing" caption="Lining up the two drawings">
         <Spinner label="Comparing" />
-      </BottomBar>
+      </CanvasBar>
     );
   return (
-    <BottomBar title="Could not compare" caption={getErrorMessage(error)}>
+    <CanvasBar title="Could not compare" caption={getErrorMessage(error)}>
       <Button label="Try again" onPress={onRetry} />
-    </BottomBar>
+    </CanvasBar>
   );
 }
 
@@ -54,6 +57,7 @@ function RevisionComparison({ navigation, pair }) {
   const { error, retryComparison } = useMissingComparison(pair);
   const canvasRef = useRef(null);
   const [selection, setSelection] = useState(null);
+  const [fade, setFade] = useState(OVERLAY_FADE);
   const [isListOpen, setIsListOpen] = useState(false);
   // A new alignment replaces the comparison and its regions.
   const selectedIndex =
@@ -123,14 +127,23 @@ function RevisionComparison({ navigation, pair }) {
             message="The drawings don’t line up. To align them by two points, undo the addendum and apply it again."
           />
         ))}
-      <Fill style={styles.panes}>
+      <Fill style={styles.row}>
         <Fill>
           <CompareCanvas
             {...pair}
             canvasRef={canvasRef}
+            fade={fade}
             selectedIndex={selectedIndex}
             onSelectRegion={selectRegion}
           />
+        </Fill>
+        {isWide && hasRegions && <ScrollView style={styles.sidePane}>{regionList}</ScrollView>}
+      </Fill>
+      <View style={isWide && styles.row}>
+        <View style={isWide && styles.wideSlider}>
+          <FadeSlider value={fade} onChange={setFade} />
+        </View>
+        <View style={isWide && styles.wideStepper}>
           {comparison ? (
             <RegionStepper
               sheet={sheet}
@@ -142,9 +155,8 @@ function RevisionComparison({ navigation, pair }) {
           ) : (
             <ComparingBar error={error} onRetry={retryComparison} />
           )}
-        </Fill>
-        {isWide && hasRegions && <ScrollView style={styles.sidePane}>{regionList}</ScrollView>}
-      </Fill>
+        </View>
+      </View>
       {isListOpen && (
         <BottomSheet
           isFlush
@@ -166,11 +178,15 @@ export function CompareRevisionsScreen({ navigation, route }) {
   return <RevisionComparison key={pair.sheet.id} navigation={navigation} pair={pair} />;
 }
 
+const SIDE_PANE_WIDTH = 320;
+
 const createStyles = (colors) => ({
-  panes: { flexDirection: 'row' },
+  row: { flexDirection: 'row' },
+  wideSlider: { flex: 1 },
+  wideStepper: { width: SIDE_PANE_WIDTH, borderLeftWidth: 1, borderLeftColor: colors.border },
   sidePane: {
     flexGrow: 0,
-    width: 300,
+    width: SIDE_PANE_WIDTH,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
     backgroundColor: colors.surface,

@@ -3,14 +3,12 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../contexts/useTheme';
 import { computeBoundingBox } from '../../../lib/geometry/points';
 import { listNearestLayers } from '../../../lib/rollPlot/listNearestLayers';
 import { fitDiagram, LayoutDiagram } from './LayoutDiagram';
 
-const HEIGHT = 52;
-const STRIP = { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs };
+const HEIGHT = 48;
 const CAPTION = { width: 72 };
 const DIAGRAM = { flex: 1, height: HEIGHT };
 const ACCESSIBLE_STEPS = { increment: 1, decrement: -1 };
@@ -45,7 +43,7 @@ export function PositionStrip({ ref, layout, onCenter, onShowBox }) {
     .onUpdate(centerViewAt);
 
   return (
-    <Row style={STRIP}>
+    <Row>
       <View style={CAPTION}>
         <Text variant="captionMedium" color="onNavigation" numberOfLines={1}>
           {layers[index].sheet.name}

@@ -39,7 +39,7 @@ export function RollPlotActions({ rollPlot, onClose, onDeleted }) {
         { title: rollPlot.name, pages: [buildRollPlotPage(project, rollPlot, units)] },
         task,
       );
-    function deletePlot() {
+    function moveToTrash() {
       onDeleted?.();
       tryCommand(
         deleteRollPlot,
@@ -66,7 +66,7 @@ export function RollPlotActions({ rollPlot, onClose, onDeleted }) {
         onPress: () => runTask('Exporting PDF', exportPdf),
       },
       { label: 'Rename', icon: 'pencil-outline', onPress: () => setRenamedRollPlot(rollPlot) },
-      { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: deletePlot },
+      { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: moveToTrash },
     ];
   }
 

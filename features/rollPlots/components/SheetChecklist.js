@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { CheckRow } from '../../../components/CheckRow';
@@ -10,14 +11,31 @@ import { THUMBNAIL } from './thumbnailStyle';
 
 const SUMMARY = { paddingHorizontal: SPACING.gutter };
 
-/** selectedIds keeps the order in which sheets were checked. header is an element above the list. */
-export function SheetChecklist({ sheets, selectedIds, describeSheet, header, onChange }) {
+/**
+ * selectedIds keeps the order in which sheets were checked, and isOrdered shows that order. header
+ * is an element above the list.
+ */
+export function SheetChecklist({
+  sheets,
+  selectedIds,
+  isOrdered,
+  describeSheet,
+  header,
+  onChange,
+}) {
   const isAllSelected = selectedIds.length === sheets.length;
   const renderSheet = ({ item: sheet }) => (
     <CheckRow
       title={sheet.name}
       subtitle={describeSheet(sheet)}
-      trailing={<SheetThumbnail sheet={sheet} style={THUMBNAIL} />}
+      trailing={
+        <Row>
+          {isOrdered && selectedIds.includes(sheet.id) && (
+            <Badge tone="info" label={String(selectedIds.indexOf(sheet.id) + 1)} />
+          )}
+          <SheetThumbnail sheet={sheet} style={THUMBNAIL} />
+        </Row>
+      }
       isChecked={selectedIds.includes(sheet.id)}
       onChange={(isChecked) =>
         onChange(

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 
-/** Takes the place of a screen whose roll plot or sheet was deleted while it was open. */
+/** Replaces a screen whose roll plot or sheet was deleted while it was open. */
 export function UnavailableScreen({ subject = 'roll plot' }) {
   const navigation = useNavigation();
   return (

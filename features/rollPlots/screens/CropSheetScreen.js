@@ -4,6 +4,7 @@ import { PointCanvas } from '../../../components/PointCanvas';
 import { Screen } from '../../../components/Screen';
 import { DrawingBar } from '../../../components/takeoff/DrawingBar';
 import { useCommands } from '../../../components/useCommands';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { cropRollPlotSheet } from '../../../store/rollPlots/commands';
 import { buildOutlineScene } from '../components/outlineScene';
 import { UnavailableScreen } from '../components/UnavailableScreen';
@@ -22,6 +23,11 @@ export function CropSheetScreen({ navigation, route }) {
   const layer = useRollPlot(rollPlotId).layout?.layers.find(({ item }) => item.sheetId === sheetId);
   const { tryCommand } = useCommands();
   const [history, setHistory] = useState([layer?.clip ?? []]);
+  const { allowLeaving, discardDialog } = useDiscardGuard(
+    history.length > 1,
+    'The corners you placed are not saved until you tap Done.',
+    'Discard this crop?',
+  );
   if (!layer) return <UnavailableScreen subject="sheet" />;
 
   const points = history.at(-1);
@@ -29,7 +35,9 @@ export function CropSheetScreen({ navigation, route }) {
 
   function saveCrop() {
     const input = { rollPlotId, sheetId, points: points.length > 0 ? points : null };
-    if (history.length === 1 || tryCommand(cropRollPlotSheet, input).isApplied) navigation.goBack();
+    if (history.length > 1 && !tryCommand(cropRollPlotSheet, input).isApplied) return;
+    allowLeaving();
+    navigation.goBack();
   }
 
   return (
@@ -60,6 +68,7 @@ export function CropSheetScreen({ navigation, route }) {
         onUndo={() => setHistory(history.slice(0, -1))}
         onDone={saveCrop}
       />
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
+import { NoPlansState } from '../../../components/NoPlansState';
 import { ProgressDialog } from '../../../components/Progress';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -64,11 +64,7 @@ export function ExportMarkupsScreen({ route }) {
   if (sheets.length === 0) {
     return (
       <Screen title="Export markups">
-        <EmptyState
-          icon="document-outline"
-          title="No sheets to export"
-          message="Import plans and measure on them, then export the marked-up sheets here."
-        />
+        <NoPlansState message="Import plans and measure on them, then export the marked-up sheets here." />
       </Screen>
     );
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { NoPlansState } from '../../../components/NoPlansState';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
 import { useCommands } from '../../../components/useCommands';
@@ -53,13 +53,7 @@ export function PickSheetsScreen({ navigation, route }) {
   if (sheets.length === 0) {
     return (
       <Screen title={title}>
-        <EmptyState
-          icon="document-outline"
-          title="No sheets to add"
-          message="Import more plans from the project’s home screen first."
-          actionLabel="Go back"
-          onAction={() => navigation.goBack()}
-        />
+        <NoPlansState title="No sheets to add" message="Import more plans, then join them here." />
       </Screen>
     );
   }
@@ -82,6 +76,7 @@ export function PickSheetsScreen({ navigation, route }) {
         describeSheet={(sheet) =>
           [sheet.title, formatScale(sheet, units)].filter(Boolean).join(' · ')
         }
+        isOrdered
         onChange={setSheetIds}
         header={
           !rollPlot && (

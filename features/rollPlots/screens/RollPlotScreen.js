@@ -1,12 +1,15 @@
 import { useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
 import { ToolBar } from '../../../components/ToolBar';
+import { SPACING } from '../../../constants/theme';
 import { useProject } from '../../../contexts/useProject';
 import { useSetting } from '../../../contexts/useSettings';
+import { useIsWideLayout } from '../../../contexts/useTheme';
 import { transformPoint } from '../../../lib/geometry/affine';
 import { formatScale } from '../../../lib/scale/formatScale';
 import { MEASUREMENT_TYPE_LABELS } from '../../../lib/takeoff/getMeasurementName';
@@ -27,6 +30,9 @@ import { useRollPlot } from '../hooks/useRollPlot';
 import { useRollPlotDrawing } from '../hooks/useRollPlotDrawing';
 import { useRollPlotSnap } from '../hooks/useRollPlotSnap';
 
+const INLINE_STRIP = { flex: 1 };
+const STRIP_ROW = { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs };
+
 function findTappedMeasurement(markups, groups, point, tolerancePx) {
   return markups
     .flatMap(({ layer, measurements }) => {
@@ -45,6 +51,7 @@ function findTappedMeasurement(markups, groups, point, tolerancePx) {
 function RollPlotViewer({ navigation, rollPlot, layout, menuButton }) {
   const { layers, scaleFtPerPx } = layout;
   const units = useSetting('units');
+  const isWide = useIsWideLayout();
   const groups = useProject((project) => project.groups);
   const markups = useProject((project) => listRollPlotMarkups(project, rollPlot));
   const scene = useProject((project) => getRollPlotScene(project, rollPlot, units));
@@ -95,20 +102,27 @@ function RollPlotViewer({ navigation, rollPlot, layout, menuButton }) {
         onPress: () => navigation.navigate('RollPlotEditor', { rollPlotId: rollPlot.id }),
       };
 
+  const positionStrip = (
+    <PositionStrip
+      ref={stripRef}
+      layout={layout}
+      onShowBox={(box) => canvasRef.current.zoomToBox(box)}
+      onCenter={(point) => canvasRef.current.centerOn(point)}
+    />
+  );
+
   return (
     <Screen
       isDark
       title={rollPlot.name}
       subtitle={`${formatCount(layers.length, 'sheet')} · ${formatScale({ scaleFtPerPx, kind: layers[0].sheet.kind }, units)}`}
-      actions={menuButton}
-      headerContent={
-        <PositionStrip
-          ref={stripRef}
-          layout={layout}
-          onShowBox={(box) => canvasRef.current.zoomToBox(box)}
-          onCenter={(point) => canvasRef.current.centerOn(point)}
-        />
+      actions={
+        <>
+          {isWide && <View style={INLINE_STRIP}>{positionStrip}</View>}
+          {menuButton}
+        </>
       }
+      headerContent={!isWide && <View style={STRIP_ROW}>{positionStrip}</View>}
     >
       <LayoutNotice rollPlotId={rollPlot.id} layout={layout} />
       {overlapIds.size > 0 && (

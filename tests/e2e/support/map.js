@@ -3,7 +3,14 @@ import { sendTouches } from './canvas';
 
 /** Resolves to the page position of the map's center, displaced by [x, y] screen points. */
 export async function getMapPoint(page, [x, y] = [0, 0]) {
-  const frame = await page.getByTestId('map').filter({ visible: true }).last().boundingBox();
+  const map = page.getByTestId('map').filter({ visible: true }).last();
+  // After a bar resizes the map, it keeps its old center until its layout event has rendered.
+  await expect
+    .poll(() =>
+      map.evaluate((element) => element.offsetHeight - element.querySelector('svg').clientHeight),
+    )
+    .toBe(0);
+  const frame = await map.boundingBox();
   return [frame.x + frame.width / 2 + x, frame.y + frame.height / 2 + y];
 }
 

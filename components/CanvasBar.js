@@ -1,10 +1,10 @@
-import { Fill, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { SPACING } from '../../../constants/theme';
-import { useStyles } from '../../../contexts/useTheme';
+import { Fill, Row } from './Stack';
+import { Text } from './Text';
+import { SPACING } from '../constants/theme';
+import { useStyles } from '../contexts/useTheme';
 
 /** The bar below a canvas: a status on the left, and children on the right. */
-export function BottomBar({ title, caption, children }) {
+export function CanvasBar({ title, caption, children }) {
   const styles = useStyles(createStyles);
   return (
     <Row style={styles.bar}>

@@ -1,27 +1,35 @@
-import { useToast } from '../useToast';
 import { useAppStore } from '../../contexts/useAppStore';
 import { createCodebookStore } from '../../store/codebook/createCodebookStore';
+import { useToast } from '../useToast';
 
 /**
- * Returns applyEdit(edit, input), which throws, and tryEdit(edit, input, describeResult), which
- * shows an error in a toast, or describeResult(result) with Undo. tryEdit returns whether it applied.
+ * Returns three ways to edit the codebook:
+ * - applyEdit(edit, input) throws its error, for fields and forms.
+ * - tryEdit(edit, input, describeResult) shows an error in a toast, or describeResult(result)
+ *   with Undo.
+ * - applyEditInSlices(editInSteps, input, { signal, describeResult }) is for a task of useTask.
  */
 export function useCodebookEdits() {
-  const { applyEdit } = useAppStore(createCodebookStore).actions;
+  const { actions } = useAppStore(createCodebookStore);
   const { showToast, showError } = useToast();
+
+  function offerUndo({ result, undo }, describeResult) {
+    const onAction = () =>
+      undo() || showToast('Not undone, because you have made another edit since.');
+    showToast(describeResult(result), { actionLabel: 'Undo', onAction });
+  }
 
   function tryEdit(edit, input, describeResult) {
     try {
-      const { result, undo } = applyEdit(edit, input);
-      const onAction = () =>
-        undo() || showToast('Not undone, because you have made another edit since.');
-      showToast(describeResult(result), { actionLabel: 'Undo', onAction });
-      return true;
+      offerUndo(actions.applyEdit(edit, input), describeResult);
     } catch (error) {
       showError(error);
-      return false;
     }
   }
 
-  return { applyEdit, tryEdit };
+  async function applyEditInSlices(editInSteps, input, { signal, describeResult }) {
+    offerUndo(await actions.applyEditInSlices(editInSteps, input, signal), describeResult);
+  }
+
+  return { applyEdit: actions.applyEdit, applyEditInSlices, tryEdit };
 }

@@ -7,12 +7,13 @@ export const SCHEDULE_ERROR_MESSAGES = {
     'This file is damaged or is not a spreadsheet. Save it again as CSV or Excel (.xlsx).',
   workbookTooLarge:
     'This workbook holds too much to open on a phone. Save only the item list in a new file.',
+  workbookReaderUnavailable:
+    'Excel files can’t be read right now. Choose a CSV, or free some storage and reopen the app.',
   tableIsPdf: 'This is a PDF. Choose the CSV or Excel version, or type the items in.',
   tablePasswordProtected: 'This workbook has a password. Save a copy without one and choose that.',
   tableUnclosedQuote: ({ rowNumber }) =>
     `Row ${rowNumber} opens a quotation mark that never closes. Fix it, or save the file again from a spreadsheet app.`,
   tableEmpty: 'This file is empty.',
-  worksheetNotFound: ({ sheetName }) => `This file has no worksheet named “${sheetName}”.`,
   codebookNotLoaded: 'The codebook is still loading. Try again in a moment.',
   codebookFull: ({ maxCount }) =>
     `The codebook holds up to ${maxCount.toLocaleString('en-US')} items.`,
@@ -27,6 +28,4 @@ export const SCHEDULE_ERROR_MESSAGES = {
   rateNeedsProduction: 'An hourly rate needs the line’s production. Enter that first.',
   assemblyEmpty: 'This crew or assembly has no rates yet.',
   scheduleTooManySections: 'This schedule has too many sections. Check the Section column.',
-  scheduleHasNoItems:
-    'No bid items found. The file needs a description column and a quantity column.',
 };

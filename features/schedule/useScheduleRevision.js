@@ -1,19 +1,17 @@
 import { useMemo, useState } from 'react';
-import { useProject } from '../../contexts/useProject';
-import { matchRevision, resolveRevision } from '../../lib/schedule/matchRevision';
-import { listScheduleEntries } from '../../store/schedule/selectors';
+import { resolveRevision } from '../../lib/schedule/matchRevision';
 
 const NO_CHOICES = { answers: {}, mode: null };
 
 /**
- * Compares items with the estimate's lines. mode is 'revise' or 'add', and starts as 'revise' when
- * any item matches a line. The user's choices last until items change.
+ * Holds the user's choices about the match of items with entries, the estimate's lines.
+ * mode is 'revise' or 'add', and starts as 'revise' when any item matches a line.
+ * The choices last until items change.
  */
-export function useScheduleRevision(items) {
-  const entries = useProject(listScheduleEntries);
+export function useScheduleRevision({ items, entries, match }) {
   const [choices, setChoices] = useState(NO_CHOICES);
   const { answers, mode: chosenMode } = choices.items === items ? choices : NO_CHOICES;
-  const match = useMemo(() => matchRevision(items, entries), [items, entries]);
+
   const revision = useMemo(
     () => resolveRevision(match, entries, answers),
     [match, entries, answers],

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../constants/limits';
 import { COST_TYPES, RATE_FIELDS } from '../pricing/priceLine';
-import { forEachInSteps, toSynchronous } from '../steps';
+import { forEachInSteps } from '../steps';
 import { parseCellNumber } from '../tables/cellNumbers';
 import { getCellText, isBlankRow, listRowTexts } from '../tables/cells';
 import { CODE_HEADERS, DESCRIPTION_HEADERS, UNIT_HEADERS } from '../tables/headerPatterns';
@@ -138,8 +138,6 @@ export function* extractRatesInSteps(worksheet, overrides) {
   return { layout, items: [...itemsByKey.values()], skippedRows, warnings };
 }
 
-export const extractRates = toSynchronous(extractRatesInSteps);
-
 export function chooseRateWorksheetInSteps(worksheets) {
   return chooseWorksheetInSteps(worksheets, function* (worksheet) {
     const { headers, firstRowIndex } = yield* detectLayoutInSteps(worksheet, RATE_FORMAT);
@@ -147,7 +145,7 @@ export function chooseRateWorksheetInSteps(worksheets) {
   });
 }
 
-/** Returns CSV text that extractRates reads back unchanged. */
+/** Returns CSV text that extractRatesInSteps reads back unchanged. */
 export function buildRatesCsv(rateItems) {
   return writeCsv([
     ['Code', 'Description', 'Unit', 'Cost type', 'Rate'],

@@ -1,9 +1,9 @@
-import { readWorksheets } from '../tables/readWorksheets';
-import { buildRatesCsv, extractRates } from './rateTable';
+import { readRates } from '../../tests/support/readTables';
+import { buildRatesCsv } from './rateTable';
 
-const readRates = (text) => extractRates(readWorksheets(Buffer.from(text))[0]);
+const readCsv = (text) => readRates(Buffer.from(text));
 
-test('an exported codebook imports unchanged', () => {
+test('an exported codebook imports unchanged', async () => {
   const items = [
     { code: '0010', description: '=8" PVC, SDR 35', unit: 'LF', costType: 'material', rate: 1.125 },
     {
@@ -14,11 +14,11 @@ test('an exported codebook imports unchanged', () => {
       rate: null,
     },
   ];
-  expect(readRates(buildRatesCsv(items)).items).toEqual(items);
+  expect((await readCsv(buildRatesCsv(items))).items).toEqual(items);
 });
 
-test('a column for each cost type gives an item for each rate', () => {
-  const { items } = readRates(
+test('a column for each cost type gives an item for each rate', async () => {
+  const { items } = await readCsv(
     'Description,Unit,Labor,Material Cost,Total Cost\nCurb,LF,$4.00,$9.50,$13.50',
   );
   expect(items).toMatchObject([
@@ -27,15 +27,15 @@ test('a column for each cost type gives an item for each rate', () => {
   ]);
 });
 
-test('a rate that is not a number leaves the item unpriced, with a warning', () => {
-  expect(readRates('Description,Unit,Price\nCurb,LF,call')).toMatchObject({
+test('a rate that is not a number leaves the item unpriced, with a warning', async () => {
+  expect(await readCsv('Description,Unit,Price\nCurb,LF,call')).toMatchObject({
     items: [{ rate: null }],
     warnings: [{ reason: 'unreadableRate' }],
   });
 });
 
-test('a repeated row is listed as skipped', () => {
+test('a repeated row is listed as skipped', async () => {
   expect(
-    readRates('Description,Unit,Price\nCurb,LF,4\nCURB,L.F.,5').skippedRows.at(-1),
+    (await readCsv('Description,Unit,Price\nCurb,LF,4\nCURB,L.F.,5')).skippedRows.at(-1),
   ).toMatchObject({ rowNumber: 3, reason: 'duplicate' });
 });

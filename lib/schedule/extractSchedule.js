@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { forEachInSteps } from '../steps';
 import { isBlankRow, listRowTexts } from '../tables/cells';
+import { chooseWorksheetInSteps } from '../tables/readWorksheets';
 import { detectLayoutInSteps, hasShiftedCells, matchHeader } from '../tables/tableLayout';
 import { createRowLimitError, MAX_ITEM_COUNT } from '../tables/tableLimits';
 import { classifyRow } from './classifyRow';
@@ -133,4 +134,12 @@ export function* extractScheduleInSteps(worksheet, overrides = {}) {
     skippedRows,
     warnings,
   };
+}
+
+/** A worksheet with a header outranks one whose columns can only be inferred, such as a pick list. */
+export function chooseScheduleWorksheetInSteps(worksheets) {
+  return chooseWorksheetInSteps(worksheets, function* (worksheet) {
+    const { items, layout } = yield* extractScheduleInSteps(worksheet);
+    return items.length > 0 && layout.headers.length > 0;
+  });
 }

@@ -1,4 +1,5 @@
 import { groupByKey } from '../groupByKey';
+import { mapInSteps } from '../steps';
 import { isSameUnit, normalizeUnit } from '../units/bidUnits';
 
 // An entry is an existing line as a schedule item: { id, itemNumber, code, description, unit,
@@ -28,6 +29,11 @@ function getKey(item, fields) {
     .replace(/ /g, '');
 }
 
+function* groupByFieldsInSteps(items, fields) {
+  const keys = new Map(yield* mapInSteps([...items], (item) => [item, getKey(item, fields)]));
+  return groupByKey(items, (item) => keys.get(item));
+}
+
 /** Repeated items pair in order only when both sides have the same numbers, or else quantities. */
 function canPairInOrder(items, entries) {
   if (items.length !== entries.length) return false;
@@ -41,18 +47,19 @@ function canPairInOrder(items, entries) {
  * Matches revised items to existing entries. Returns { pairs: [{ item, entry }], questions:
  * [{ item, candidates }], newItems }. A question is an item that only the user can match.
  */
-export function matchRevision(items, entries) {
+export function* matchRevisionInSteps(items, entries) {
   const pairs = [];
   const questions = [];
   const openItems = new Set(items);
   const openEntries = new Set(entries);
 
-  function forEachGroup(fields, visitGroup) {
+  function* forEachGroupInSteps(fields, visitGroup) {
     if (openEntries.size === 0) return;
-    const entryGroups = groupByKey(openEntries, (entry) => getKey(entry, fields));
-    groupByKey(openItems, (item) => getKey(item, fields)).forEach((itemGroup, key) => {
+    const entryGroups = yield* groupByFieldsInSteps(openEntries, fields);
+    for (const [key, itemGroup] of yield* groupByFieldsInSteps(openItems, fields)) {
       if (entryGroups.has(key)) visitGroup(itemGroup, entryGroups.get(key));
-    });
+      yield;
+    }
   }
 
   function addQuestions(itemGroup, entryGroup) {
@@ -64,7 +71,7 @@ export function matchRevision(items, entries) {
   }
 
   for (const fields of EXACT_KEYS) {
-    forEachGroup(fields, (itemGroup, entryGroup) => {
+    yield* forEachGroupInSteps(fields, (itemGroup, entryGroup) => {
       entryGroup.forEach((entry) => openEntries.delete(entry));
       if (!canPairInOrder(itemGroup, entryGroup)) return addQuestions(itemGroup, entryGroup);
       itemGroup.forEach((item, index) => {
@@ -74,7 +81,7 @@ export function matchRevision(items, entries) {
     });
   }
   for (const fields of SIMILAR_KEYS) {
-    forEachGroup(fields, (itemGroup, entryGroup) => {
+    yield* forEachGroupInSteps(fields, (itemGroup, entryGroup) => {
       if (itemGroup[0][fields.at(-1)] !== '') addQuestions(itemGroup, entryGroup);
     });
   }
@@ -83,19 +90,21 @@ export function matchRevision(items, entries) {
 }
 
 function listChangedFields(item, entry) {
+  const isReworded = (field) =>
+    item[field] !== entry[field] && getKey(item, [field]) !== getKey(entry, [field]);
   const isChanged = {
     quantity: item.quantity !== entry.quantity,
-    unit: !isSameUnit(item.unit, entry.unit),
-    description: getKey(item, ['description']) !== getKey(entry, ['description']),
+    unit: item.unit !== entry.unit && !isSameUnit(item.unit, entry.unit),
+    description: isReworded('description'),
     code: item.code !== entry.code,
     itemNumber: item.itemNumber !== entry.itemNumber,
-    section: item.section !== '' && getKey(item, ['section']) !== getKey(entry, ['section']),
+    section: item.section !== '' && isReworded('section'),
   };
   return Object.keys(isChanged).filter((field) => isChanged[field]);
 }
 
 /**
- * Applies answers ({ [rowNumber]: entry id, or null for a new item }) to matchRevision's result.
+ * Applies answers ({ [rowNumber]: entry id, or null for a new item }) to a match.
  * Returns { added, changed: [{ item, entry, fields }], removed, kept: [{ item, entry }], unansweredCount }.
  */
 export function resolveRevision({ pairs, questions, newItems }, entries, answers) {

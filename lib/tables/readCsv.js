@@ -11,10 +11,12 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 
 const ENCODING_SAMPLE_RADIUS = 4096;
+const ASCII_SAMPLE_LENGTH = 256;
 
 /** chardet takes seconds for each megabyte, so it gets the bytes around the first non-ASCII one. */
 function sampleBytes(bytes) {
   const index = bytes.findIndex((byte) => byte > 0x7f);
+  if (index === -1) return bytes.subarray(0, ASCII_SAMPLE_LENGTH);
   return bytes.subarray(
     Math.max(0, index - ENCODING_SAMPLE_RADIUS),
     index + ENCODING_SAMPLE_RADIUS,

@@ -1,6 +1,6 @@
 import { read, SSF, utils } from '@e965/xlsx';
 import { AppError } from '../AppError';
-import { mapInSteps } from '../steps';
+
 import { cleanCellText, isBlankRow } from './cells';
 import { getUnzippedSize } from './getUnzippedSize';
 import {
@@ -23,14 +23,15 @@ const READ_OPTIONS = {
 function toCell(sourceCell) {
   if (sourceCell?.v === undefined) return '';
   const { t: type, v: value, w: displayedText = String(value), z: format = 'General' } = sourceCell;
-  if (type !== 'n' || SSF.is_date(format)) return cleanCellText(displayedText);
+  if (type !== 'n' || !Number.isFinite(value) || SSF.is_date(format))
+    return cleanCellText(displayedText);
   // The General format shows a 12-digit item code in scientific notation.
   const isPlainInteger = format === 'General' && Number.isInteger(value);
   return { text: isPlainInteger ? String(value) : cleanCellText(displayedText), number: value };
 }
 
-function* readRowsInSteps(sheet) {
-  const rows = yield* mapInSteps(sheet['!data'] ?? [], (row = []) =>
+function readRows(sheet) {
+  const rows = Array.from(sheet['!data'] ?? [], (row = []) =>
     Array.from(row.slice(0, MAX_COLUMN_COUNT), toCell),
   );
   const usedRowCount = rows.findLastIndex((row) => !isBlankRow(row)) + 1;
@@ -52,8 +53,8 @@ function parseWorkbook(bytes) {
   }
 }
 
-/** Returns the worksheets of an xlsx, xls or ods file. The library's own parse is a single step. */
-export function* readWorkbookInSteps(bytes) {
+/** Returns the worksheets of an xlsx, xls or ods file. It cannot pause, so the engine runs it. */
+export function readWorkbook(bytes) {
   const unzippedSize = getUnzippedSize(bytes);
   if (unzippedSize > MAX_UNZIPPED_BYTES)
     throw new AppError('workbookTooLarge', `unzippedSize ${unzippedSize} > ${MAX_UNZIPPED_BYTES}`);
@@ -67,7 +68,7 @@ export function* readWorkbookInSteps(bytes) {
       name,
       isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
       delimiter: null,
-      rows: yield* readRowsInSteps(workbook.Sheets[name]),
+      rows: readRows(workbook.Sheets[name]),
     });
   }
   return worksheets;

@@ -1,7 +1,7 @@
 import { BYTES_PER_MB } from '../../constants/limits';
 import { AppError } from '../AppError';
 
-export const MAX_TABLE_BYTES = 20 * BYTES_PER_MB;
+const MAX_TABLE_BYTES = 20 * BYTES_PER_MB;
 /** The workbook library inflates a whole file before it counts a row. */
 export const MAX_UNZIPPED_BYTES = 60 * BYTES_PER_MB;
 export const MAX_ITEM_COUNT = 20_000;

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../lib/AppError';
+import { runInSlices, toSynchronous } from '../../lib/steps';
 import { createSaver } from '../persistence/createSaver';
 import { deleteUnusedChunks, loadCodebook, saveCodebook } from './codebookStorage';
 
@@ -31,7 +32,7 @@ export function createCodebookStore({ keyValueStore }) {
     onSettled: (saveError) => setState({ saveError }),
   });
 
-  async function load() {
+  async function loadRecords() {
     setState({ loadError: null });
     try {
       savedState = await loadCodebook(keyValueStore);
@@ -55,24 +56,46 @@ export function createCodebookStore({ keyValueStore }) {
     saver.flush();
   }
 
+  function getLoadedRecords() {
+    const { records, isLoaded } = getState();
+    if (!isLoaded) throw new AppError('codebookNotLoaded', 'edit ran while isLoaded was false');
+    return records;
+  }
+
+  function commitEdit(records, result) {
+    const previousRecords = getState().records;
+    commitRecords(records);
+    function undoEdit() {
+      const isLatestEdit = getState().records === records;
+      if (isLatestEdit) commitRecords(previousRecords);
+      return isLatestEdit;
+    }
+    return { result, undo: undoEdit };
+  }
+
   /**
    * Runs edit(records, input) on a copy of the records; a throw changes nothing. Returns
    * { result, undo }. undo() returns false, and does nothing, after a later edit.
    */
   function applyEdit(edit, input) {
-    const { records: previousRecords, isLoaded } = getState();
-    if (!isLoaded)
-      throw new AppError('codebookNotLoaded', `${edit.name} ran before the codebook loaded`);
-    const records = new Map(previousRecords);
-    const result = edit(records, input);
-    commitRecords(records);
-    function undo() {
-      const isLatestEdit = getState().records === records;
-      if (isLatestEdit) commitRecords(previousRecords);
-      return isLatestEdit;
-    }
-    return { result, undo };
+    const records = new Map(getLoadedRecords());
+    return commitEdit(records, edit(records, input));
   }
 
-  return { ...store, whenLoaded: load(), actions: { applyEdit, load, flush: saver.flush } };
+  /** Like applyEdit, for a generator function. Nothing changes when signal aborts. */
+  async function applyEditInSlices(editInSteps, input, signal) {
+    const previousRecords = getLoadedRecords();
+    const records = new Map(previousRecords);
+    const result = await runInSlices(editInSteps(records, input), signal);
+    // After another edit between two slices, a run without pauses starts from its result.
+    return getState().records === previousRecords
+      ? commitEdit(records, result)
+      : applyEdit(toSynchronous(editInSteps), input);
+  }
+
+  return {
+    ...store,
+    whenLoaded: loadRecords(),
+    actions: { applyEdit, applyEditInSlices, loadRecords, flush: saver.flush },
+  };
 }

@@ -1,7 +1,13 @@
 import { createMemoryKeyValueStore } from '../../dev/fakes/createMemoryKeyValueStore';
 import { searchRecords } from '../../lib/codebook/searchRecords';
 import { createCodebookStore } from './createCodebookStore';
-import { deleteCodebookRecord, importRateItems, saveCodebookRecord, setComponent } from './edits';
+import {
+  deleteCodebookRecord,
+  importRateItems,
+  importRateItemsInSteps,
+  saveCodebookRecord,
+  setComponent,
+} from './edits';
 import { listAssemblies, listRateItems } from './selectors';
 
 const PIPE = {
@@ -146,5 +152,30 @@ describe('edits', () => {
     expect(() => store.applyEdit(deleteCodebookRecord, { id: rateItemId })).toThrow(
       expect.objectContaining({ code: 'rateInAssembly' }),
     );
+  });
+});
+
+describe('an import in slices', () => {
+  const input = { items: CATALOGUE, defaultCostType: 'material' };
+
+  test('changes nothing when it is cancelled', async () => {
+    const store = await openStore();
+    const controller = new AbortController();
+
+    const pendingImport = store.applyEditInSlices(importRateItemsInSteps, input, controller.signal);
+    controller.abort();
+
+    await expect(pendingImport).rejects.toMatchObject({ code: 'cancelled' });
+    expect(store.listItems()).toEqual([]);
+  });
+
+  test('keeps an edit that is made while it runs', async () => {
+    const store = await openStore();
+
+    const pendingImport = store.applyEditInSlices(importRateItemsInSteps, input);
+    store.applyEdit(saveCodebookRecord, PIPE);
+    await pendingImport;
+
+    expect(store.listItems()).toHaveLength(CATALOGUE.length + 1);
   });
 });

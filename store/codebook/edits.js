@@ -1,6 +1,7 @@
 import { AppError } from '../../lib/AppError';
 import { getRateKey } from '../../lib/codebook/rateTable';
 import { createId } from '../../lib/createId';
+import { forEachInSteps, toSynchronous } from '../../lib/steps';
 import { normalizeUnit } from '../../lib/units/bidUnits';
 import { parseRecord } from '../records';
 import { codebookRecordSchema, MAX_COMPONENT_COUNT } from './schema';
@@ -69,14 +70,14 @@ export function clearCodebook(records) {
  * Adds items, and updates the rate of those that are already there. A blank rate never erases one.
  * defaultCostType applies to an item without its own. Returns { addedCount, updatedCount }.
  */
-export function importRateItems(records, { items, defaultCostType }) {
-  const itemsByKey = new Map(
-    [...records.values()]
-      .filter(({ kind }) => kind === 'rate')
-      .map((item) => [getRateKey(item), item]),
-  );
+export function* importRateItemsInSteps(records, { items, defaultCostType }) {
+  const itemsByKey = new Map();
+  yield* forEachInSteps([...records.values()], (record) => {
+    if (record.kind === 'rate') itemsByKey.set(getRateKey(record), record);
+  });
   const counts = { addedCount: 0, updatedCount: 0 };
   for (const item of items) {
+    yield;
     const fields = { ...item, kind: 'rate', costType: item.costType ?? defaultCostType };
     const existingItem = itemsByKey.get(getRateKey(fields));
     if (existingItem && (item.rate === null || item.rate === existingItem.rate)) continue;
@@ -85,6 +86,8 @@ export function importRateItems(records, { items, defaultCostType }) {
   }
   return counts;
 }
+
+export const importRateItems = toSynchronous(importRateItemsInSteps);
 
 /** Sets the quantity of a rate item in an assembly, adding it when it is absent. */
 export function setComponent(records, { assemblyId, rateItemId, quantity }) {

@@ -12,7 +12,7 @@ import {
   readSnapshot,
 } from '../records';
 
-export const MAX_LINE_COUNT = 20_000;
+const MAX_LINE_COUNT = 20_000;
 
 const PERCENT_FIELDS = ['salesTaxPct', 'indirectPct', 'profitPct', 'bondPct', 'wastePct'];
 

@@ -17,7 +17,8 @@ import { parseChunkText } from './storedRecords';
 
 // A saved state is { project, manifest, previousManifest, chunks }: what storage holds.
 
-const CHUNKS_PER_BATCH = 16;
+const CHUNKS_PER_READ = 8;
+const VALUES_PER_WRITE = 4;
 
 async function removeUnnamedChunks(keyValueStore, candidateKeys, manifests) {
   const namedKeys = new Set(manifests.flatMap(listManifestChunkKeys));
@@ -42,7 +43,7 @@ async function writeChunks(keyValueStore, projectId, plannedChunks) {
       const keys = listChunkKeys(projectId, chunk);
       newKeys.push(...keys);
       entries.push(...keys.map((key, partIndex) => [key, parts[partIndex]]));
-      if (entries.length >= CHUNKS_PER_BATCH) await keyValueStore.multiSet(entries.splice(0));
+      if (entries.length >= VALUES_PER_WRITE) await keyValueStore.multiSet(entries.splice(0));
     }
     if (entries.length > 0) await keyValueStore.multiSet(entries);
   } catch (error) {
@@ -120,8 +121,8 @@ export async function readManifestProject(keyValueStore, manifest) {
   const project = createEmptyProject(manifest.info);
   const namedChunks = listManifestChunks(manifest);
   const chunks = [];
-  for (let start = 0; start < namedChunks.length; start += CHUNKS_PER_BATCH) {
-    const batch = namedChunks.slice(start, start + CHUNKS_PER_BATCH);
+  for (let start = 0; start < namedChunks.length; start += CHUNKS_PER_READ) {
+    const batch = namedChunks.slice(start, start + CHUNKS_PER_READ);
     for (const chunk of await readChunks(keyValueStore, manifest, batch)) {
       chunks.push(chunk);
       for (const record of chunk.records.values()) putRecord(project, chunk.collectionName, record);

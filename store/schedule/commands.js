@@ -1,5 +1,5 @@
 import { AppError } from '../../lib/AppError';
-import { forEachInSteps, mapInSteps, toSynchronous } from '../../lib/steps';
+import { forEachInSteps, mapInSteps } from '../../lib/steps';
 import { addLineItemsInSteps, deleteLineItems, updateLineItem } from '../estimate/commands';
 import { saveEstimateSnapshotInSteps } from '../estimate/snapshotCommands';
 import { readSnapshot, updateRecord } from '../records';
@@ -36,8 +36,6 @@ export function* importScheduleInSteps(draft, { items, sections }) {
   }));
   return yield* addLineItemsInSteps(draft, { lines, source: 'schedule' });
 }
-
-export const importSchedule = toSynchronous(importScheduleInSteps);
 
 /** Puts the lines in the revised file's order, in the positions that they already occupy. */
 function* reorderLinesInSteps(draft, placements) {
@@ -79,5 +77,3 @@ export function* reviseScheduleInSteps(
     ...added.map(({ rowNumber }, index) => ({ id: addedIds[index], rowNumber })),
   ]);
 }
-
-export const reviseSchedule = toSynchronous(reviseScheduleInSteps);

@@ -1,11 +1,16 @@
-import { matchRevision, resolveRevision } from '../../lib/schedule/matchRevision';
+import { matchRevisionInSteps, resolveRevision } from '../../lib/schedule/matchRevision';
+import { toSynchronous } from '../../lib/steps';
 import { buildProject } from '../../tests/support/buildProject';
 import { applyCommand } from '../applyCommand';
 import { updateLineItem } from '../estimate/commands';
 import { listLineItems } from '../estimate/selectors';
 import { listScopes } from '../scopes/selectors';
-import { importSchedule, reviseSchedule } from './commands';
+import { importScheduleInSteps, reviseScheduleInSteps } from './commands';
 import { listScheduleEntries } from './selectors';
+
+const importSchedule = toSynchronous(importScheduleInSteps);
+const matchRevision = toSynchronous(matchRevisionInSteps);
+const reviseSchedule = toSynchronous(reviseScheduleInSteps);
 
 const sections = [
   { name: 'Base', isAlternate: false },

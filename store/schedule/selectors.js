@@ -15,7 +15,7 @@ const toEntries = memoizeByReference((lines) =>
   })),
 );
 
-/** Returns the estimate's lines as the entries of matchRevision. */
+/** Returns the estimate's lines as the entries of matchRevisionInSteps. */
 export function listScheduleEntries(project) {
   return toEntries(listLineItems(project));
 }

@@ -5,16 +5,15 @@ import esbuild from 'esbuild';
 import { getSchedulePath, readExpectedValues } from '../support/corpus';
 
 const ENTRY_SOURCE = `
-  export { extractRates } from './lib/codebook/rateTable';
-  export { parseSchedule } from './lib/schedule/parseSchedule';
+  export { toSynchronous } from './lib/steps';
   export { parseCellNumber } from './lib/tables/cellNumbers';
-  export { readWorksheets } from './lib/tables/readWorksheets';
   export { applyCommand } from './store/applyCommand';
   export { importRateItems } from './store/codebook/edits';
   export { updateLineItem } from './store/estimate/commands';
   export { getBidForm } from './store/estimate/selectors';
   export { createEmptyProject } from './store/records';
-  export { importSchedule } from './store/schedule/commands';
+  export { importScheduleInSteps } from './store/schedule/commands';
+  export { readRates, readSchedule, readTable } from './tests/support/readTables';
   export const toBytes = (values) => Uint8Array.from(values);
 `;
 
@@ -62,11 +61,12 @@ function readBytes(fileName) {
 /** Imports the schedule, enters its published unit prices in priceField and returns the bid form. */
 async function buildBidForm({ file, sheetName, unitPriceColumn }, priceField) {
   const bytes = readBytes(file);
-  const schedule = await app.parseSchedule(bytes, { sheetName });
-  const { rows } = app.readWorksheets(bytes).find(({ name }) => name === schedule.sheetName);
+  const schedule = await app.readSchedule(bytes, { sheetName });
+  const { rows } = (await app.readTable(bytes)).find(({ name }) => name === schedule.sheetName);
   const columnIndex = unitPriceColumn.charCodeAt(0) - 'A'.charCodeAt(0);
+  const importSchedule = app.toSynchronous(app.importScheduleInSteps);
   const project = app.applyCommand(app.createEmptyProject({ name: file }), (draft) => {
-    app.importSchedule(draft, schedule).forEach((lineItemId, index) => {
+    importSchedule(draft, schedule).forEach((lineItemId, index) => {
       const price = app.parseCellNumber(
         rows[schedule.items[index].rowNumber - 1][columnIndex],
         '.',
@@ -79,7 +79,7 @@ async function buildBidForm({ file, sheetName, unitPriceColumn }, priceField) {
 
 for (const expected of readExpectedValues().schedules) {
   test(`${expected.file} gives its item count and quantity sum`, async () => {
-    const { items } = await app.parseSchedule(readBytes(expected.file), {
+    const { items } = await app.readSchedule(readBytes(expected.file), {
       sheetName: expected.sheetName,
     });
 
@@ -102,10 +102,8 @@ for (const expected of readExpectedValues().schedules) {
   }
 }
 
-test('the pay item catalogue imports unpriced, with the chosen cost type', () => {
-  const { items } = app.extractRates(
-    app.readWorksheets(readBytes('minnesota-dot-pay-items-2020.csv'))[0],
-  );
+test('the pay item catalogue imports unpriced, with the chosen cost type', async () => {
+  const { items } = await app.readRates(readBytes('minnesota-dot-pay-items-2020.csv'));
   const records = new Map();
 
   app.importRateItems(records, { items, defaultCostType: 'subcontract' });

@@ -1,6 +1,11 @@
 import { buildProject } from '../support/buildProject';
 import { buildReportProject } from '../support/buildReportProject';
-import { PRICE_BOOK_FILE, REVISED_SCHEDULE_FILE, SCHEDULE_FILE } from '../support/sampleTables';
+import {
+  buildWorkbook,
+  PRICE_BOOK_FILE,
+  REVISED_SCHEDULE_FILE,
+  SCHEDULE_FILE,
+} from '../support/sampleTables';
 import {
   captureSharedFile,
   chooseFiles,
@@ -50,6 +55,24 @@ test('a revised schedule updates the imported one after its question is answered
       ['48" precast manhole', 9],
       ['Silt fence', 400],
     ]);
+});
+
+test('an Excel schedule is read by the document engine', async ({ page }) => {
+  const bytes = buildWorkbook({
+    Cover: [['Oak Street Sewer']],
+    Items: [['Description', 'Unit', 'Quantity'], [], ['Curb ½ height', 'LF', 40.25]],
+  });
+  await launchApp(page);
+  await seedProject(page, buildProject());
+  await chooseTable(page, 'ScheduleImport', {
+    name: 'Bid form.xlsx',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+  });
+
+  await tapButton(page, 'Import 1 item');
+
+  await expect.poll(() => listOwnerQuantities(page)).toEqual([['Curb ½ height', 40.25]]);
 });
 
 test('imported rates are in the codebook after a restart', async ({ page }) => {

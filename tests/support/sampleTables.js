@@ -1,5 +1,15 @@
+import { utils, write } from '@e965/xlsx';
+
 function toPickedFile(name, lines) {
   return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) };
+}
+
+/** Returns the bytes of an xlsx file. */
+export function buildWorkbook(rowsBySheetName) {
+  const workbook = utils.book_new();
+  for (const [name, rows] of Object.entries(rowsBySheetName))
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
+  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx' }));
 }
 
 export const SCHEDULE_FILE = toPickedFile('Bid schedule.csv', [

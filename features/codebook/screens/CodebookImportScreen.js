@@ -10,12 +10,10 @@ import { ChooseTableScreen } from '../../../components/tableImport/ChooseTableSc
 import { TablePreviewScreen } from '../../../components/tableImport/TablePreviewScreen';
 import { TableSummary } from '../../../components/tableImport/TableSummary';
 import { useTableImport } from '../../../components/tableImport/useTableImport';
-import { assertNotCancelled } from '../../../lib/cancellation';
 import { COST_TYPE_OPTIONS } from '../../../lib/codebook/rateLabels';
 import { chooseRateWorksheetInSteps, extractRatesInSteps } from '../../../lib/codebook/rateTable';
 import { formatCount, formatNumber } from '../../../lib/units/formatNumber';
-import { yieldToEventLoop } from '../../../lib/yieldToEventLoop';
-import { importRateItems } from '../../../store/codebook/edits';
+import { importRateItemsInSteps } from '../../../store/codebook/edits';
 
 const FIELD_LABELS = {
   description: 'Description',
@@ -34,7 +32,7 @@ function describeImport({ addedCount, updatedCount }) {
 }
 
 function RatePreview({ tableImport, onImported }) {
-  const { tryEdit } = useCodebookEdits();
+  const { applyEditInSlices } = useCodebookEdits();
   const [tab, setTab] = useState('items');
   const [defaultCostType, setDefaultCostType] = useState(null);
   const { items } = tableImport.table.content;
@@ -42,9 +40,12 @@ function RatePreview({ tableImport, onImported }) {
   const needsCostType = untypedCount > 0 && defaultCostType === null;
 
   async function importItems({ signal }) {
-    await yieldToEventLoop();
-    assertNotCancelled(signal);
-    if (tryEdit(importRateItems, { items, defaultCostType }, describeImport)) onImported();
+    await applyEditInSlices(
+      importRateItemsInSteps,
+      { items, defaultCostType },
+      { signal, describeResult: describeImport },
+    );
+    onImported();
   }
 
   const summary = (

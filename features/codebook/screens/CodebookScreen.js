@@ -60,7 +60,7 @@ const TABS = {
 
 export function CodebookScreen({ navigation }) {
   const codebook = useAppState(createCodebookStore, (state) => state);
-  const { load } = useAppStore(createCodebookStore).actions;
+  const { loadRecords } = useAppStore(createCodebookStore).actions;
   const library = useProject(listLibraryResources);
   const { tryEdit } = useCodebookEdits();
   const [chosenTab, setChosenTab] = useState('rate');
@@ -96,7 +96,7 @@ export function CodebookScreen({ navigation }) {
           title="The codebook did not open"
           message={getErrorMessage(codebook.loadError)}
           actionLabel="Try again"
-          onAction={load}
+          onAction={loadRecords}
         />
       );
     if (!codebook.isLoaded) return <LoadingState message="Loading your codebook" />;

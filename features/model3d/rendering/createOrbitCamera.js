@@ -1,6 +1,6 @@
 import { Box3, OrthographicCamera, Vector3 } from 'three';
 
-export const VIEW_ANGLES = {
+const VIEW_ANGLES = {
   isometric: { azimuth: Math.PI / 4, elevation: Math.asin(1 / Math.sqrt(3)) },
   top: { azimuth: 0, elevation: Math.PI / 2 },
   front: { azimuth: 0, elevation: 0 },

@@ -29,7 +29,7 @@ export function SchedulePreview({ tableImport }) {
   const { content, overrides } = tableImport.table;
   const { items, skippedRows } = content;
   const { canRevise, mode, setMode, revision, questions, answers, answerQuestion } =
-    useScheduleRevision(items);
+    useScheduleRevision(content);
   const [tab, setTab] = useState('items');
   const [alternateChoices, setAlternateChoices] = useState(new Map());
   const sections = useMemo(

@@ -1,12 +1,25 @@
 import { ProgressDialog } from '../../../components/Progress';
 import { ChooseTableScreen } from '../../../components/tableImport/ChooseTableScreen';
 import { useTableImport } from '../../../components/tableImport/useTableImport';
-import { extractScheduleInSteps } from '../../../lib/schedule/extractSchedule';
-import { chooseScheduleWorksheetInSteps } from '../../../lib/schedule/parseSchedule';
+import { useProjectStore } from '../../../contexts/useProject';
+import {
+  chooseScheduleWorksheetInSteps,
+  extractScheduleInSteps,
+} from '../../../lib/schedule/extractSchedule';
+import { matchRevisionInSteps } from '../../../lib/schedule/matchRevision';
+import { listScheduleEntries } from '../../../store/schedule/selectors';
 import { SchedulePreview } from '../components/SchedulePreview';
 
 export function ScheduleImportScreen() {
-  const tableImport = useTableImport(chooseScheduleWorksheetInSteps, extractScheduleInSteps);
+  const projectStore = useProjectStore();
+
+  function* extractAndMatchInSteps(worksheet, overrides) {
+    const schedule = yield* extractScheduleInSteps(worksheet, overrides);
+    const entries = listScheduleEntries(projectStore.getState().project);
+    return { ...schedule, entries, match: yield* matchRevisionInSteps(schedule.items, entries) };
+  }
+
+  const tableImport = useTableImport(chooseScheduleWorksheetInSteps, extractAndMatchInSteps);
   const { table, progress } = tableImport;
   return (
     <>

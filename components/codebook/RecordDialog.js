@@ -13,6 +13,12 @@ import { useCodebookEdits } from './useCodebookEdits';
 
 const SHORT_TEXT = { maxLength: MAX_NAME_LENGTH, autoCapitalize: 'characters', autoCorrect: false };
 
+/** "58.40". It never rounds, so that saving an unedited rate keeps it. */
+function formatRateInput(rate = null) {
+  if (rate === null) return '';
+  return Number(rate.toFixed(2)) === rate ? rate.toFixed(2) : String(rate);
+}
+
 function RecordForm({ record, onSaved, onClose }) {
   const { applyEdit } = useCodebookEdits();
   const { id, kind, description = '', code = '', unit = '', costType = 'material', rate } = record;
@@ -21,7 +27,7 @@ function RecordForm({ record, onSaved, onClose }) {
     code,
     unit,
     costType,
-    rate: String(rate ?? ''),
+    rate: formatRateInput(rate),
   });
   const [error, setError] = useState(null);
   const errorField = error?.code === 'invalidNumber' ? 'rate' : error?.details?.field;

@@ -44,7 +44,7 @@ export function ColumnMapping({ tableImport, fieldLabels }) {
         <Banner
           isInset
           tone="warning"
-          message="No header row was recognised. Check each column before you import."
+          message="No header row was recognized. Check each column before you import."
         />
       )}
       <Stack>

@@ -25,7 +25,7 @@ const REASON_LABELS = {
   blankQuantity: 'Quantity is blank',
   unreadableQuantity: 'Quantity is not a number, left blank',
   unreadableRate: 'Rate is not a number, left unpriced',
-  unknownCostType: 'Cost type not recognised, so yours applies',
+  unknownCostType: 'Cost type not recognized, so yours applies',
 };
 const EXPECTED_REASONS = ['title', 'header', 'section', 'total', 'note'];
 

@@ -21,7 +21,7 @@ function getLayoutWarning({ items, layout: { headers, ambiguousText, decimalSepa
   if (items.length === 0)
     return 'No items found here. Choose the columns, or another worksheet or file.';
   if (headers.length === 0)
-    return 'No header row was recognised, so the columns were chosen from their values.';
+    return 'No header row was recognized, so the columns were chosen from their values.';
   if (!ambiguousText) return null;
   return `“${ambiguousText}” was read as ${parseCellNumber(ambiguousText, decimalSeparator)}. Check the number format.`;
 }

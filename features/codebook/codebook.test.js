@@ -1,7 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppError } from '../../lib/AppError';
 import { renderApp } from '../../tests/support/renderApp';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('a rate that is added shows in the list', async () => {
@@ -37,4 +42,16 @@ test('a UTF-16 price book is read with the phone’s text decoder', async () => 
   await pressButton('Choose a file');
 
   expect(await screen.findByText('1½ inch copper')).toBeTruthy();
+});
+
+test('a workbook that crashes the engine is refused as too large', async () => {
+  const { services } = await renderApp({ route: 'CodebookImport' });
+  jest
+    .spyOn(services.documentEngine, 'request')
+    .mockRejectedValue(new AppError('engineCrashed', 'worker ended'));
+  services.filePicker.queueFile('rates.xlsx', Uint8Array.from(Buffer.from('PK\x03\x04')));
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText(/This workbook holds too much/)).toBeTruthy();
 });

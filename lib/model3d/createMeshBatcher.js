@@ -43,15 +43,15 @@ function createPart(solid, colorText, isHighlighted, invertDatum) {
 }
 
 function createBatch(parts) {
-  const concatenate = (field) => concatenateArrays(parts.map((part) => part[field]));
+  const concatenateField = (field) => concatenateArrays(parts.map((part) => part[field]));
   const bounds = parts.reduce((box, part) => box.union(part.bounds), new Box3());
   return {
     parts,
     bounds,
-    triangles: concatenate('triangles'),
-    triangleColors: concatenate('triangleColors'),
-    edges: concatenate('edges'),
-    edgeColors: concatenate('edgeColors'),
+    triangles: concatenateField('triangles'),
+    triangleColors: concatenateField('triangleColors'),
+    edges: concatenateField('edges'),
+    edgeColors: concatenateField('edgeColors'),
   };
 }
 

@@ -26,14 +26,14 @@ export function hasRates(line) {
 
 /** Returns the unrounded cost of quantity for each of COST_TYPES, as Big values. */
 function computeCosts(line, quantity) {
-  const extend = (rate) => new Big(quantity).times(rate ?? 0);
-  const labor = extend(line.laborRate);
+  const extendRate = (rate) => new Big(quantity).times(rate ?? 0);
+  const labor = extendRate(line.laborRate);
   const wasteFactor = new Big(line.wastePct ?? 0).times(0.01).plus(1);
   return {
     labor: line.productionPerHour ? labor.div(line.productionPerHour) : labor,
-    material: extend(line.materialRate).times(wasteFactor),
-    equipment: extend(line.equipmentRate),
-    subcontract: extend(line.subcontractRate),
+    material: extendRate(line.materialRate).times(wasteFactor),
+    equipment: extendRate(line.equipmentRate),
+    subcontract: extendRate(line.subcontractRate),
   };
 }
 

@@ -46,15 +46,15 @@ export function getCurrentContent(project) {
 export function* encodeSnapshotInSteps(project) {
   const { estimate, lineItems, scopes } = getCurrentContent(project);
   const indexesById = new Map();
-  const stringify = (content) =>
+  const encodeContent = (content) =>
     JSON.stringify(content, (key, value) => {
       if (!ID_FIELDS.has(key) || value === null) return value;
       if (!indexesById.has(value)) indexesById.set(value, indexesById.size);
       return indexesById.get(value);
     });
-  const estimateJson = stringify(estimate);
-  const lineJsons = yield* mapInSteps(lineItems, (line) => stringify(omitDefaults(line)));
-  const json = `{"estimate":${estimateJson},"lineItems":[${lineJsons.join()}],"scopes":${stringify(scopes)}}`;
+  const estimateJson = encodeContent(estimate);
+  const lineJsons = yield* mapInSteps(lineItems, (line) => encodeContent(omitDefaults(line)));
+  const json = `{"estimate":${estimateJson},"lineItems":[${lineJsons.join()}],"scopes":${encodeContent(scopes)}}`;
   return { json, referencedIds: [...indexesById.keys()] };
 }
 

@@ -34,7 +34,7 @@ test('a wall is built, edited, and compared between two versions', async ({ page
   await fillField(page, 'Height', `10'`);
   await tapButton(page, 'Close');
   await saveVersion(page);
-  await tapButton(page, 'Versions and compare');
+  await tapButton(page, 'Compare or restore versions');
   await tapButton(page, 'Compare');
 
   await expect(getVisibleText(page, 'Version 1 → Version 2')).toBeVisible();

@@ -57,6 +57,11 @@ export function RecordMenu({ record, onEdit, onClose }) {
   return <ActionMenu title={record.description} actions={actions} onClose={onClose} />;
 }
 
+function describeCopy({ addedCount, updatedCount }) {
+  if (addedCount > 0) return 'Copied to your codebook';
+  return updatedCount > 0 ? 'Replaced the rate in your codebook' : 'Already in your codebook';
+}
+
 export function LibraryMenu({ resource, onClose }) {
   const { tryEdit } = useCodebookEdits();
   const { tryCommand } = useCommands();
@@ -64,8 +69,7 @@ export function LibraryMenu({ resource, onClose }) {
     resource.kind === 'rate' && {
       label: 'Copy to my codebook',
       icon: 'copy-outline',
-      onPress: () =>
-        tryEdit(importRateItems, { items: [resource] }, () => 'Copied to your codebook'),
+      onPress: () => tryEdit(importRateItems, { items: [resource] }, describeCopy),
     },
     {
       label: 'Remove from this project',

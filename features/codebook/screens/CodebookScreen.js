@@ -14,6 +14,7 @@ import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { SPACING } from '../../../constants/theme';
 import { useAppState, useAppStore } from '../../../contexts/useAppStore';
 import { useProject } from '../../../contexts/useProject';
+import { useIsShortLayout } from '../../../contexts/useTheme';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { createCodebookStore } from '../../../store/codebook/createCodebookStore';
@@ -28,6 +29,13 @@ import { CodebookMenu, LibraryMenu, RecordMenu } from '../components/CodebookMen
 import { ResourceList } from '../components/ResourceList';
 
 const SEARCH = { paddingHorizontal: SPACING.gutter };
+/** On a phone in landscape, the search field is beside the tabs. */
+const SHORT_HEADER = {
+  flexDirection: 'row-reverse',
+  justifyContent: 'flex-end',
+  alignItems: 'flex-end',
+};
+const SHORT_SEARCH = { flex: 1, paddingBottom: SPACING.xs };
 const TABS = {
   rate: {
     label: 'Rates',
@@ -63,6 +71,7 @@ export function CodebookScreen({ navigation }) {
   const { loadRecords } = useAppStore(createCodebookStore).actions;
   const library = useProject(listLibraryResources);
   const { tryEdit } = useCodebookEdits();
+  const isShort = useIsShortLayout();
   const [chosenTab, setChosenTab] = useState('rate');
   const [query, setQuery] = useState('');
   const [modal, setModal] = useState(null);
@@ -137,9 +146,9 @@ export function CodebookScreen({ navigation }) {
         )
       }
       headerContent={
-        <>
+        <View style={isShort && SHORT_HEADER}>
           {(codebook.records.size > 0 || library?.length > 0) && (
-            <View style={SEARCH}>
+            <View style={[SEARCH, isShort && SHORT_SEARCH]}>
               <SearchField
                 placeholder="Search code or description"
                 value={query}
@@ -148,7 +157,7 @@ export function CodebookScreen({ navigation }) {
             </View>
           )}
           <UnderlineTabs options={tabOptions} value={tab} onChange={setChosenTab} />
-        </>
+        </View>
       }
     >
       <CodebookBanners />

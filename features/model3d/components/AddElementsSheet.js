@@ -1,26 +1,19 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { ColorSwatch } from '../../../components/ColorSwatch';
-import { ListRow } from '../../../components/ListRow';
 import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useCommands } from '../../../components/useCommands';
 import { SPACING } from '../../../constants/theme';
 import { useProject } from '../../../contexts/useProject';
 import { useSetting } from '../../../contexts/useSettings';
-import { groupByKey } from '../../../lib/groupByKey';
 import { DIMENSIONS_BY_KIND, KIND_BY_MEASUREMENT_TYPE } from '../../../lib/model3d/solid';
-import { getMeasurementName } from '../../../lib/takeoff/getMeasurementName';
-import { getGroupColor } from '../../../lib/takeoff/markupScene';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { FEET_PER_UNIT } from '../../../lib/units/lengthUnits';
-import { findGroup } from '../../../store/groups/selectors';
 import { addModelElements, assertValidSize } from '../../../store/model3d/commands';
 import { listUnmodeledMeasurements } from '../../../store/model3d/selectors';
 import { SizeFields } from './SizeFields';
+import { TakeoffChoices } from './TakeoffChoices';
 
 const DEFAULT_SIZES = {
   imperial: { height: 9, thickness: 0.5, diameter: 8 * FEET_PER_UNIT.in, baseElevationFt: 0 },
@@ -33,15 +26,13 @@ const DEFAULT_SIZES = {
 };
 const INSET = { paddingHorizontal: SPACING.gutter };
 
-const getKind = (measurement) => KIND_BY_MEASUREMENT_TYPE[measurement.type];
-
 function SizeForm({ measurements, onAdded }) {
   const units = useSetting('units');
   const { tryCommand } = useCommands();
   const [sizes, setSizes] = useState(DEFAULT_SIZES[units]);
   /** Holds a value that commitPendingFields saves before the next render. */
   const latestSizes = useRef(sizes);
-  const kind = getKind(measurements[0]);
+  const kind = KIND_BY_MEASUREMENT_TYPE[measurements[0].type];
   const needsSizes = measurements.some((measurement) => !measurement.pipe?.diameterFt);
 
   function saveSize(field, value) {
@@ -70,42 +61,6 @@ function SizeForm({ measurements, onAdded }) {
       />
       <Button label={`Add ${formatCount(measurements.length, kind)}`} onPress={addElements} />
     </Stack>
-  );
-}
-
-function TakeoffChoices({ measurements, onChoose }) {
-  const project = useProject((openProject) => openProject);
-  if (measurements.length === 0)
-    return (
-      <Text color="secondary" style={INSET}>
-        Every length, area and pipe run is in the model. Measure another on a sheet, then add it
-        here.
-      </Text>
-    );
-  const choices = groupByKey(
-    measurements,
-    (measurement) =>
-      `${findGroup(project, measurement.groupId)?.id ?? measurement.spanId ?? measurement.id}/${measurement.type}`,
-  );
-  return (
-    <View>
-      {[...choices].map(([key, members]) => {
-        const group = findGroup(project, members[0].groupId);
-        const sheetNames = [
-          ...new Set(members.map(({ sheetId }) => project.sheets[sheetId].name)),
-        ].join(', ');
-        return (
-          <ListRow
-            key={key}
-            hasChevron
-            leading={<ColorSwatch color={getGroupColor(group)} />}
-            title={group?.name ?? getMeasurementName(members[0])}
-            subtitle={`${formatCount(members.length, getKind(members[0]))} · ${sheetNames}`}
-            onPress={() => onChoose(members.map(({ id }) => id))}
-          />
-        );
-      })}
-    </View>
   );
 }
 

@@ -73,7 +73,7 @@ function ElementForm({ solid }) {
   );
 }
 
-/** A bottom sheet on a phone, and the side panel's content on a tablet. */
+/** A bottom sheet in a narrow layout, and the side panel's content in a wide one. */
 export function ElementEditor({ solid, onClose }) {
   const isWide = useIsWideLayout();
   const subtitle = [`From ${solid.sheetName}`, solid.groupName].filter(Boolean).join(' · ');

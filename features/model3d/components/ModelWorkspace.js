@@ -14,6 +14,7 @@ import { PlanPane } from './PlanPane';
 const SELECTION_COLOR = '#60A5FA';
 const ALL_SHEETS = 'all';
 const PANEL_HEIGHT_FRACTION = 0.42;
+const SIDE_PANEL_WIDTH = 360;
 
 /** Sheets share no origin, so the model shows one sheet's elements unless the user stacks them all. */
 function useSheetChoice(solids, selectedSolid) {
@@ -43,8 +44,16 @@ function useSheetChoice(solids, selectedSolid) {
   };
 }
 
-/** The model and the plan, with the element list or the editor below or beside them. */
-export function ModelWorkspace({ solids, selectedId, showsPlan, onSelect, onAdd, onSaveVersion }) {
+/** The model, the plan or both, with the element list or the editor below or beside them. */
+export function ModelWorkspace({
+  solids,
+  selectedId,
+  showsModel,
+  showsPlan,
+  onSelect,
+  onAdd,
+  onSaveVersion,
+}) {
   const styles = useStyles(createStyles);
   const isWide = useIsWideLayout();
   const { width, height } = useWindowDimensions();
@@ -70,14 +79,16 @@ export function ModelWorkspace({ solids, selectedId, showsPlan, onSelect, onAdd,
         : [...hiddenGroupIds, groupId],
     );
 
-  const isPanelBeside = isWide && width > height;
+  const arePanesInRow = width - SIDE_PANEL_WIDTH > height;
+  // The phone's editor is a sheet over the panel, whose rows would show above it.
+  const isPanelCovered = !isWide && Boolean(selectedSolid);
   const editor = selectedSolid && (
     <ElementEditor solid={selectedSolid} onClose={() => onSelect(null)} />
   );
   return (
-    <View style={[styles.fill, isPanelBeside && styles.row]}>
-      <View style={[styles.fill, styles.row, styles.panes]}>
-        {(isWide || !showsPlan) && (
+    <View style={[styles.workspace, isWide && styles.row]}>
+      <View style={[styles.fill, arePanesInRow && styles.row, styles.panes]}>
+        {showsModel && (
           <ModelViewport
             solids={visibleSolids}
             groundSheet={sheet}
@@ -86,8 +97,10 @@ export function ModelWorkspace({ solids, selectedId, showsPlan, onSelect, onAdd,
             onSelect={onSelect}
           />
         )}
-        {(isWide || showsPlan) && (
+        {showsPlan && (
           <PlanPane
+            // A new size fits the takeoffs again.
+            key={`${width}×${height}`}
             sheet={sheet}
             solids={visibleSolids}
             selectedSolid={selectedSolid}
@@ -101,9 +114,12 @@ export function ModelWorkspace({ solids, selectedId, showsPlan, onSelect, onAdd,
         )}
       </View>
       <View
+        aria-hidden={isPanelCovered}
+        pointerEvents={isPanelCovered ? 'none' : 'auto'}
         style={[
           styles.panel,
-          isPanelBeside ? styles.sidePanel : { height: height * PANEL_HEIGHT_FRACTION },
+          isPanelCovered && styles.coveredPanel,
+          isWide ? styles.sidePanel : { height: height * PANEL_HEIGHT_FRACTION },
         ]}
       >
         <Fill>
@@ -128,10 +144,12 @@ export function ModelWorkspace({ solids, selectedId, showsPlan, onSelect, onAdd,
 
 const createStyles = (colors) => ({
   fill: { flex: 1 },
+  workspace: { flex: 1, backgroundColor: colors.canvas },
   row: { flexDirection: 'row' },
   panes: { gap: 1, backgroundColor: colors.inputBorder },
   panel: { backgroundColor: colors.surface },
-  sidePanel: { width: 360 },
+  coveredPanel: { opacity: 0 },
+  sidePanel: { width: SIDE_PANEL_WIDTH },
   sheetField: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, width: 132 },
   buttons: { padding: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -23,7 +23,7 @@ const STATUSES = {
   added: { label: 'Added', tone: 'success', color: '#34D399' },
   removed: { label: 'Removed', tone: 'danger', color: '#F87171' },
   changed: { label: 'Changed', tone: 'warning', color: '#FBBF24' },
-  unchanged: { label: 'Unchanged', color: '#E2E8F0' },
+  unchanged: { label: 'Unchanged', color: '#CBD5E1' },
 };
 const LEGEND = { flexWrap: 'wrap', paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md };
 
@@ -53,7 +53,7 @@ function listCostRows(costs, currency) {
   ];
 }
 
-function listQuantityRows({ groups, elements }, units, onSelect) {
+function listDifferenceRows({ groups, elements }, units, onSelect) {
   const changedElements = elements.filter(({ status }) => status !== 'unchanged');
   const groupRows = groups
     .map(({ name, difference }) => ({
@@ -131,10 +131,13 @@ export function ModelComparisonScreen({
     () => elements.map(({ solid }) => solid).filter((solid) => solid.sheetId === sheetId),
     [elements, sheetId],
   );
-  const rows = [
-    ...listCostRows(costs, currency),
-    ...listQuantityRows(comparison, units, setSelectedId),
-  ];
+  const rows = useMemo(
+    () => [
+      ...listCostRows(costs, currency),
+      ...listDifferenceRows(comparison, units, setSelectedId),
+    ],
+    [costs, currency, comparison, units],
+  );
 
   const legend = (
     <Row gap="md" style={LEGEND}>

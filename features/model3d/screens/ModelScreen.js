@@ -2,9 +2,12 @@ import { useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { commitPendingFields } from '../../../components/useAutosaveText';
+import { SPACING, TOUCH_TARGET } from '../../../constants/theme';
 import { useProject, useProjectState, useProjectStore } from '../../../contexts/useProject';
-import { useIsWideLayout } from '../../../contexts/useTheme';
+import { useIsShortLayout, useIsWideLayout } from '../../../contexts/useTheme';
 import {
   findCurrentVersion,
   listModelVersions,
@@ -14,6 +17,12 @@ import { AddElementsSheet } from '../components/AddElementsSheet';
 import { MODEL_SCOPE_NOTE } from '../components/ElementList';
 import { ModelWorkspace } from '../components/ModelWorkspace';
 import { SaveVersionDialog } from '../components/SaveVersionDialog';
+
+const TEXT_ACTION = {
+  minHeight: TOUCH_TARGET,
+  justifyContent: 'center',
+  paddingHorizontal: SPACING.xs,
+};
 
 function describeVersion(project) {
   const [latestVersion] = listModelVersions(project);
@@ -36,6 +45,8 @@ export function ModelScreen({ navigation, route }) {
   const canUndo = useProjectState(canUndoModelEdit);
   const { undo } = useProjectStore().actions;
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
+  const showsBothPanes = isWide && !isShort;
   const [selectedId, setSelectedId] = useState(
     () =>
       elementId ??
@@ -69,13 +80,16 @@ export function ModelScreen({ navigation, route }) {
             isDisabled={!canUndo}
             onPress={() => commitPendingFields() && undo()}
           />
-          <IconButton
-            icon="git-compare-outline"
-            label="Versions and compare"
-            color="onNavigation"
+          <Touchable
+            aria-label="Compare or restore versions"
+            style={TEXT_ACTION}
             onPress={() => commitPendingFields() && navigation.navigate('ModelVersions')}
-          />
-          {hasSolids && !isWide && (
+          >
+            <Text variant="captionMedium" color="onNavigation">
+              Compare
+            </Text>
+          </Touchable>
+          {hasSolids && !showsBothPanes && (
             <IconButton
               icon={showsPlan ? 'cube-outline' : 'map-outline'}
               label={showsPlan ? 'Show the model' : 'Show the plan'}
@@ -90,7 +104,8 @@ export function ModelScreen({ navigation, route }) {
         <ModelWorkspace
           solids={solids}
           selectedId={selectedId}
-          showsPlan={showsPlan}
+          showsModel={showsBothPanes || !showsPlan}
+          showsPlan={showsBothPanes || showsPlan}
           onSelect={setSelectedId}
           onAdd={startAdding}
           onSaveVersion={() => commitPendingFields() && setModal({ type: 'save' })}

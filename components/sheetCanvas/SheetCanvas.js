@@ -80,9 +80,10 @@ const CanvasSurface = memo(function CanvasSurface({ controller, backgroundColor,
  * - scene, which may be large, and activeScene, which may change on every frame:
  *   { shapes: [{ points, holes?, color, isClosed?, isFilled?, isDashed?, width? }],
  *     markers: [{ point, color, kind }], labels: [{ point, text, color, offsetY? }] }.
- * - isPlacing: a tap, or a press and drag with the magnifier, calls onPlace(point), and a drag
- *   calls onPreview(point | null). Otherwise a tap calls onTap(point, tolerancePx).
- * - handles: [{ id, point }], dragged through onHandleMove(id, point | null) and onHandleDrop.
+ * - isPlacing: a tap, or a press and drag with the magnifier, calls onPlace(point, tolerancePx),
+ *   and a drag calls onPreview(point | null). Otherwise a tap calls onTap(point, tolerancePx).
+ * - handles: [{ id, point }], dragged through onHandleMove(id, point | null) and
+ *   onHandleDrop(id, point, tolerancePx).
  * - snapPoint(point, tolerancePx, handleId): returns { point, kind } or null.
  * - initialBox: shown first, in place of the whole content.
  * - onViewportChange({ box, scale }): throttled.

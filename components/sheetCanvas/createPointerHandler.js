@@ -77,8 +77,9 @@ export function createPointerHandler({ values, haptics, getProps, camera, onMagn
     lastSnap = null;
     showPointer({ ...pointer, finger: null });
     timer = setTimeout(() => showPointer(null), SNAP_FLASH_MS);
-    if (event.handle) getProps().onHandleDrop?.(event.handle.id, pointer.point);
-    else getProps().onPlace?.(pointer.point);
+    const tolerancePx = tolerance / values.viewport.scale.get();
+    if (event.handle) getProps().onHandleDrop?.(event.handle.id, pointer.point, tolerancePx);
+    else getProps().onPlace?.(pointer.point, tolerancePx);
   }
 
   function zoomAt(finger, viewport) {

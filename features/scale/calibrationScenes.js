@@ -7,14 +7,15 @@ import { getOutlinePoints } from '../../lib/takeoff/quantities';
 const { accent, danger } = lightTheme.colors;
 const MATCH_COLOR = '#059669';
 
-function buildHandleMarkers(points) {
-  return points.map((point) => ({ point, color: accent, kind: 'handle' }));
+function buildMarkers(points, kind) {
+  return points.map((point) => ({ point, color: accent, kind }));
 }
 
-export function buildSpanScene(points) {
+/** While isInspecting, the ends are crosses, since a handle would hide the spot that it marks. */
+export function buildSpanScene(points, isInspecting = false) {
   return {
     shapes: points.length === 2 ? [{ points, color: accent }] : [],
-    markers: buildHandleMarkers(points),
+    markers: buildMarkers(points, isInspecting ? 'cross' : 'handle'),
     labels: [],
   };
 }
@@ -25,7 +26,7 @@ export function buildSelectionScene(box) {
   const points = getBoxCorners(box);
   return {
     shapes: [{ points, color: accent, isClosed: true, isFilled: true }],
-    markers: buildHandleMarkers(points),
+    markers: buildMarkers(points, 'handle'),
     labels: [],
   };
 }

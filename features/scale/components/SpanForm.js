@@ -15,18 +15,30 @@ const EXAMPLES = { ft: `e.g. 24' 6"`, in: 'e.g. 36', m: 'e.g. 7.2', mm: 'e.g. 24
 const UNIT_OPTIONS = Object.keys(EXAMPLES).map((unit) => ({ value: unit, label: unit }));
 const UNIT_COLUMN = { width: 180 };
 const FILL = { flex: 1 };
+const MOVE_END_HINT = 'If this point is off the end, tap the right spot.';
 
-function evaluateInput({ points, distanceText, unit }, evaluateSpan) {
+/** Returns the result that replaces a verdict while an end of span is imprecise. */
+function requestInspection({ isInspecting, inspectImpreciseEnd }) {
+  return {
+    tone: 'warning',
+    message: isInspecting
+      ? MOVE_END_HINT
+      : 'From this far out, a tap can land on the wrong line. Check the ends up close.',
+    submitLabel: isInspecting ? 'Check the other end' : 'Check the ends',
+    submit: inspectImpreciseEnd,
+  };
+}
+
+function evaluateInput(span, evaluateSpan) {
+  const { points, distanceText, unit } = span;
   if (points.length < 2) return {};
   try {
     const distanceFt = parseLength(distanceText, unit);
-    return {
-      result: evaluateSpan({
-        points,
-        distanceFt,
-        scaleFtPerPx: computeScale(...points, distanceFt),
-      }),
-    };
+    const scaleFtPerPx = computeScale(...points, distanceFt);
+    const result = evaluateSpan({ points, distanceFt, scaleFtPerPx });
+    if (span.hasImpreciseEnd && !result.isConfirmed) return { result: requestInspection(span) };
+    const hint = span.isInspecting && !result.isConfirmed ? ` ${MOVE_END_HINT}` : '';
+    return { result: { ...result, message: result.message + hint } };
   } catch (error) {
     if (error.name !== 'AppError') throw error;
     return { error };
@@ -35,7 +47,8 @@ function evaluateInput({ points, distanceText, unit }, evaluateSpan) {
 
 /**
  * Takes the real distance between span's two points. evaluateSpan({ points, distanceFt,
- * scaleFtPerPx }) returns { tone, message, submitLabel?, submit }, or throws an AppError.
+ * scaleFtPerPx }) returns { tone, message, isConfirmed?, submitLabel?, submit }, or throws an
+ * AppError. Unless other evidence confirms the result, imprecise ends are inspected before submit.
  */
 export function SpanForm({ span, prompt, submitLabel, isLoading, evaluateSpan, onSkip }) {
   const [hasSubmitted, setHasSubmitted] = useState(false);

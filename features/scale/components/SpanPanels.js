@@ -4,14 +4,15 @@ import {
   findScaleConflict,
   TAP_CHECK_TOLERANCE,
 } from '../../../lib/scale/calibration';
+import { checkScale } from '../../../lib/scale/checkScale';
 import { formatScale } from '../../../lib/scale/formatScale';
 import { computeRelativeDifference } from '../../../lib/scale/standardScales';
 import { formatNumber } from '../../../lib/units/formatNumber';
 import { formatDimension } from '../../../lib/units/formatQuantity';
 import { SpanForm } from './SpanForm';
 
-/** A difference up to this fraction is more often a misplaced tap than a resized print. */
-const MAX_TAP_ERROR = 0.05;
+/** A difference up to this fraction is more often a rounded label than a resized print. */
+const MAX_LABEL_ERROR = 0.03;
 const KNOWN_DISTANCE_PROMPT = 'Tap one end of a distance you know. A long one is more exact.';
 
 function formatPercent(fraction) {
@@ -28,13 +29,19 @@ export function TwoPointsPanel({ sheet, analysisState, span, flow }) {
 
   function evaluateSpan({ points, scaleFtPerPx }) {
     const scaleRegions = flow.listRegionsFor({ scaleFtPerPx, points });
-    const conflict = findScaleConflict(analysisState.analysis.dimensions, {
-      scaleFtPerPx,
-      scaleRegions,
-    });
+    const { dimensions } = analysisState.analysis;
+    const scale = { scaleFtPerPx, scaleRegions };
+    const conflict = findScaleConflict(dimensions, scale);
     const submit = () => flow.acceptMeasuredScale(scaleFtPerPx, points);
     const message = `This gives ${formatValue(scaleFtPerPx)}`;
-    if (!conflict) return { tone: 'info', message, submit };
+    if (checkScale(dimensions, scale).status === 'confirmed')
+      return {
+        tone: 'success',
+        message: `${message}, as the sheet’s dimensions do.`,
+        isConfirmed: true,
+        submit,
+      };
+    if (!conflict) return { tone: 'info', message: `${message}.`, submit };
     return {
       tone: 'warning',
       message: `${message}, but ${conflict.dimensions.length} dimensions on this sheet give ${formatValue(conflict.measuredScaleFtPerPx)}.`,
@@ -65,10 +72,11 @@ export function TapCheckPanel({ sheet, span, flow }) {
       return {
         tone: 'success',
         message: `${reading}. The scale is right.`,
+        isConfirmed: true,
         submit: () => flow.acceptMeasuredScale(chosenScale, points),
       };
     }
-    const advice = difference <= MAX_TAP_ERROR ? ' Zoom in and check both points first.' : '';
+    const advice = difference <= MAX_LABEL_ERROR ? ' Try a second distance before you use it.' : '';
     return {
       tone: 'danger',
       message: `${reading}, which is ${formatPercent(difference)} off. Your distance gives ${formatValue(scaleFtPerPx)}.${advice}`,
@@ -98,6 +106,7 @@ export function SecondDirectionPanel({ span, flow }) {
       return {
         tone: 'success',
         message: 'Both directions agree.',
+        isConfirmed: true,
         submit: () => flow.acceptCalibration(calibration),
       };
     return {
@@ -127,7 +136,7 @@ export function RegionScalePanel({ sheet, span, flow, regionEditor }) {
       regionEditor.updateSelected({ scaleFtPerPx });
       flow.popStep();
     }
-    return { tone: 'info', message: `This gives ${formatValue(scaleFtPerPx)}`, submit };
+    return { tone: 'info', message: `This gives ${formatValue(scaleFtPerPx)}.`, submit };
   }
 
   return (

@@ -62,7 +62,7 @@ function CalibrateSheet({ sheet }) {
   const analysisState = useScaleAnalysis(sheet);
   const { analysis } = analysisState;
   const choice = useScaleChoice(sheet, analysis);
-  const span = useSpanInput(useDrawingSnap(sheet));
+  const span = useSpanInput(canvasRef, useDrawingSnap(sheet));
   const regionEditor = useRegionEditor();
   const flow = useCalibrationFlow({ sheet, analysis, span, regionEditor });
   const stepName = flow.step.name;

@@ -6,6 +6,8 @@ import { EMPTY_ANALYSIS } from '../../../store/scale/analyzeSheet';
 import { buildProject, insertSheet } from '../../../tests/support/buildProject';
 import { createTestServices, renderApp } from '../../../tests/support/renderApp';
 
+const ZOOMED_IN_TOLERANCE_PX = 0.5;
+const ZOOMED_OUT_TOLERANCE_PX = 130;
 const PRINTED_ANALYSIS = { ...EMPTY_ANALYSIS, printedScales: [{ scaleFtPerPx: 1 / 18 }] };
 
 async function openCalibrate({
@@ -33,12 +35,13 @@ async function pressControl(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
-function placePoints(...points) {
-  for (const point of points) act(() => screen.UNSAFE_getByType(SheetCanvas).props.onPlace(point));
+function placePoints(points, tolerancePx = ZOOMED_IN_TOLERANCE_PX) {
+  for (const point of points)
+    act(() => screen.UNSAFE_getByType(SheetCanvas).props.onPlace(point, tolerancePx));
 }
 
-function enterSpan(start, end, distanceText) {
-  placePoints(start, end);
+function enterSpan(start, end, distanceText, tolerancePx) {
+  placePoints([start, end], tolerancePx);
   fireEvent.changeText(screen.getByLabelText('Distance'), distanceText);
 }
 
@@ -66,6 +69,38 @@ test('a two-tap check within 1% keeps the exact printed scale', async () => {
   await pressControl('Use this scale');
 
   expect(getSheet()).toMatchObject({ scaleFtPerPx: 1 / 18, scaleCheckedAt: expect.any(String) });
+});
+
+test('a scale from zoomed-out taps is set only after each end is inspected', async () => {
+  const getSheet = await openCalibrate();
+  await pressControl('Two points', 'radio');
+  enterSpan([0, 0], [1417, 0], '400', ZOOMED_OUT_TOLERANCE_PX);
+
+  await pressControl('Check the ends');
+  await pressControl('Check the other end');
+  placePoints([[1440, 0]], 12);
+  await pressControl('Set scale');
+
+  expect(getSheet().scaleFtPerPx).toBeCloseTo(20 / 72, 9);
+});
+
+test('zoomed-out taps cannot replace the printed scale', async () => {
+  await openCalibrate();
+  await pressControl('Check with two taps');
+
+  enterSpan([0, 0], [366, 0], `20'`, ZOOMED_OUT_TOLERANCE_PX);
+
+  expect(screen.getByRole('button', { name: 'Check the ends' })).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Use measured scale' })).toBeNull();
+});
+
+test('zoomed-out taps that agree with the printed scale need no inspection', async () => {
+  await openCalibrate();
+  await pressControl('Check with two taps');
+
+  enterSpan([0, 0], [361, 0], `20'`, ZOOMED_OUT_TOLERANCE_PX);
+
+  expect(screen.getByRole('button', { name: 'Use this scale' })).toBeTruthy();
 });
 
 test('a distance of 0 shows an error and changes nothing', async () => {
@@ -119,7 +154,10 @@ test('a region that cuts a takeoff cannot be confirmed', async () => {
   await pressControl('Regions', 'radio');
   await pressControl('Add region');
 
-  placePoints([100, 100], [200, 200]);
+  placePoints([
+    [100, 100],
+    [200, 200],
+  ]);
 
   expect(screen.getByText(/edge cuts 1 takeoff/)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Confirm 1 region' })).toBeDisabled();
@@ -129,7 +167,10 @@ test('going back asks before it discards an added region', async () => {
   await openCalibrate({ sheetFields: { scaleFtPerPx: 1 / 18 } });
   await pressControl('Regions', 'radio');
   await pressControl('Add region');
-  placePoints([100, 100], [200, 200]);
+  placePoints([
+    [100, 100],
+    [200, 200],
+  ]);
 
   await pressControl('Back');
 

@@ -1,11 +1,14 @@
 import { expect, fillField, tapButton } from './app';
 import { tapCanvas } from './canvas';
 
-/** Taps start and end, which must be in view, and enters the distance between them. */
+/** Taps start and end, which must be in view, enters their distance and accepts each end. */
 export async function enterSpan(page, { start, end, distance }) {
   await tapCanvas(page, start);
   await tapCanvas(page, end);
   await fillField(page, 'Distance', distance);
+  for (const name of ['Check the ends', 'Check the other end']) {
+    if (await page.getByRole('button', { name }).isVisible()) await tapButton(page, name);
+  }
 }
 
 /** On the Calibrate screen of a vector PDF sheet, sets the scale from two points and leaves. */

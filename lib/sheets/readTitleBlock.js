@@ -49,17 +49,23 @@ function findNumberItem(stripItems, sheet) {
   );
 }
 
+function isRotated({ angle }) {
+  return Math.abs(angle) >= 45;
+}
+
+function isSameStyle(first, second) {
+  return first.angle === second.angle && Math.abs(first.fontSize - second.fontSize) < 0.5;
+}
+
 /** Returns the position of item across its reading direction. Later lines have greater values. */
-function getLineOffset({ x, y, angle }) {
-  if (Math.abs(angle) < 45) return y;
-  return angle < 0 ? x : -x;
+function getLineOffset(item) {
+  if (!isRotated(item)) return item.y;
+  return item.angle < 0 ? item.x : -item.x;
 }
 
 /** Joins firstLine with the adjacent lines that share its size and direction. */
 function joinParagraph(firstLine, items) {
-  const isSameStyle = (item) =>
-    item.angle === firstLine.angle && Math.abs(item.fontSize - firstLine.fontSize) < 0.5;
-  const similarItems = items.filter(isSameStyle);
+  const similarItems = items.filter((item) => isSameStyle(item, firstLine));
   const lines = [firstLine];
   while (lines.length < MAX_TITLE_LINE_COUNT) {
     const nextLine = similarItems.find(
@@ -74,6 +80,19 @@ function joinParagraph(firstLine, items) {
     .sort((first, second) => getLineOffset(first) - getLineOffset(second))
     .map(({ text }) => text);
   return [...new Set(texts)].join(' ');
+}
+
+/**
+ * A title block names the project and then the sheet. Where both run up the edge in one style,
+ * their lengths decide which is nearer the sheet number, so the later line is taken instead.
+ */
+function findLastRotatedLine(line, items) {
+  if (!isRotated(line) || DRAWING_WORD.test(line.text)) return line;
+  const parallelLines = items.filter(
+    (item) =>
+      isSameStyle(item, line) && item.y < line.y + line.height && line.y < item.y + item.height,
+  );
+  return findMaximum(parallelLines, getLineOffset);
 }
 
 function findTitle(stripItems, numberItem, sheet) {
@@ -112,7 +131,7 @@ function findTitle(stripItems, numberItem, sheet) {
       ((isSameColumn(item) ? 4 : 1) * (DRAWING_WORD.test(item.text) ? 3 : 1)) /
       (getGap(item, numberItem) + maxGap),
   );
-  return firstLine ? joinParagraph(firstLine, items) : '';
+  return firstLine ? joinParagraph(findLastRotatedLine(firstLine, prominentItems), items) : '';
 }
 
 /** Returns { number, title } from the sheet's text, or null when it has no sheet number. */

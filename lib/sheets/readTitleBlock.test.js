@@ -44,3 +44,17 @@ test('a bare page number counts beside its caption', () => {
 test('a sheet with only drawing text has no title block', () => {
   expect(readTitleBlock([createItem('W12', 800, 700, 30)], SHEET)).toBeNull();
 });
+
+test('a short rotated title is preferred to the longer project name before it', () => {
+  const createRotatedItem = (text, x) => {
+    const { width, height, fontSize } = createItem(text, 0, 0, 24);
+    return { text, x, y: 1100 - width / 2, width: height, height: width, angle: -90, fontSize };
+  };
+  const textItems = [
+    createRotatedItem('MILL CREEK MAINTENANCE SHOP', 2380),
+    createRotatedItem('SIGNAGE', 2470),
+    createItem('A-801', 2390, 1650, 36),
+  ];
+
+  expect(readTitleBlock(textItems, SHEET).title).toBe('SIGNAGE');
+});

@@ -14,16 +14,14 @@ import { tapCanvas, zoomCanvasTo } from '../e2e/support/canvas';
 import { storePlan } from '../e2e/support/engine';
 import { waitForDrawingSnaps } from '../e2e/support/takeoff';
 import { buildProject, insertSheet } from '../support/buildProject';
-import { getPlanPath, hasCorpus, readExpectedValues } from '../support/corpus';
+import { getPlanPath, readExpectedValues } from '../support/corpus';
 
 const TAP_ERROR_POINTS = 6;
 const TAP_ERROR_DEGREES = [0, 45, 90, 135, 180, 225, 270, 315];
 const MAX_RELATIVE_ERROR = 0.002;
 
 /** A note marks a dimension whose end points are approximate. */
-const exactDimensions = hasCorpus
-  ? readExpectedValues().dimensions.filter(({ note }) => !note)
-  : [];
+const exactDimensions = readExpectedValues().dimensions.filter(({ note }) => !note);
 
 /** Taps off the two ends in opposite directions, so that the errors cannot cancel. */
 async function measureWithTapError(page, { start, end }, degrees) {

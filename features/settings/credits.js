@@ -7,14 +7,9 @@ export const DATA_CREDITS = [
   },
 ];
 
-export const SOFTWARE_LICENSES = [
-  {
-    license: 'MIT',
-    names:
-      'React, React Native, Expo, React Navigation, React Native Paper, Reanimated, Gesture Handler, React Native Skia, FlashList, Bottom Sheet, gluestack-ui, Ionicons, three.js, zustand, Immer, Zod, date-fns, big.js, JSZip, Papa Parse, Proj4js, GeographicLib, polygon-clipping, jsep, axios, uuid, EmbedPDF, rnmapbox',
-  },
-  { license: 'Apache 2.0', names: 'Firebase JS SDK, Tesseract and tesseract.js, SheetJS' },
-  { license: 'BSD 3-Clause', names: 'PDFium, Skia' },
-  { license: 'ISC', names: 'Flatbush' },
-  { license: 'SIL Open Font License 1.1', names: 'Inter' },
+/** Software that ships inside a package, under a license that the package does not name. */
+export const SOFTWARE_CREDITS = [
+  { name: 'PDFium', detail: 'Draws PDF plans. BSD 3-Clause and Apache 2.0.' },
+  { name: 'Skia', detail: 'Draws the takeoff canvas. BSD 3-Clause.' },
+  { name: 'Tesseract', detail: 'Reads text on scans. Apache 2.0.' },
 ];

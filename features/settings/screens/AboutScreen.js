@@ -1,14 +1,18 @@
 import { AppMark } from '../../../components/AppMark';
-import { Card, RowCard } from '../../../components/Card';
+import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { Fill, Row, Stack } from '../../../components/Stack';
+import { Fill, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import packageJson from '../../../package.json';
-import { DATA_CREDITS, SOFTWARE_LICENSES } from '../credits';
+import { DATA_CREDITS, SOFTWARE_CREDITS } from '../credits';
 
-export function AboutScreen() {
+function renderCredit({ name, detail }) {
+  return <ListRow key={name} title={name} subtitle={detail} />;
+}
+
+export function AboutScreen({ navigation }) {
   return (
     <Screen title="About">
       <ScrollBody>
@@ -23,23 +27,17 @@ export function AboutScreen() {
           Review scales, geometry, alignment, scope and prices before you rely on a result.
         </Text>
         <Section title="Data credits">
-          <RowCard>
-            {DATA_CREDITS.map(({ name, detail }) => (
-              <ListRow key={name} title={name} subtitle={detail} />
-            ))}
-          </RowCard>
+          <RowCard>{DATA_CREDITS.map(renderCredit)}</RowCard>
         </Section>
-        <Section title="Open-source licenses">
-          <Card>
-            {SOFTWARE_LICENSES.map(({ license, names }) => (
-              <Stack key={license} gap="xs">
-                <Text>{license}</Text>
-                <Text variant="caption" color="muted">
-                  {names}
-                </Text>
-              </Stack>
-            ))}
-          </Card>
+        <Section title="Software">
+          <RowCard>
+            {SOFTWARE_CREDITS.map(renderCredit)}
+            <ListRow
+              hasChevron
+              title="Open-source licenses"
+              onPress={() => navigation.navigate('Licenses')}
+            />
+          </RowCard>
         </Section>
       </ScrollBody>
     </Screen>

@@ -83,7 +83,7 @@ export function SettingsScreen({ navigation }) {
               'EmailProvider',
               'mail-outline',
               'Email provider',
-              isEmailConfigured ? 'Set up' : 'Not set up',
+              isEmailConfigured ? 'Ready to send' : 'Not set up',
             )}
             {renderLink(
               'AssistantSettings',
@@ -93,7 +93,7 @@ export function SettingsScreen({ navigation }) {
             )}
             {renderLink(
               'AiChanges',
-              'git-pull-request-outline',
+              'checkmark-done-outline',
               'AI Changes',
               'Review and live control',
             )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/useTheme';
 import { isCancellationError } from '../lib/cancellation';
+import { getPageKey } from '../lib/sheets/getPageKey';
 import { Icon } from './Icon';
 
 const FRAME = { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' };
@@ -14,7 +15,7 @@ export function SheetThumbnail({ sheet, style }) {
   const { sheetDocuments } = useServices();
   const { colors } = useTheme();
   const { fileUri, kind, pageIndex, widthPx, heightPx } = sheet ?? {};
-  const pageKey = `${fileUri}#${pageIndex}`;
+  const pageKey = getPageKey({ fileUri, pageIndex });
   const [result, setResult] = useState(null);
 
   useEffect(() => {

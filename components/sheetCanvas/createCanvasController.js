@@ -1,13 +1,14 @@
 import { PixelRatio } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 import { getTileBox } from '../../lib/sheets/tilePyramid';
+import { getPageKey } from '../../lib/sheets/getPageKey';
 import { compileScene } from './compileScene';
 import { createCamera } from './createCamera';
 import { createPointerHandler } from './createPointerHandler';
 import { createTileLoader } from './createTileLoader';
 import { createTouchGesture } from './createTouchGesture';
 import { MAGNIFIER_RADIUS, MAGNIFIER_ZOOM } from './drawFrame';
-import { getLayerMatrix, getLayerOutline, getPageKey } from './layers';
+import { getLayerMatrix, getLayerOutline } from './layers';
 import {
   createPath,
   decodeImage,

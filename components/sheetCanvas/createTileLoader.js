@@ -1,6 +1,7 @@
 import { isCancellationError } from '../../lib/cancellation';
+import { getPageKey } from '../../lib/sheets/getPageKey';
 import { getBoundingTile, getThumbnailTile, getTileName } from '../../lib/sheets/tilePyramid';
-import { getPageKey, listLayerTiles } from './layers';
+import { listLayerTiles } from './layers';
 
 /** Decoded pixels kept beyond what is in view, for panning back and for the zoom transition. */
 const MAX_SPARE_PIXEL_COUNT = 6 * 1024 * 1024;

@@ -20,10 +20,6 @@ export function getLayerOutline({ sheet, clip }) {
   return clip ?? getBoxCorners([0, 0, sheet.widthPx, sheet.heightPx]);
 }
 
-export function getPageKey(sheet) {
-  return `${sheet.fileUri}#${sheet.pageIndex}`;
-}
-
 function transformPoints(matrix, points) {
   return points.map((point) => transformPoint(matrix, point));
 }

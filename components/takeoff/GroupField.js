@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { UNGROUPED_COLOR } from '../../constants/groupColors';
 import { useProject } from '../../contexts/useProject';
 import { ensureGroup } from '../../store/groups/commands';
 import { listGroups } from '../../store/groups/selectors';
-import { AutosaveTextField } from '../AutosaveFields';
-import { SelectField } from '../SelectField';
+import { CreatableSelectField } from '../CreatableSelectField';
 import { useCommands } from '../useCommands';
 
 /** Returns the { value, label, color } options of the open project's groups, "No group" first. */
@@ -20,33 +18,16 @@ export function useGroupOptions() {
 export function GroupField({ value, onChange }) {
   const options = useGroupOptions();
   const { runCommand } = useCommands();
-  const [isNaming, setIsNaming] = useState(false);
-
-  function saveNewGroup(name) {
-    if (name.trim() !== '') onChange(runCommand(ensureGroup, { name }));
-    setIsNaming(false);
-  }
-
-  if (isNaming) {
-    return (
-      <AutosaveTextField
-        autoFocus
-        label="New group"
-        placeholder="Carpet"
-        onSave={saveNewGroup}
-        onEndEditing={() => setIsNaming(false)}
-      />
-    );
-  }
   return (
-    <SelectField
+    <CreatableSelectField
       label="Group"
       placeholder="No group"
       value={value}
       options={options}
       onChange={onChange}
       createLabel="New group"
-      onCreate={() => setIsNaming(true)}
+      namePlaceholder="Carpet"
+      createOption={(name) => runCommand(ensureGroup, { name })}
     />
   );
 }

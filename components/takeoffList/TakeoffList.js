@@ -4,10 +4,9 @@ import { useMemo, useState } from 'react';
 import { SPACING } from '../../constants/theme';
 import { useFocusedProject } from '../../contexts/useFocusedProject';
 import { useSetting } from '../../contexts/useSettings';
-import { formatQuantity } from '../../lib/units/formatQuantity';
+import { formatTotals } from '../../lib/takeoff/legend';
 import { findOverlaps } from '../../store/measurements/findOverlaps';
-import { findCrossSheetOverlaps } from '../../store/rollPlots/selectors';
-import { groupTakeoffs, listTakeoffs, sumByUnit } from '../../store/takeoffList/selectors';
+import { groupTakeoffs, listTakeoffs } from '../../store/takeoffList/selectors';
 import { Button } from '../Button';
 import { Divider } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -27,9 +26,8 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 
 function listRows(takeoffs, sectionKind, units) {
   return groupTakeoffs(takeoffs, sectionKind).flatMap((section) => {
-    const totalText = sumByUnit(section.takeoffs)
-      .map(({ quantity, unit }) => formatQuantity(quantity, unit, units))
-      .join(' · ');
+    const parts = section.takeoffs.flatMap((takeoff) => takeoff.parts);
+    const totalText = formatTotals(parts, units).join(' · ');
     return [{ id: `section/${section.key}`, title: section.title, totalText }, ...section.takeoffs];
   });
 }
@@ -53,10 +51,7 @@ export function TakeoffList({ header, measurementIds }) {
     () => listRows(takeoffs, sectionKind, units),
     [takeoffs, sectionKind, units],
   );
-  const overlapIds = useMemo(
-    () => new Set([...findOverlaps(project), ...findCrossSheetOverlaps(project)]),
-    [project],
-  );
+  const overlapIds = findOverlaps(project);
 
   function toggleTakeoff(id) {
     const nextIds = new Set(selectedIds);

@@ -56,9 +56,6 @@ const UNIT_TABLE = [
   ['DLR', null, null, '$ dol dollar dollars'],
 ];
 
-/** The canonical spelling of every known unit. */
-export const BID_UNITS = UNIT_TABLE.map(([unit]) => unit);
-
 function getSpellingKey(text) {
   return text
     .normalize('NFKC')

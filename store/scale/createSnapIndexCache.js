@@ -1,3 +1,4 @@
+import { getPageKey } from '../../lib/sheets/getPageKey';
 import { createSnapIndexDecoder } from '../../lib/snap/snapIndexChunks';
 
 /** The index of a dense sheet takes several megabytes. */
@@ -16,7 +17,7 @@ export function createSnapIndexCache({ sheetDocuments }) {
   /** Resolves to the snap index of sheet ({ fileUri, kind, pageIndex }), for findDrawingSnap. */
   async function loadSnapIndex(sheet, { signal } = {}) {
     if (sheet.kind === 'image') return [];
-    const pageKey = `${sheet.fileUri}#${sheet.pageIndex}`;
+    const pageKey = getPageKey(sheet);
     const snapIndex = snapIndexesByPage.get(pageKey) ?? (await requestSnapIndex(sheet, signal));
     snapIndexesByPage.delete(pageKey);
     snapIndexesByPage.set(pageKey, snapIndex);

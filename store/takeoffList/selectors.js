@@ -1,6 +1,5 @@
 import { UNGROUPED_COLOR } from '../../constants/groupColors';
 import { getMeasurementName } from '../../lib/takeoff/getMeasurementName';
-import { sumEffectiveQuantities } from '../../lib/takeoff/quantities';
 import { findGroup } from '../groups/selectors';
 import { listCurrentMeasurements, listSpanParts } from '../measurements/selectors';
 import { memoizeByReference } from '../memoizeByReference';
@@ -39,15 +38,6 @@ const SECTION_GETTERS = {
     title: sheetName,
   }),
 };
-
-/** Returns [{ unit, quantity }]. Different units are never summed. */
-export function sumByUnit(takeoffs) {
-  const parts = takeoffs.flatMap((takeoff) => takeoff.parts);
-  return [...new Set(parts.map((part) => part.unit))].map((unit) => ({
-    unit,
-    quantity: sumEffectiveQuantities(parts.filter((part) => part.unit === unit)),
-  }));
-}
 
 /** Returns [{ key, title, takeoffs }]. sectionKind is 'group', 'scope' or 'sheet'. */
 export function groupTakeoffs(takeoffs, sectionKind) {

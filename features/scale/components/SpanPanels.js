@@ -32,20 +32,20 @@ export function TwoPointsPanel({ sheet, analysisState, span, flow }) {
     const { dimensions } = analysisState.analysis;
     const scale = { scaleFtPerPx, scaleRegions };
     const conflict = findScaleConflict(dimensions, scale);
-    const submit = () => flow.acceptMeasuredScale(scaleFtPerPx, points);
+    const acceptScale = () => flow.acceptMeasuredScale(scaleFtPerPx, points);
     const message = `This gives ${formatValue(scaleFtPerPx)}`;
     if (checkScale(dimensions, scale).status === 'confirmed')
       return {
         tone: 'success',
         message: `${message}, as the sheet’s dimensions do.`,
         isConfirmed: true,
-        submit,
+        submit: acceptScale,
       };
-    if (!conflict) return { tone: 'info', message: `${message}.`, submit };
+    if (!conflict) return { tone: 'info', message: `${message}.`, submit: acceptScale };
     return {
       tone: 'warning',
       message: `${message}, but ${conflict.dimensions.length} dimensions on this sheet give ${formatValue(conflict.measuredScaleFtPerPx)}.`,
-      submit,
+      submit: acceptScale,
     };
   }
 
@@ -132,11 +132,15 @@ export function RegionScalePanel({ sheet, span, flow, regionEditor }) {
   const formatValue = useScaleFormatter(sheet);
 
   function evaluateSpan({ scaleFtPerPx }) {
-    function submit() {
+    function saveRegionScale() {
       regionEditor.updateSelected({ scaleFtPerPx });
       flow.popStep();
     }
-    return { tone: 'info', message: `This gives ${formatValue(scaleFtPerPx)}.`, submit };
+    return {
+      tone: 'info',
+      message: `This gives ${formatValue(scaleFtPerPx)}.`,
+      submit: saveRegionScale,
+    };
   }
 
   return (

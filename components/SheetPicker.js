@@ -16,6 +16,19 @@ import { Text } from './Text';
 const ROWS_PER_PAGE = 40;
 const MIN_SHEETS_FOR_SEARCH = 8;
 
+/** A sheet's thumbnail, number and title. Other props go to the ListRow. */
+export function SheetRow({ sheet, ...props }) {
+  const styles = useStyles(createStyles);
+  return (
+    <ListRow
+      title={sheet.name}
+      subtitle={sheet.title}
+      leading={<SheetThumbnail sheet={sheet} style={styles.thumbnail} />}
+      {...props}
+    />
+  );
+}
+
 function SheetRows({ sheets, selectedId, onSelect }) {
   const styles = useStyles(createStyles);
   const [query, setQuery] = useState('');
@@ -29,11 +42,9 @@ function SheetRows({ sheets, selectedId, onSelect }) {
         </View>
       )}
       {matches.slice(0, rowCount).map((sheet) => (
-        <ListRow
+        <SheetRow
           key={sheet.id}
-          title={sheet.name}
-          subtitle={sheet.title}
-          leading={<SheetThumbnail sheet={sheet} style={styles.thumbnail} />}
+          sheet={sheet}
           trailing={sheet.id === selectedId && <Icon name="checkmark" color="accent" />}
           onPress={() => onSelect(sheet)}
         />

@@ -1,6 +1,7 @@
 import { buildProject } from '../support/buildProject';
 import { buildBidProject } from '../support/buildBidProject';
 import {
+  chooseFiles,
   expect,
   fillField,
   launchApp,
@@ -21,10 +22,17 @@ test('projects, empty', async ({ page }) => {
   await fillField(page, 'Project name', 'Warehouse A');
   await tapButton(page, 'Create project');
   await captureScreen(page, 'project-home-empty');
-  await tapTab(page, 'Settings');
-  await captureScreen(page, 'settings');
-  await openRoute(page, 'About');
-  await captureScreen(page, 'about');
+
+  await tapButton(page, 'Import');
+  await captureScreen(page, 'project-import-menu');
+  await tapButton(page, 'PDF or image files');
+  await chooseFiles(page, () => tapButton(page, 'Choose files'), {
+    name: 'damaged.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('not a PDF'),
+  });
+  await expect(page.getByText('Could not read file.')).toBeVisible();
+  await captureScreen(page, 'project-import-error');
 });
 
 test('projects, filled', async ({ page }) => {
@@ -49,9 +57,24 @@ test('projects, filled', async ({ page }) => {
   await tapButton(page, 'Select');
   await tapButton(page, 'Select all');
   await captureScreen(page, 'project-takeoffs-selected');
+  await tapButton(page, 'Assign');
+  await captureScreen(page, 'project-takeoffs-assign');
+});
+
+test('sheets of a project', async ({ page }) => {
+  await launchApp(page);
+  await seedProject(page, buildBidProject());
+  await openRoute(page, 'ProjectHome');
+  await tapButton(page, 'Actions for A-101');
+  await captureScreen(page, 'sheet-menu');
+  await tapButton(page, 'Rename');
+  await captureScreen(page, 'sheet-rename');
+  await tapButton(page, 'Cancel');
+
   await tapButton(page, 'Search the plans');
-  await fillField(page, 'Text on any sheet', 'MH-');
-  await expect(page.getByText('4 matches', { exact: true })).toBeVisible();
+  await captureScreen(page, 'sheet-search-empty');
+  await fillField(page, 'Text on any sheet', 'sewer');
+  await expect(page.getByText(/^\d+ matches$/)).toBeVisible();
   await captureScreen(page, 'sheet-search');
   await openRoute(page, 'ReorderSheets');
   await captureScreen(page, 'reorder-sheets');

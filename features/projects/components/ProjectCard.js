@@ -67,13 +67,20 @@ export function ProjectCard({ summary, isOpening, onPress, onOpenMenu }) {
 
 const createStyles = (colors) => ({
   card: {
+    flex: 1,
     margin: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  content: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
   thumbnail: {
     width: 84,
     height: 64,

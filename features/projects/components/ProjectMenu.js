@@ -11,7 +11,7 @@ export function ProjectMenu({ info, hasSheets, onMakeCheckpoint, onRename, onTra
   });
   const sheetActions = [
     createLink('Addenda', 'git-compare-outline', 'Addenda'),
-    createLink('Export marked-up sheets', 'document-text-outline', 'ExportMarkups'),
+    createLink('Export markups', 'document-text-outline', 'ExportMarkups'),
     createLink('Reorder sheets', 'swap-vertical-outline', 'ReorderSheets'),
   ];
   return (

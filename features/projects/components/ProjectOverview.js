@@ -3,6 +3,7 @@ import { Fill, Row, Stack } from '../../../components/Stack';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { SPACING } from '../../../constants/theme';
 import { useFocusedProject } from '../../../contexts/useFocusedProject';
+import { useIsWideLayout } from '../../../contexts/useTheme';
 import { formatNumber } from '../../../lib/units/formatNumber';
 import { listCurrentSheets } from '../../../store/sheets/selectors';
 import { listTakeoffs } from '../../../store/takeoffList/selectors';
@@ -16,6 +17,9 @@ const TABS = { paddingRight: SPACING.gutter, marginBottom: SPACING.xs };
 /** The top of project home, which scrolls with the list below it. */
 export function ProjectOverview({ tab, onChangeTab, onImport }) {
   const project = useFocusedProject();
+  const isWide = useIsWideLayout();
+  const summaryCard = <BidSummaryCard project={project} />;
+  const shortcuts = <ProjectShortcuts project={project} />;
   const tabOptions = [
     { value: 'sheets', label: `Sheets ${formatNumber(listCurrentSheets(project).length)}` },
     { value: 'takeoffs', label: `Takeoffs ${formatNumber(listTakeoffs(project).length)}` },
@@ -24,8 +28,17 @@ export function ProjectOverview({ tab, onChangeTab, onImport }) {
     <>
       <Stack gap="sm" style={CARDS}>
         <MissingFilesBanner />
-        <BidSummaryCard project={project} />
-        <ProjectShortcuts project={project} />
+        {isWide ? (
+          <Row align="stretch">
+            <Fill>{summaryCard}</Fill>
+            <Fill>{shortcuts}</Fill>
+          </Row>
+        ) : (
+          <>
+            {summaryCard}
+            {shortcuts}
+          </>
+        )}
       </Stack>
       <Row style={TABS}>
         <Fill>

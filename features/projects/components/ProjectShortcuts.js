@@ -15,7 +15,7 @@ function listShortcuts(project) {
   const versionCount = listActiveRecords(project.modelVersions).length;
   const elementCount = listActiveRecords(project.modelElements).length;
   const rollPlotCount = listRollPlots(project).length;
-  const modelStatus = elementCount > 0 ? formatCount(elementCount, 'element') : 'Not started';
+  const modelStatus = elementCount > 0 ? formatCount(elementCount, 'element') : 'None yet';
   return [
     {
       routeName: 'Map',
@@ -42,7 +42,7 @@ export function ProjectShortcuts({ project }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   return (
-    <Row align="stretch">
+    <Row align="stretch" style={styles.row}>
       {listShortcuts(project).map(({ routeName, title, icon, status }) => (
         <Touchable
           key={routeName}
@@ -64,8 +64,10 @@ export function ProjectShortcuts({ project }) {
 }
 
 const createStyles = (colors) => ({
+  row: { flexGrow: 1 },
   shortcut: {
     flex: 1,
+    justifyContent: 'center',
     padding: 10,
     borderWidth: 1,
     borderColor: colors.border,

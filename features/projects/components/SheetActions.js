@@ -85,7 +85,7 @@ export function SheetMenu({ sheet, onRename, onClose }) {
           isDestructive: true,
           description: sheet.supersedesSheetId
             ? 'Its earlier revisions go too. To return to the one before, undo the addendum instead.'
-            : 'Its takeoffs stop counting until you restore it.',
+            : 'Its takeoffs stop counting until you restore it from Deleted items.',
           onPress: () => tryCommand(deleteSheet, { sheetId }, `${sheet.name} moved to Trash`),
         },
       ]}

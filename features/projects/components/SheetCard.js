@@ -28,7 +28,7 @@ export function SheetCard({ sheet, onPress, onOpenMenu }) {
             </Text>
             <ScaleBadge sheet={sheet} />
           </Row>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {details.join(' · ') || sheet.fileName}
           </Text>
         </View>

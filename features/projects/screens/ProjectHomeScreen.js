@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ActionMenu } from '../../../components/ActionMenu';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -17,6 +16,7 @@ import {
 } from '../../../store/checkpoints/createCheckpointStore';
 import { addSheets } from '../../../store/sheets/commands';
 import { listCurrentSheets } from '../../../store/sheets/selectors';
+import { ImportMenu } from '../components/ImportMenu';
 import { PlanIllustration } from '../components/PlanIllustration';
 import { ProjectMenu } from '../components/ProjectMenu';
 import { ProjectNameDialog } from '../components/ProjectNameDialog';
@@ -107,28 +107,7 @@ export function ProjectHomeScreen({ navigation }) {
 
       {importDialog}
       {modal?.type === 'import' && (
-        <ActionMenu
-          title="Import"
-          onClose={closeModal}
-          actions={[
-            {
-              label: 'PDF or image files',
-              icon: 'document-outline',
-              onPress: () => startImport('documents'),
-            },
-            {
-              label: 'Photo library',
-              icon: 'images-outline',
-              onPress: () => startImport('photos'),
-            },
-            hasSheets && {
-              label: 'Addendum',
-              description: 'Revised sheets that replace current ones',
-              icon: 'git-compare-outline',
-              onPress: () => navigation.navigate('Addenda'),
-            },
-          ]}
-        />
+        <ImportMenu hasSheets={hasSheets} onImport={startImport} onClose={closeModal} />
       )}
       {modal?.type === 'projectMenu' && (
         <ProjectMenu

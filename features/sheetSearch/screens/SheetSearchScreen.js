@@ -7,9 +7,12 @@ import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/Progress';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
+import { SectionBand } from '../../../components/Section';
+import { SheetRow } from '../../../components/SheetPicker';
 import { Stack } from '../../../components/Stack';
 import { SPACING } from '../../../constants/theme';
 import { useProject } from '../../../contexts/useProject';
+import { filterSheets } from '../../../lib/sheets/filterSheets';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { listCurrentSheets } from '../../../store/sheets/selectors';
 import { MAX_MATCH_COUNT, useSheetSearch } from '../hooks/useSheetSearch';
@@ -25,12 +28,37 @@ function describeSearch(search, sheetCount) {
     : `${matchText} in ${search.searchedCount} of ${sheetCount} sheets`;
 }
 
+/** Returns the list's rows. Sheets found by number or title come before the text that cites them. */
+function listRows(namedSheets, matches) {
+  const matchRows = matches.map((match) => ({ type: 'match', ...match }));
+  if (namedSheets.length === 0) return matchRows;
+  return [
+    { type: 'band', title: 'Sheets' },
+    ...namedSheets.map((sheet) => ({ type: 'sheet', sheet })),
+    ...(matches.length > 0 ? [{ type: 'band', title: 'Text on sheets' }, ...matchRows] : []),
+  ];
+}
+
 export function SheetSearchScreen({ navigation }) {
   const sheets = useProject(listCurrentSheets);
   const [query, setQuery] = useState('');
   const search = useSheetSearch(sheets, query);
-  const openMatch = ({ sheet, box, focusBox }) =>
-    navigation.navigate('SheetViewer', { sheetId: sheet.id, focusBox, highlightBox: box });
+  const rows = search ? listRows(filterSheets(sheets, query), search.matches) : [];
+
+  function renderRow({ item: { type, title, sheet, text, box, focusBox } }) {
+    if (type === 'band') return <SectionBand title={title} />;
+    const openSheet = () =>
+      navigation.navigate('SheetViewer', { sheetId: sheet.id, focusBox, highlightBox: box });
+    if (type === 'sheet') return <SheetRow hasChevron sheet={sheet} onPress={openSheet} />;
+    return (
+      <ListRow
+        hasChevron
+        title={text}
+        subtitle={[sheet.name, sheet.title].filter(Boolean).join(' · ')}
+        onPress={openSheet}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -61,31 +89,25 @@ export function SheetSearchScreen({ navigation }) {
       {!search && (
         <EmptyState
           icon="search-outline"
-          title="Find a note, tag or dimension"
+          title="Find a sheet, note or tag"
           message="Type two or more characters, then tap a match to go to it."
         />
       )}
-      {search?.isDone && search.matches.length === 0 && (
+      {search?.isDone && rows.length === 0 && (
         <EmptyState
           icon="search-outline"
           title="No matches"
           message="Try fewer words. Drawings often abbreviate."
         />
       )}
-      {search?.matches.length > 0 && (
+      {rows.length > 0 && (
         <FlashList
-          data={search.matches}
+          data={rows}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           ItemSeparatorComponent={Divider}
-          renderItem={({ item }) => (
-            <ListRow
-              hasChevron
-              title={item.text}
-              subtitle={[item.sheet.name, item.sheet.title].filter(Boolean).join(' · ')}
-              onPress={() => openMatch(item)}
-            />
-          )}
+          getItemType={({ type }) => type}
+          renderItem={renderRow}
         />
       )}
     </Screen>

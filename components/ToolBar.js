@@ -3,11 +3,14 @@ import { SPACING } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
 import { BarButton } from './BarButton';
 
-/** The navy bar below a canvas. tools is [{ id, label, icon, isSelected, isDisabled, onPress }]. */
-export function ToolBar({ tools }) {
+/**
+ * The navy bar below a canvas, or beside it when isVertical.
+ * tools is [{ id, label, icon, isSelected, isDisabled, onPress }].
+ */
+export function ToolBar({ tools, isVertical }) {
   const styles = useStyles(createStyles);
   return (
-    <View role="toolbar" style={styles.bar}>
+    <View role="toolbar" style={isVertical ? styles.rail : styles.bar}>
       {tools.map(({ id, label, icon, isSelected, isDisabled, onPress }) => (
         <BarButton
           key={id}
@@ -17,7 +20,7 @@ export function ToolBar({ tools }) {
           maxFontSizeMultiplier={1}
           accessibilityState={{ selected: Boolean(isSelected) }}
           isDisabled={isDisabled}
-          style={isSelected && styles.selectedTool}
+          style={[isVertical && styles.railTool, isSelected && styles.selectedTool]}
           onPress={onPress}
         />
       ))}
@@ -33,5 +36,7 @@ const createStyles = (colors) => ({
     paddingVertical: 6,
     backgroundColor: colors.navigation,
   },
+  rail: { width: 72, paddingHorizontal: SPACING.xs, backgroundColor: colors.navigation },
+  railTool: { flexDirection: 'column', gap: 0 },
   selectedTool: { backgroundColor: colors.accentFill },
 });

@@ -79,7 +79,8 @@ const CanvasSurface = memo(function CanvasSurface({ controller, backgroundColor,
  * - layers: [{ sheet, matrix?, clip?, opacity?, tint? }]. clip is a polygon in sheet pixels.
  * - scene, which may be large, and activeScene, which may change on every frame:
  *   { shapes: [{ points, holes?, color, isClosed?, isFilled?, isDashed?, width? }],
- *     markers: [{ point, color, kind }], labels: [{ point, text, color, offsetY? }] }.
+ *     markers: [{ point, color, kind }], labels: [{ point, text, color, offsetY?, maxRisePx? }] }.
+ *   A label that would cover an earlier one rises by up to maxRisePx, or else is left out.
  * - isPlacing: a tap, or a press and drag with the magnifier, calls onPlace(point, tolerancePx),
  *   and a drag calls onPreview(point | null). Otherwise a tap calls onTap(point, tolerancePx).
  * - handles: [{ id, point }], dragged through onHandleMove(id, point | null) and

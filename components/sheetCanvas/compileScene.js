@@ -5,6 +5,8 @@ import { toSvgPath } from './skiaResources';
 export const LABEL_HEIGHT = 24;
 export const LABEL_PADDING = 8;
 const DEFAULT_STROKE_WIDTH = 2.5;
+const LABEL_ROW_HEIGHT = LABEL_HEIGHT + 6;
+const MAX_STACKED_LABEL_COUNT = 4;
 const MAX_LABEL_COUNT = 60;
 const MAX_LABEL_CANDIDATE_COUNT = 600;
 const MAX_LABEL_LENGTH = 80;
@@ -57,23 +59,37 @@ function batchShapes(shapes, box) {
   return [...batchesByStyle.values()];
 }
 
-/** Keeps, in order, the labels that do not cover an earlier one at scale. */
+function truncateText(text) {
+  const line = text.replace(/\s+/g, ' ');
+  return line.length > MAX_LABEL_LENGTH ? `${line.slice(0, MAX_LABEL_LENGTH)}…` : line;
+}
+
+/** Returns the offsetY values to try: the label's own, then each row above it within maxRisePx. */
+function listLabelOffsets({ offsetY = 0, maxRisePx = 0 }, scale) {
+  const rowCount = Math.min(
+    MAX_STACKED_LABEL_COUNT,
+    1 + Math.floor((maxRisePx * scale) / LABEL_ROW_HEIGHT),
+  );
+  return Array.from({ length: rowCount }, (_, index) => offsetY - index * LABEL_ROW_HEIGHT);
+}
+
+/** Keeps, in order, the labels that have a position clear of the earlier ones at scale. */
 function layOutLabels(labels, scale, measureText) {
   const keptLabels = [];
   const keptBoxes = [];
-  for (const { point, color, offsetY = 0, text: fullText } of labels.slice(
-    0,
-    MAX_LABEL_CANDIDATE_COUNT,
-  )) {
-    const line = fullText.replace(/\s+/g, ' ');
-    const text = line.length > MAX_LABEL_LENGTH ? `${line.slice(0, MAX_LABEL_LENGTH)}…` : line;
+  for (const label of labels.slice(0, MAX_LABEL_CANDIDATE_COUNT)) {
+    const text = truncateText(label.text);
     const width = measureText(text) + 2 * LABEL_PADDING;
-    const [x, y] = [point[0] * scale, point[1] * scale + offsetY];
-    const box = [x - width / 2, y - LABEL_HEIGHT / 2, x + width / 2, y + LABEL_HEIGHT / 2];
-    if (keptBoxes.some((keptBox) => doBoxesIntersect(keptBox, box))) continue;
-    keptBoxes.push(box);
-    if (keptLabels.push({ point: [...point], color, offsetY, text, width }) === MAX_LABEL_COUNT)
-      break;
+    const getBox = (offsetY) => {
+      const [x, y] = [label.point[0] * scale, label.point[1] * scale + offsetY];
+      return [x - width / 2, y - LABEL_HEIGHT / 2, x + width / 2, y + LABEL_HEIGHT / 2];
+    };
+    const isClear = (box) => !keptBoxes.some((keptBox) => doBoxesIntersect(keptBox, box));
+    const offsetY = listLabelOffsets(label, scale).find((offset) => isClear(getBox(offset)));
+    if (offsetY === undefined) continue;
+    keptBoxes.push(getBox(offsetY));
+    keptLabels.push({ point: [...label.point], color: label.color, offsetY, text, width });
+    if (keptLabels.length === MAX_LABEL_COUNT) break;
   }
   return keptLabels;
 }

@@ -73,6 +73,6 @@ export function DrawingBar({
 const createStyles = (colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   mainRow: { minHeight: 68, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
-  inlineOptions: { width: 380 },
+  inlineOptions: { width: 380, maxWidth: '52%' },
   doneButton: { minWidth: 80 },
 });

@@ -4,7 +4,7 @@ import { LINE_HEIGHT, wrapText } from './wrapText';
 
 const MIN_FRAME_SIZE_PX = 160;
 const MARGIN_RATIO = 1.3;
-/** The part of the view's upper half that is clear of the editor's top edge. */
+/** The part of the uncovered view that is clear of the editor's edge. */
 const UNCOVERED_RATIO = 0.9;
 /** In screen points: the approximate size of a canvas label, for hit testing. */
 const LABEL_CHARACTER_WIDTH = 7;
@@ -37,6 +37,18 @@ export function findRevealCenter(box, tappedPoint, viewBox) {
   const [top, bottom] = doesFit ? [box[1], box[3]] : [tappedPoint[1], tappedPoint[1]];
   if (bottom < viewBox[1] + halfHeight * UNCOVERED_RATIO) return null;
   return [(viewBox[0] + viewBox[2]) / 2, (top + bottom + halfHeight) / 2];
+}
+
+/**
+ * Returns the point to center the view on so that tappedPoint stays visible when a side panel
+ * narrows it by panelWidthPx around its center, or null when it stays visible anyway.
+ */
+export function findSideRevealCenter(tappedPoint, viewBox, panelWidthPx) {
+  const remainingWidth = (viewBox[2] - viewBox[0] - panelWidthPx) * UNCOVERED_RATIO;
+  const offsetX = tappedPoint[0] - (viewBox[0] + viewBox[2]) / 2;
+  return 2 * Math.abs(offsetX) < remainingWidth
+    ? null
+    : [tappedPoint[0], (viewBox[1] + viewBox[3]) / 2];
 }
 
 /** Returns the callouts whose text or leader end is under point, at scale screen points per px. */

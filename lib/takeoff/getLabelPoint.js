@@ -45,3 +45,9 @@ export function getLabelPoint(type, rings) {
   if (type === 'count') return rings[0][0];
   return type === 'area' ? findInteriorPoint(rings) : findMiddleSegmentCenter(rings[0]);
 }
+
+/** Returns how far the label of an area may rise, to clear that of another area in the same room. */
+export function computeMaxLabelRise(outline) {
+  const [, minY, , maxY] = computeBoundingBox(outline);
+  return (maxY - minY) * (2 * AREA_LABEL_HEIGHT_RATIO - 1);
+}

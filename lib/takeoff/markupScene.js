@@ -2,7 +2,7 @@ import { UNGROUPED_COLOR } from '../../constants/groupColors';
 import { subtractCutouts } from '../geometry/polygon';
 import { formatCount } from '../units/formatNumber';
 import { formatQuantity } from '../units/formatQuantity';
-import { getLabelPoint } from './getLabelPoint';
+import { computeMaxLabelRise, getLabelPoint } from './getLabelPoint';
 import { getFittingCount, listFittings } from './pipe';
 import { getEffectiveQuantity, getOutlinePoints } from './quantities';
 import { LINE_HEIGHT, wrapText } from './wrapText';
@@ -93,6 +93,7 @@ export function buildMeasurementScene(measurement, color, units, isOverlapping =
         text: isOverlapping ? `${text} · overlaps` : text,
         color,
         offsetY: measurement.type === 'count' ? COUNT_LABEL_OFFSET_Y : 0,
+        maxRisePx: measurement.type === 'area' ? computeMaxLabelRise(rings[0]) : 0,
       },
     ],
   };

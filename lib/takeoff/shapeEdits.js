@@ -27,7 +27,7 @@ function splicePipeVertices(measurement, ...spliceArguments) {
   return { pipe: { ...pipe, vertices: spliceCopy(pipe.vertices, ...spliceArguments) } };
 }
 
-export function moveVertex(measurement, { cutoutIndex, index }, point) {
+function moveVertex(measurement, { cutoutIndex, index }, point) {
   return replaceRing(
     measurement,
     cutoutIndex,
@@ -75,7 +75,7 @@ export function deleteVertex(measurement, { cutoutIndex, index }) {
   };
 }
 
-export function deleteCutout(measurement, cutoutIndex) {
+function deleteCutout(measurement, cutoutIndex) {
   return { cutouts: spliceCopy(measurement.cutouts, cutoutIndex, 1) };
 }
 

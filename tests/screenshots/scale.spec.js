@@ -1,6 +1,14 @@
 import { createSamplePlanSet } from '../../dev/sample/createSamplePlanSet';
-import { expect, launchApp, openRoute, seedProject, tapButton, test } from '../e2e/support/app';
-import { enterSpan } from '../e2e/support/calibrate';
+import {
+  expect,
+  fillField,
+  launchApp,
+  openRoute,
+  seedProject,
+  tapButton,
+  test,
+} from '../e2e/support/app';
+
 import { readCanvasView, tapCanvas } from '../e2e/support/canvas';
 import {
   createDetailSheet,
@@ -35,7 +43,12 @@ test('two-tap check', async ({ page }) => {
   await expect(page.getByText(/no dimensions/)).toBeVisible();
   await captureScreen(page, 'calibrate-unverified');
   await tapButton(page, 'Check with two taps');
-  await enterSpan(page, { start: [400, 400], end: [1840, 400], distance: '800' });
+  await tapCanvas(page, [400, 400]);
+  await tapCanvas(page, [1840, 400]);
+  await fillField(page, 'Distance', '800');
+  await tapButton(page, 'Check the ends');
+  await captureScreen(page, 'calibrate-check-end');
+  await tapButton(page, 'Check the other end');
   await captureScreen(page, 'calibrate-tap-check', { isMainScreen: true });
 });
 

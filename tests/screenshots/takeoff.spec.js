@@ -131,6 +131,16 @@ test('legend and menu', async ({ page }) => {
   await captureScreen(page, 'viewer-group');
 });
 
+test('notes and the sheet picker', async ({ page }) => {
+  await openViewer(page, { sheetId: 'A-101' });
+  await tapButton(page, 'Legend');
+  await tapButton(page, 'Casework by owner');
+  await captureScreen(page, 'viewer-callout');
+  await tapButton(page, 'Close');
+  await page.getByRole('button', { name: /^A-101/ }).tap();
+  await captureScreen(page, 'viewer-sheets');
+});
+
 test('sheets that cannot be measured', async ({ page }) => {
   await openViewer(page, { sheetId: 'C-302' });
   await captureScreen(page, 'viewer-superseded');

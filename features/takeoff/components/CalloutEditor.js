@@ -16,7 +16,7 @@ export function CalloutEditor({ callout, isReadOnly, onClose }) {
 
   function deleteNote() {
     commitPendingFields();
-    tryCommand(deleteCallout, { calloutId }, `${title} deleted.`);
+    tryCommand(deleteCallout, { calloutId }, `${title} deleted`);
     onClose();
   }
 

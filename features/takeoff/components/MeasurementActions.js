@@ -33,7 +33,7 @@ export function MainActions({ measurement, onSelect, onStartDrawing }) {
 
   function deleteMeasurement() {
     commitPendingFields();
-    tryCommand(deleteMeasurements, { measurementIds: [id] }, 'Takeoff deleted.');
+    tryCommand(deleteMeasurements, { measurementIds: [id] }, 'Takeoff deleted');
     onSelect(null);
   }
 
@@ -121,7 +121,7 @@ export function ShapeActions({ measurement, onSelect }) {
             tryCommand(
               updateMeasurement,
               { measurementId, changes: { cutouts: measurement.cutouts.slice(0, -1) } },
-              'Cutout removed.',
+              'Cutout removed',
             )
           }
         />

@@ -2,7 +2,10 @@ import { Banner } from '../../../components/Banner';
 import { ValueRow } from '../../../components/ValueRow';
 import { useProject } from '../../../contexts/useProject';
 import { useSetting } from '../../../contexts/useSettings';
-import { getMeasurementName } from '../../../lib/takeoff/getMeasurementName';
+import {
+  getMeasurementName,
+  MEASUREMENT_TYPE_LABELS,
+} from '../../../lib/takeoff/getMeasurementName';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { formatLength, formatQuantity } from '../../../lib/units/formatQuantity';
 import { findGroup } from '../../../store/groups/selectors';
@@ -23,11 +26,11 @@ function formatSubtitle(measurement, { manualQty, computedQty, variables, sheetN
     measurement.type === 'pipe' && formatCount(variables.fittings, 'fitting'),
     measurement.multiplier !== 1 && `×${measurement.multiplier}`,
     sheetNames.length > 1 && `on ${sheetNames.join(' and ')}`,
-    measurement.source === 'ai' ? 'measured by AI' : 'measured by you',
+    measurement.source === 'ai' && 'measured by AI',
   ]
     .filter(Boolean)
     .join(' · ');
-  return text[0].toUpperCase() + text.slice(1);
+  return text ? text[0].toUpperCase() + text.slice(1) : MEASUREMENT_TYPE_LABELS[measurement.type];
 }
 
 function Warnings({ measurement }) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActionMenu } from '../../../components/ActionMenu';
-import { useIsWideLayout } from '../../../contexts/useTheme';
+import { useViewerLayout } from '../hooks/useViewerLayout';
 import { CALCULATOR_TOOL, NOTE_TOOLS } from './tools';
 
 export function MoreMenu({ sheet, isReadOnly, onSelectTool, onOpenCalculator, onClose }) {
   const navigation = useNavigation();
-  const isWide = useIsWideLayout();
+  const { isTablet } = useViewerLayout();
   const toLink = (label, icon, routeName, isDisabled) => ({
     label,
     icon,
@@ -25,15 +25,15 @@ export function MoreMenu({ sheet, isReadOnly, onSelectTool, onOpenCalculator, on
       title="More tools"
       onClose={onClose}
       actions={[
-        ...(isWide ? [] : toolActions),
+        ...(isTablet ? [] : toolActions),
         {
-          label: 'Search sheets',
+          label: 'Search the plans',
           icon: 'search-outline',
           onPress: () => navigation.navigate('SheetSearch'),
         },
         sheet.supersedesSheetId &&
           toLink('Compare revisions', 'git-compare-outline', 'CompareRevisions'),
-        toLink('Export marked-up PDF', 'share-outline', 'ExportMarkups', isReadOnly),
+        toLink('Export markups', 'share-outline', 'ExportMarkups', isReadOnly),
         toLink('Align on the map', 'map-outline', 'AlignSheet', isReadOnly),
         toLink('My position on this sheet', 'locate-outline', 'FieldPosition', isReadOnly),
       ]}

@@ -61,15 +61,14 @@ function VertexFields({ measurementId, index, vertex }) {
   });
   return (
     <>
-      <CheckRow
-        title="Structure"
-        subtitle="A manhole or inlet, which is not a fitting"
-        isChecked={vertex.isStructure}
-        onChange={(isStructure) => saveChanges({ isStructure })}
-      />
       <Stack style={styles.vertexFields}>
         <FieldPair>
-          <LengthField label="Rim" {...getFieldProps('rimFt')} />
+          {/* Focus also scrolls the fields into view. */}
+          <LengthField
+            autoFocus={getVertexDepthFt(vertex) === null}
+            label="Rim"
+            {...getFieldProps('rimFt')}
+          />
           <LengthField label="Invert" {...getFieldProps('invertFt')} />
         </FieldPair>
         {(vertex.rimFt === null || vertex.invertFt === null) && (
@@ -80,6 +79,12 @@ function VertexFields({ measurementId, index, vertex }) {
           />
         )}
       </Stack>
+      <CheckRow
+        title="Structure"
+        subtitle="A manhole or inlet, which is not a fitting"
+        isChecked={vertex.isStructure}
+        onChange={(isStructure) => saveChanges({ isStructure })}
+      />
     </>
   );
 }
@@ -95,7 +100,7 @@ function VertexList({ measurement, fittings }) {
     return [
       vertex.isStructure && 'Structure',
       fitting && `${fitting.label} fitting`,
-      depthFt !== null && `${format(depthFt)} ${suffix} deep`,
+      depthFt === null ? 'Add rim and invert' : `${format(depthFt)} ${suffix} deep`,
     ]
       .filter(Boolean)
       .join(' · ');
@@ -176,5 +181,5 @@ const createStyles = (colors) => ({
     borderRadius: RADIUS.card,
   },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  vertexFields: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+  vertexFields: { paddingHorizontal: SPACING.gutter },
 });

@@ -1,13 +1,9 @@
 import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
-import { SheetPicker } from '../../../components/SheetPicker';
 import { Fill } from '../../../components/Stack';
-import { WIDE_LAYOUT_MIN_WIDTH } from '../../../constants/theme';
 import { useProject } from '../../../contexts/useProject';
-import { useIsWideLayout } from '../../../contexts/useTheme';
 import { frameBox, getRecordBox } from '../../../lib/takeoff/framing';
 import { listCurrentSheets } from '../../../store/sheets/selectors';
 import { useActiveScene } from '../hooks/useActiveScene';
@@ -18,16 +14,16 @@ import { useSheetContent } from '../hooks/useSheetContent';
 import { useSheetHistory } from '../hooks/useSheetHistory';
 import { useSheetRecord } from '../hooks/useSheetRecord';
 import { useSnapPoint } from '../hooks/useSnapPoint';
-import { CalculatorSheet } from './CalculatorSheet';
+import { useViewerLayout } from '../hooks/useViewerLayout';
 import { CalloutEditor } from './CalloutEditor';
 import { DrawingControls } from './DrawingControls';
 import { HistoryButtons } from './HistoryButtons';
 import { Legend } from './Legend';
 import { MeasurementEditor } from './MeasurementEditor';
-import { MoreMenu } from './MoreMenu';
 import { ScaleButton } from './ScaleButton';
 import { ShapeBar } from './ShapeBar';
 import { SheetBanner } from './SheetBanner';
+import { ViewerModal } from './ViewerModal';
 import { ViewerToolBar } from './ViewerToolBar';
 
 const SIDE_BY_SIDE = { flexDirection: 'row' };
@@ -36,11 +32,9 @@ const SIDE_BY_SIDE = { flexDirection: 'row' };
 export function SheetWorkspace({ sheet, params, onOpenSheet }) {
   const { measurementId: initialMeasurementId, focusBox, previewShapes } = params;
   const canvasRef = useRef(null);
-  const isWide = useIsWideLayout();
-  const isTablet = useWindowDimensions().height >= WIDE_LAYOUT_MIN_WIDTH && isWide;
+  const { isTablet, hasToolRail, hasSidePanel } = useViewerLayout();
   const isReadOnly = useProject((project) => !listCurrentSheets(project).includes(sheet));
   const [isLegendOpen, setIsLegendOpen] = useState(isTablet);
-  /** null, 'sheets', 'more', 'calculator' or 'overrideCalculator'. */
   const [modalName, setModalName] = useState(null);
   /** The measurement saved or selected last, whose values the calculator offers. */
   const [recentId, setRecentId] = useState(initialMeasurementId);
@@ -58,25 +52,25 @@ export function SheetWorkspace({ sheet, params, onOpenSheet }) {
     initialId: initialMeasurementId,
     isSuspended: drawing !== null,
   });
+  const hasSelection = Boolean(selection.measurement ?? selection.callout);
   const snapPoint = useSnapPoint(sheet, { drawingState, selection, findNear: content.findNear });
   const activeScene = useActiveScene(sheet, drawingState, selection);
   const handleTap = useCanvasTap({
     canvasRef,
     content,
     selection,
+    isPanelOpen: isLegendOpen || hasSelection,
     onSelect: (id) => selectRecord(id),
   });
   const [initialBox] = useState(() => {
-    if (focusBox) return frameBox(focusBox, !isWide && Boolean(recentMeasurement));
-    return recentMeasurement && frameBox(getRecordBox(recentMeasurement), !isWide);
+    if (focusBox) return frameBox(focusBox, !hasSidePanel && Boolean(recentMeasurement));
+    return recentMeasurement && frameBox(getRecordBox(recentMeasurement), !hasSidePanel);
   });
-
-  const closeModal = () => setModalName(null);
 
   function selectRecord(id, mode) {
     selection.selectRecord(id, mode);
-    if (id !== null) setRecentId(id);
-    if (!isWide) setIsLegendOpen(false);
+    if (id !== null && !content.callouts.some((callout) => callout.id === id)) setRecentId(id);
+    if (!isTablet) setIsLegendOpen(false);
   }
 
   function selectTool(tool) {
@@ -90,12 +84,11 @@ export function SheetWorkspace({ sheet, params, onOpenSheet }) {
       onOpenSheet({ sheetId: record.sheetId, measurementId: record.id });
     } else if (drawingState.switchTool(null)) {
       selectRecord(record.id);
-      canvasRef.current.zoomToBox(frameBox(getRecordBox(record), !isWide));
+      canvasRef.current.zoomToBox(frameBox(getRecordBox(record), !hasSidePanel));
     }
   }
 
   function toggleLegend() {
-    const hasSelection = Boolean(selection.measurement ?? selection.callout);
     selection.selectRecord(null);
     setIsLegendOpen(hasSelection || !isLegendOpen);
   }
@@ -105,9 +98,9 @@ export function SheetWorkspace({ sheet, params, onOpenSheet }) {
   function renderPanel() {
     const { measurement, callout } = selection;
     const editorProps = { isReadOnly, onClose: () => selectRecord(null) };
-    if (modalName && !isWide) return null;
+    if (modalName && !hasSidePanel) return null;
     if (callout) return <CalloutEditor key={callout.id} callout={callout} {...editorProps} />;
-    if (measurement && (isWide || !isShaping)) {
+    if (measurement && (isTablet || !isShaping)) {
       return (
         <MeasurementEditor
           key={measurement.id}
@@ -127,6 +120,15 @@ export function SheetWorkspace({ sheet, params, onOpenSheet }) {
     );
   }
 
+  const toolBar = (
+    <ViewerToolBar
+      sheet={sheet}
+      isReadOnly={isReadOnly}
+      activeTool={drawing?.tool}
+      onSelectTool={selectTool}
+      onOpenModal={setModalName}
+    />
+  );
   return (
     <Screen
       isDark
@@ -145,71 +147,56 @@ export function SheetWorkspace({ sheet, params, onOpenSheet }) {
         </>
       }
     >
-      <SheetBanner
+      <Fill style={SIDE_BY_SIDE}>
+        {hasToolRail && toolBar}
+        <Fill>
+          <SheetBanner
+            sheet={sheet}
+            isReadOnly={isReadOnly}
+            hasPreview={Boolean(previewShapes)}
+            onOpenSheet={onOpenSheet}
+          />
+          <Fill style={SIDE_BY_SIDE}>
+            <Fill>
+              <SheetCanvas
+                ref={canvasRef}
+                label={`Sheet ${sheet.name}`}
+                layers={content.layers}
+                scene={content.scene}
+                activeScene={activeScene}
+                initialBox={initialBox}
+                isPlacing={drawing !== null}
+                handles={isReadOnly ? undefined : selection.handles}
+                snapPoint={snapPoint}
+                onPlace={drawingState.addPoint}
+                onPreview={drawingState.setPreviewPoint}
+                onTap={handleTap}
+                onHandleMove={selection.moveHandle}
+                onHandleDrop={selection.dropHandle}
+              />
+              {!drawing && !isShaping && !isReadOnly && <HistoryButtons history={history} />}
+            </Fill>
+            {renderPanel()}
+          </Fill>
+          {drawing && (
+            <DrawingControls sheet={sheet} drawingState={drawingState} history={history} />
+          )}
+          {isShaping && (
+            <ShapeBar selection={selection} options={drawingState.options} history={history} />
+          )}
+        </Fill>
+      </Fill>
+      {!hasToolRail && toolBar}
+
+      <ViewerModal
+        name={modalName}
         sheet={sheet}
         isReadOnly={isReadOnly}
-        hasPreview={Boolean(previewShapes)}
+        measurement={selection.measurement ?? recentMeasurement}
+        onChange={setModalName}
+        onSelectTool={selectTool}
         onOpenSheet={onOpenSheet}
       />
-      <Fill style={SIDE_BY_SIDE}>
-        <Fill>
-          <SheetCanvas
-            ref={canvasRef}
-            label={`Sheet ${sheet.name}`}
-            layers={content.layers}
-            scene={content.scene}
-            activeScene={activeScene}
-            initialBox={initialBox}
-            isPlacing={drawing !== null}
-            handles={isReadOnly ? undefined : selection.handles}
-            snapPoint={snapPoint}
-            onPlace={drawingState.addPoint}
-            onPreview={drawingState.setPreviewPoint}
-            onTap={handleTap}
-            onHandleMove={selection.moveHandle}
-            onHandleDrop={selection.dropHandle}
-          />
-          {!drawing && !isShaping && !isReadOnly && <HistoryButtons history={history} />}
-        </Fill>
-        {renderPanel()}
-      </Fill>
-      {drawing && <DrawingControls sheet={sheet} drawingState={drawingState} history={history} />}
-      {isShaping && (
-        <ShapeBar selection={selection} options={drawingState.options} history={history} />
-      )}
-      <ViewerToolBar
-        sheet={sheet}
-        isReadOnly={isReadOnly}
-        activeTool={drawing?.tool}
-        onSelectTool={selectTool}
-        onOpenModal={setModalName}
-      />
-
-      {modalName === 'sheets' && (
-        <SheetPicker
-          selectedId={sheet.id}
-          onSelect={({ id }) => onOpenSheet({ sheetId: id })}
-          onClose={closeModal}
-        />
-      )}
-      {modalName === 'more' && (
-        <MoreMenu
-          sheet={sheet}
-          isReadOnly={isReadOnly}
-          onSelectTool={selectTool}
-          onOpenCalculator={() => setModalName('calculator')}
-          onClose={closeModal}
-        />
-      )}
-      {modalName === 'calculator' && (
-        <CalculatorSheet
-          measurement={selection.measurement ?? recentMeasurement}
-          onClose={closeModal}
-        />
-      )}
-      {modalName === 'overrideCalculator' && (
-        <CalculatorSheet fillsOverride measurement={selection.measurement} onClose={closeModal} />
-      )}
     </Screen>
   );
 }

@@ -3,17 +3,17 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { PanelHeader } from '../../../components/PanelHeader';
 import { SPACING } from '../../../constants/theme';
-import { useIsWideLayout, useStyles } from '../../../contexts/useTheme';
+import { useStyles } from '../../../contexts/useTheme';
+import { useViewerLayout } from '../hooks/useViewerLayout';
 
-const SIDE_PANEL_WIDTH = 360;
-
-/** A column beside the canvas on a wide screen, and else a bottom sheet that leaves it usable. */
+/** A column beside the canvas or, on a phone in portrait, a bottom sheet that leaves it usable. */
 export function ViewerPanel(props) {
   const styles = useStyles(createStyles);
   const { title, subtitle, trailing, isFlush, onClose, children } = props;
-  if (!useIsWideLayout()) return <BottomSheet isModal={false} {...props} />;
+  const { hasSidePanel, sidePanelWidth } = useViewerLayout();
+  if (!hasSidePanel) return <BottomSheet isModal={false} {...props} />;
   return (
-    <View role="region" aria-label={title} style={styles.panel}>
+    <View role="region" aria-label={title} style={[styles.panel, { width: sidePanelWidth }]}>
       <PanelHeader title={title} subtitle={subtitle} trailing={trailing} onClose={onClose} />
       <KeyboardAwareScrollView bottomOffset={SPACING.xl} keyboardShouldPersistTaps="handled">
         <View style={!isFlush && styles.body}>{children}</View>
@@ -24,7 +24,6 @@ export function ViewerPanel(props) {
 
 const createStyles = (colors) => ({
   panel: {
-    width: SIDE_PANEL_WIDTH,
     paddingTop: SPACING.sm,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,

@@ -1,25 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { ToolBar } from '../../../components/ToolBar';
-import { useIsWideLayout } from '../../../contexts/useTheme';
+import { useViewerLayout } from '../hooks/useViewerLayout';
 import { isNoteTool } from '../../../lib/takeoff/drawing';
 import { CALCULATOR_TOOL, MEASURING_TOOLS, NOTE_TOOLS } from './tools';
 
 /** On a phone, the note tools and the calculator are in the More menu. */
 export function ViewerToolBar({ sheet, isReadOnly, activeTool, onSelectTool, onOpenModal }) {
   const navigation = useNavigation();
-  const isWide = useIsWideLayout();
+  const { isTablet, hasToolRail } = useViewerLayout();
   const toToggle = (tool, isDisabled) => ({
     ...tool,
     isDisabled,
     isSelected: tool.id === activeTool,
     onPress: () => onSelectTool(tool.id),
   });
-  const wideTools = [
+  const tabletTools = [
     ...NOTE_TOOLS.map((tool) => toToggle(tool, isReadOnly)),
     { ...CALCULATOR_TOOL, onPress: () => onOpenModal('calculator') },
   ];
   return (
     <ToolBar
+      isVertical={hasToolRail}
       tools={[
         {
           id: 'calibrate',
@@ -29,12 +30,12 @@ export function ViewerToolBar({ sheet, isReadOnly, activeTool, onSelectTool, onO
           onPress: () => navigation.navigate('Calibrate', { sheetId: sheet.id }),
         },
         ...MEASURING_TOOLS.map((tool) => toToggle(tool, isReadOnly || sheet.scaleFtPerPx === null)),
-        ...(isWide ? wideTools : []),
+        ...(isTablet ? tabletTools : []),
         {
           id: 'more',
           label: 'More',
           icon: 'ellipsis-horizontal',
-          isSelected: !isWide && isNoteTool(activeTool),
+          isSelected: !isTablet && isNoteTool(activeTool),
           onPress: () => onOpenModal('more'),
         },
       ]}

@@ -1,10 +1,15 @@
-import { useIsWideLayout } from '../../../contexts/useTheme';
-import { findRevealCenter, getRecordBox, listTappedCallouts } from '../../../lib/takeoff/framing';
+import {
+  findRevealCenter,
+  findSideRevealCenter,
+  getRecordBox,
+  listTappedCallouts,
+} from '../../../lib/takeoff/framing';
 import { findNearest, listTappedMeasurements } from '../../../lib/takeoff/measurementIndex';
+import { useViewerLayout } from './useViewerLayout';
 
 /** Returns the canvas's onTap. Tapping the selection again selects what lies under it. */
-export function useCanvasTap({ canvasRef, content, selection, onSelect }) {
-  const isWide = useIsWideLayout();
+export function useCanvasTap({ canvasRef, content, selection, isPanelOpen, onSelect }) {
+  const { hasSidePanel, sidePanelWidth } = useViewerLayout();
 
   function tapHandle(point, tolerancePx) {
     const handle = findNearest(
@@ -17,6 +22,11 @@ export function useCanvasTap({ canvasRef, content, selection, onSelect }) {
     else selection.activateHandle(handle);
   }
 
+  function findCenterClearOfEditor(record, point, { box, scale }) {
+    if (!hasSidePanel) return findRevealCenter(getRecordBox(record), point, box);
+    return isPanelOpen ? null : findSideRevealCenter(point, box, sidePanelWidth / scale);
+  }
+
   function tapRecord(point, tolerancePx) {
     const viewport = canvasRef.current.getViewport();
     const hits = [
@@ -26,8 +36,7 @@ export function useCanvasTap({ canvasRef, content, selection, onSelect }) {
     const record =
       hits[(hits.indexOf(selection.measurement ?? selection.callout) + 1) % hits.length];
     onSelect(record?.id ?? null);
-    // On a phone the editor covers the lower half of the canvas.
-    const center = record && !isWide && findRevealCenter(getRecordBox(record), point, viewport.box);
+    const center = record && findCenterClearOfEditor(record, point, viewport);
     if (center) canvasRef.current.centerOn(center);
   }
 

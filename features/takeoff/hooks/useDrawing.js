@@ -102,7 +102,7 @@ export function useDrawing(sheet, { isReadOnly, onSaved, onReturnToTarget }) {
   function discardDrawing() {
     leaveTool();
     if (hasNewPoints(drawing))
-      showToast('Shape discarded.', {
+      showToast('Shape discarded', {
         actionLabel: 'Undo',
         onAction: () => replaceDrawing(drawing),
       });
@@ -123,7 +123,9 @@ export function useDrawing(sheet, { isReadOnly, onSaved, onReturnToTarget }) {
     previewDrawing: drawing && previewPoint ? appendPoint(drawing, previewPoint) : drawing,
     target,
     options,
-    savedMeasurement,
+    // Under another group's name, the saved quantity would read as that group's.
+    savedMeasurement:
+      savedMeasurement?.groupId === (options.group?.id ?? null) ? savedMeasurement : null,
     canRedoPoint: undoneDrawings.length > 0,
     finishDrawing: () => (hasNewPoints(drawing) ? saveShape(drawing) : leaveTool()),
     replaceDrawing,

@@ -60,7 +60,7 @@ export function useSelection(sheet, { initialId = null, isSuspended }) {
       return;
     }
     // The shape bar has its own Undo. Behind the editor, a drag may have been meant as a pan.
-    const undoMessage = mode === 'details' ? 'Point moved.' : undefined;
+    const undoMessage = mode === 'details' ? 'Point moved' : undefined;
     if (tryCommand(reshapeMeasurement, { measurementId: id, changes }, undoMessage).isApplied)
       activateHandle(handle);
   }

@@ -17,8 +17,8 @@ export function SheetViewerScreen({ navigation, route }) {
         <EmptyState
           icon="document-outline"
           title="This sheet was deleted"
-          message="You can restore it from the project’s Trash for 30 days."
-          actionLabel="Open Trash"
+          message="You can restore it from Deleted items for 30 days."
+          actionLabel="Open Deleted items"
           onAction={() => navigation.navigate('ProjectTrash')}
         />
       </Screen>

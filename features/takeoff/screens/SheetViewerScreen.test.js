@@ -31,7 +31,7 @@ async function openViewer({ populate, params, settings } = {}) {
 const openRoomEditor = (options) =>
   openViewer({ populate: addRoom, params: { measurementId: 'room' }, ...options });
 const getCanvasProps = () => screen.UNSAFE_getByType(SheetCanvas).props;
-const press = (name, role = 'button') =>
+const pressControl = (name, role = 'button') =>
   act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 /** Places points as the canvas does: each is snapped first. */
@@ -42,7 +42,7 @@ async function placePoints(points) {
   }
 }
 
-async function typeInto(label, text) {
+async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
 }
@@ -57,7 +57,7 @@ describe('drawing', () => {
 
   test('a point that makes an area cross itself is refused with the reason', async () => {
     await openViewer();
-    await press('Area');
+    await pressControl('Area');
 
     await placePoints([
       [0, 0],
@@ -72,27 +72,27 @@ describe('drawing', () => {
 
   test('Redo restores the point that Undo removed', async () => {
     await openViewer();
-    await press('Length');
+    await pressControl('Length');
     await placePoints([
       [0, 0],
       [180, 0],
       [180, 90],
     ]);
 
-    await press('Undo');
+    await pressControl('Undo');
     expect(screen.getByTestId('live-quantity')).toHaveTextContent('10.0 ft');
-    await press('Redo');
+    await pressControl('Redo');
     expect(screen.getByTestId('live-quantity')).toHaveTextContent('15.0 ft');
   });
 
   test('with Snap off, a point ignores the measurement beside it', async () => {
     const { listMeasurements } = await openViewer({ populate: addRoom });
-    await press('Length');
+    await pressControl('Length');
 
     await placePoints([[183, 184]]);
-    await press('Snap', 'switch');
+    await pressControl('Snap', 'switch');
     await placePoints([[363, 184]]);
-    await press('Done');
+    await pressControl('Done');
 
     expect(listMeasurements()[1].points).toEqual([
       [180, 180],
@@ -102,15 +102,27 @@ describe('drawing', () => {
 
   test('changing the tool saves a complete shape', async () => {
     const { listMeasurements } = await openViewer();
-    await press('Count');
+    await pressControl('Count');
     await placePoints([
       [10, 10],
       [50, 50],
     ]);
 
-    await press('Length');
+    await pressControl('Length');
 
     expect(listMeasurements()).toMatchObject([{ type: 'count', computedQty: 2 }]);
+  });
+
+  test('a saved quantity is not shown under another group', async () => {
+    await openViewer({ populate: (draft) => addGroup(draft, { name: 'Doors' }) });
+    await pressControl('Count');
+    await placePoints([[10, 10]]);
+    await pressControl('Done');
+
+    await pressControl('Group: No group');
+    await pressControl('Doors', 'radio');
+
+    expect(screen.getByTestId('live-quantity')).toHaveTextContent('0 ea');
   });
 
   test('Undo leaves an edit of the estimate alone', async () => {
@@ -121,7 +133,7 @@ describe('drawing', () => {
       }),
     );
 
-    await press('Length');
+    await pressControl('Length');
 
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
@@ -131,7 +143,7 @@ describe('the editor', () => {
   test('a metric override is stored in square feet', async () => {
     const { listMeasurements } = await openRoomEditor({ settings: { units: 'metric' } });
 
-    await typeInto('Quantity override', '10');
+    await fillField('Quantity override', '10');
 
     expect(listMeasurements()[0].manualQty).toBeCloseTo(107.639, 3);
   });
@@ -140,15 +152,15 @@ describe('the editor', () => {
     const { listMeasurements } = await openRoomEditor();
     fireEvent.changeText(screen.getByLabelText('Label'), 'Office');
 
-    await press('Reviewed', 'checkbox');
+    await pressControl('Reviewed', 'checkbox');
 
     expect(listMeasurements()).toMatchObject([{ label: 'Office', reviewedAt: expect.any(String) }]);
   });
 
   test('a cutout returns to the editor with the net area', async () => {
     await openRoomEditor();
-    await press('Cutout');
-    await press('Rectangle', 'switch');
+    await pressControl('Cutout');
+    await pressControl('Rectangle', 'switch');
 
     await placePoints([
       [216, 216],
@@ -160,10 +172,10 @@ describe('the editor', () => {
 
   test('a tapped vertex can be deleted', async () => {
     const { listMeasurements } = await openRoomEditor();
-    await press('Edit points');
+    await pressControl('Edit points');
     await act(async () => getCanvasProps().onTap([358, 358], 10));
 
-    await press('Delete point');
+    await pressControl('Delete point');
 
     expect(listMeasurements()[0].computedQty).toBeCloseTo(50, 9);
   });
@@ -188,9 +200,9 @@ test('hiding a group in the legend removes it from the canvas', async () => {
     populate: (draft) => addRoom(draft, { groupId: addGroup(draft, { name: 'Carpet' }) }),
   });
   expect(getCanvasProps().scene.shapes).toHaveLength(1);
-  await press('Legend');
+  await pressControl('Legend');
 
-  await press('Hide Carpet');
+  await pressControl('Hide Carpet');
 
   expect(getCanvasProps().scene.shapes).toEqual([]);
 });

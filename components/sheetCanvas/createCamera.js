@@ -11,10 +11,15 @@ import {
 
 const ANIMATION = { duration: 220 };
 
+function isSameViewport(first, second) {
+  return ['scale', 'x', 'y'].every((field) => Math.abs(first[field] - second[field]) < 1e-6);
+}
+
 /** Moves the viewport from the JavaScript thread. A move made before layout waits for it. */
 export function createCamera(values) {
   let bounds = { contentBox: [0, 0, 1, 1], maxScale: 1, size: null };
-  let pendingBox = null;
+  let fittedBox = null;
+  let fittedViewport = null;
   // On the phone a write reaches the UI thread later, so the target stands in until it is seen.
   let viewport = readViewport(values.viewport);
 
@@ -24,8 +29,10 @@ export function createCamera(values) {
   }
 
   function zoomToBox(box) {
-    if (bounds.size) moveTo(fitViewport(box, bounds.size, bounds.maxScale));
-    else pendingBox = box;
+    fittedBox = box;
+    if (!bounds.size) return;
+    moveTo(fitViewport(box, bounds.size, bounds.maxScale));
+    fittedViewport = viewport;
   }
 
   function centerOn(point) {
@@ -61,13 +68,17 @@ export function createCamera(values) {
       });
     },
 
-    /** A bar that changes only the height must not move the drawing under the finger. */
+    /**
+     * A new width fits an unmoved view again, and keeps the center of any other. A bar that changes
+     * only the height must not move the drawing under the finger.
+     */
     setSize(size) {
       const previousSize = bounds.size;
       updateBounds({ size });
-      if (!previousSize) {
-        zoomToBox(pendingBox ?? bounds.contentBox);
-      } else if (previousSize.width !== size.width) {
+      if (previousSize?.width === size.width) return;
+      if (!previousSize || isSameViewport(viewport, fittedViewport)) {
+        zoomToBox(fittedBox ?? bounds.contentBox);
+      } else {
         centerOn(toWorldPoint(viewport, [previousSize.width / 2, previousSize.height / 2]));
       }
     },

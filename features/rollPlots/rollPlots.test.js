@@ -11,7 +11,11 @@ const PROJECT = buildSampleProject(insertSewerRollPlot);
 const params = { rollPlotId: listRollPlots(PROJECT)[0].id };
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  // The export's promise is not returned, because a cancelled export must still be pending.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 function emitPdfChunks(_, { onChunk }) {
@@ -61,6 +65,12 @@ test('a roll plot reports its deleted sheet', async () => {
   });
 
   expect(await screen.findByText('A sheet of this roll plot was deleted.')).toBeTruthy();
+});
+
+test('the sheet that an export was opened from is listed first', async () => {
+  await renderApp({ project: PROJECT, route: 'ExportMarkups', params: { sheetId: 'C-302' } });
+
+  expect((await screen.findAllByRole('checkbox'))[0]).toHaveTextContent(/C-302/);
 });
 
 test('an export shares the concatenated chunks', async () => {

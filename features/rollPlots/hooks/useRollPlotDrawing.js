@@ -40,6 +40,7 @@ export function useRollPlotDrawing(rollPlotId) {
     setPreviewPoint,
     addPoint: (point) => setPoints((previousPoints) => [...previousPoints, point]),
     removeLastPoint: () => setPoints(points.slice(0, -1)),
+    discardShape: () => startShape(null),
     finishShape,
   };
 }

@@ -29,11 +29,20 @@ function describeMarkups(project, sheet) {
     .join(' · ');
 }
 
-/** The sheet that the screen was opened from is listed even when it is an earlier revision. */
+/** In set order. The sheet that the screen was opened from is included even when it is superseded. */
 function listExportableSheets(project, sheetId) {
   const sheets = listCurrentSheets(project);
   const openSheet = project.sheets[sheetId];
   return openSheet && !sheets.includes(openSheet) ? [openSheet, ...sheets] : sheets;
+}
+
+/** Puts the sheet that the screen was opened from first, and then those with markups. */
+function sortByRelevance(project, sheets, sheetId) {
+  const getRank = (sheet) => {
+    if (sheet.id === sheetId) return 0;
+    return describeMarkups(project, sheet) ? 1 : 2;
+  };
+  return [...sheets].sort((first, second) => getRank(first) - getRank(second));
 }
 
 export function ExportMarkupsScreen({ route }) {
@@ -86,7 +95,7 @@ export function ExportMarkupsScreen({ route }) {
       }
     >
       <SheetChecklist
-        sheets={sheets}
+        sheets={sortByRelevance(project, sheets, sheetId)}
         selectedIds={selectedIds}
         describeSheet={(sheet) => describeMarkups(project, sheet) || 'No markups'}
         onChange={setSelectedIds}

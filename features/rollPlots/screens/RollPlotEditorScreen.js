@@ -149,7 +149,7 @@ function RollPlotEditor({ navigation, rollPlot, layout }) {
         onHandleDrop={dropSheet}
       />
       <DrawingBar
-        caption="Tap a sheet to select it. Drag its dot to move it."
+        caption="Tap a sheet, then drag its dot."
         canUndo={Boolean(lastStep) && lastStep !== initialStep}
         onUndo={undo}
         onDone={finishEditing}

@@ -1,49 +1,13 @@
-import { useState } from 'react';
-import { ColorSwatch } from '../../../components/ColorSwatch';
 import { IconButton } from '../../../components/IconButton';
-import { PromptDialog } from '../../../components/PromptDialog';
 import { Fill } from '../../../components/Stack';
-import { useGroupOptions } from '../../../components/takeoff/GroupField';
+import { GroupPicker } from '../../../components/takeoff/GroupPicker';
+import { OptionPicker } from '../../../components/takeoff/OptionPicker';
 import { Text } from '../../../components/Text';
-import { useCommands } from '../../../components/useCommands';
 import { useTheme } from '../../../contexts/useTheme';
 import { isClosedTool, setDrawingMode } from '../../../lib/takeoff/drawing';
 import { getMeasurementName } from '../../../lib/takeoff/getMeasurementName';
 import { STAMPS } from '../../../lib/takeoff/stamps';
-import { ensureGroup } from '../../../store/groups/commands';
-import { OptionPicker } from './OptionPicker';
 import { OptionRow, OptionToggle, SnapToggles, StampGlyph } from './OptionToggles';
-
-function GroupPicker({ groupId, onChange }) {
-  const [isNaming, setIsNaming] = useState(false);
-  const { runCommand } = useCommands();
-  const options = useGroupOptions().map((option) => ({
-    ...option,
-    leading: <ColorSwatch color={option.color} />,
-  }));
-  return (
-    <>
-      <OptionPicker
-        label="Group"
-        options={options}
-        value={groupId}
-        onChange={onChange}
-        createLabel="New group"
-        onCreate={() => setIsNaming(true)}
-      />
-      {isNaming && (
-        <PromptDialog
-          title="New group"
-          label="Name"
-          placeholder="Carpet"
-          confirmLabel="Create"
-          onSubmit={(name) => onChange(runCommand(ensureGroup, { name }))}
-          onClose={() => setIsNaming(false)}
-        />
-      )}
-    </>
-  );
-}
 
 function StampPicker({ stamp, onChange }) {
   const { colors } = useTheme();

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Dropdown } from '../../../components/Dropdown';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { SPACING, TOUCH_TARGET } from '../../../constants/theme';
+import { Dropdown } from '../Dropdown';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { SPACING, TOUCH_TARGET } from '../../constants/theme';
 
 const SHRINK = { flexShrink: 1 };
 const TRIGGER = {

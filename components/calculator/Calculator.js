@@ -1,16 +1,20 @@
-import Big from 'big.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useSetting } from '../../contexts/useSettings';
-import { useStyles } from '../../contexts/useTheme';
+import { useIsShortLayout, useStyles } from '../../contexts/useTheme';
 import { evaluateFormula } from '../../lib/formula/evaluateFormula';
-import { applyKey, closeBrackets } from '../../lib/formula/keypadInput';
+import {
+  applyKey,
+  applyKeyToResult,
+  closeBrackets,
+  formatCarriedResult,
+} from '../../lib/formula/keypadInput';
 import { getErrorMessage } from '../../lib/getErrorMessage';
 import { formatNumber } from '../../lib/units/formatNumber';
 import { formatDimension } from '../../lib/units/formatQuantity';
 import { Button } from '../Button';
-import { Row, Stack } from '../Stack';
+import { Fill, Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Keypad } from './Keypad';
@@ -18,7 +22,7 @@ import { SavedFormulas } from './SavedFormulas';
 
 const NO_VARIABLES = {};
 const SHOWN_DECIMALS = 4;
-const CARRIED_DECIMALS = 8;
+
 const INCOMPLETE_CODES = ['formulaEmpty', 'formulaSyntax'];
 
 /** Returns { result, message }. A formula that is still being typed has neither. */
@@ -83,57 +87,83 @@ function VariableKeys({ variables, onPressKey }) {
 export function Calculator({ variables = NO_VARIABLES, onUseResult }) {
   const styles = useStyles(createStyles);
   const units = useSetting('units');
-  const [text, setText] = useState('');
+  const isShort = useIsShortLayout();
+  const [{ text }, setInput] = useState({ text: '', isResult: false });
   const [isShowingFormulas, setIsShowingFormulas] = useState(false);
   const { result, message } = evaluateInput(text, variables);
 
   function pressKey(key) {
-    if (key !== '=') setText((currentText) => applyKey(currentText, key));
-    else if (result !== null) setText(new Big(result).round(CARRIED_DECIMALS).toFixed());
+    if (key !== '=') {
+      setInput((input) => ({
+        text: (input.isResult ? applyKeyToResult : applyKey)(input.text, key),
+        isResult: false,
+      }));
+    } else if (result !== null) {
+      setInput({ text: formatCarriedResult(result), isResult: true });
+    }
   }
 
   function selectFormula(formulaText) {
-    setText(formulaText);
+    setInput({ text: formulaText, isResult: false });
     setIsShowingFormulas(false);
   }
 
-  return (
-    <Stack gap="sm">
+  const display = (
+    <>
       <Display text={text} result={result} message={message} />
-      {isShowingFormulas ? (
-        <SavedFormulas currentText={closeBrackets(text)} onSelect={selectFormula} />
-      ) : (
-        <>
-          <VariableKeys variables={variables} onPressKey={pressKey} />
-          <Keypad units={units} onPressKey={pressKey} />
-        </>
-      )}
-      <Row align="stretch">
+      {!isShowingFormulas && <VariableKeys variables={variables} onPressKey={pressKey} />}
+    </>
+  );
+  const entry = isShowingFormulas ? (
+    <SavedFormulas currentText={closeBrackets(text)} onSelect={selectFormula} />
+  ) : (
+    <Keypad units={units} onPressKey={pressKey} />
+  );
+  const buttons = (
+    <Row align="stretch" style={styles.buttons}>
+      <Button
+        variant="secondary"
+        label={isShowingFormulas ? 'Keypad' : 'Formulas'}
+        style={styles.button}
+        onPress={() => setIsShowingFormulas(!isShowingFormulas)}
+      />
+      {onUseResult && (
         <Button
-          variant="secondary"
-          label={isShowingFormulas ? 'Keypad' : 'Formulas'}
+          label="Use result"
+          isDisabled={result === null}
           style={styles.button}
-          onPress={() => setIsShowingFormulas(!isShowingFormulas)}
+          onPress={() => onUseResult(result)}
         />
-        {onUseResult && (
-          <Button
-            label="Use result"
-            isDisabled={result === null}
-            style={styles.button}
-            onPress={() => onUseResult(result)}
-          />
-        )}
+      )}
+    </Row>
+  );
+
+  if (isShort) {
+    return (
+      <Row gap="gutter" align="stretch">
+        <Fill style={styles.displayColumn}>
+          {display}
+          {buttons}
+        </Fill>
+        <Fill>{entry}</Fill>
       </Row>
+    );
+  }
+  return (
+    <Stack gap="xs">
+      {display}
+      {entry}
+      {buttons}
     </Stack>
   );
 }
 
 const createStyles = (colors) => ({
   display: {
-    minHeight: 72,
+    minHeight: 64,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,
@@ -149,5 +179,7 @@ const createStyles = (colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.infoBackground,
   },
+  displayColumn: { gap: SPACING.xs },
+  buttons: { marginTop: 'auto', paddingTop: SPACING.xs },
   button: { flex: 1 },
 });

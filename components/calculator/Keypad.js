@@ -1,4 +1,4 @@
-import { RADIUS } from '../../constants/theme';
+import { RADIUS, TOUCH_TARGET } from '../../constants/theme';
 import { useStyles } from '../../contexts/useTheme';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Stack';
@@ -82,7 +82,7 @@ export function Keypad({ units, onPressKey }) {
 const createStyles = (colors) => ({
   key: {
     flex: 1,
-    minHeight: 46,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAppState } from '../../contexts/useAppStore';
+import { useAppState, useAppStore } from '../../contexts/useAppStore';
 import { getErrorMessage } from '../../lib/getErrorMessage';
 import {
   addFormula,
@@ -57,14 +57,23 @@ export function SavedFormulas({ currentText, onSelect }) {
     (state) => state,
   );
   const { formulas } = value;
-  const { showToast } = useToast();
+  const store = useAppStore(createSavedFormulaStore);
+  const { showToast, showError } = useToast();
   if (!isLoaded) return <Spinner />;
+
+  function restoreFormula(formula) {
+    try {
+      update({ formulas: addFormula(store.getState().value.formulas, formula) });
+    } catch (error) {
+      showError(error);
+    }
+  }
 
   function deleteFormula(formula) {
     update({ formulas: formulas.filter((other) => other !== formula) });
     showToast(`Deleted “${formula.name}”`, {
       actionLabel: 'Undo',
-      onAction: () => update({ formulas }),
+      onAction: () => restoreFormula(formula),
     });
   }
 

@@ -16,7 +16,7 @@ function roundHalfUp(value, decimalCount = 0) {
   return new Big(trimRoundingError(value)).round(clampedCount, Big.roundHalfUp).toNumber();
 }
 
-function divide(dividend, divisor) {
+function computeQuotient(dividend, divisor) {
   if (divisor === 0)
     throw new AppError('formulaDivisionByZero', `division by zero: ${dividend} / 0`);
   return dividend / divisor;
@@ -26,7 +26,7 @@ const OPERATORS = new Map([
   ['+', (left, right) => left + right],
   ['-', (left, right) => left - right],
   ['*', (left, right) => left * right],
-  ['/', divide],
+  ['/', computeQuotient],
   ['^', Math.pow],
 ]);
 

@@ -1,3 +1,6 @@
+import Big from 'big.js';
+
+const CARRIED_DECIMALS = 8;
 const TRAILING_OPERATOR = / [+−×÷^] $/;
 const TRAILING_DENOMINATOR = /\/(\d*)"$/;
 const TRAILING_OPERAND = /[\w.'")]$/;
@@ -40,6 +43,18 @@ export function applyKey(text, key) {
   if (/^['"]$/.test(key)) return /\d$/.test(text) ? text + key : text;
   if (key === ')') return text + key;
   return TRAILING_OPERAND.test(text) ? `${text} × ${key}` : text + key;
+}
+
+/** Returns result as the text that the next calculation starts from. */
+export function formatCarriedResult(result) {
+  const digits = new Big(result).round(CARRIED_DECIMALS).abs().toFixed();
+  // Without brackets, a following power would bind before the sign.
+  return result < 0 && digits !== '0' ? `(−${digits})` : digits;
+}
+
+/** Like applyKey, for the first key after '=': a digit starts a new calculation. */
+export function applyKeyToResult(resultText, key) {
+  return applyKey(/^[\d.]$/.test(key) ? '' : resultText, key);
 }
 
 /** Appends the closing brackets that text lacks, so that a result shows while typing. */

@@ -1,4 +1,5 @@
-import { applyKey, closeBrackets } from './keypadInput';
+import { evaluateFormula } from './evaluateFormula';
+import { applyKey, applyKeyToResult, closeBrackets, formatCarriedResult } from './keypadInput';
 
 test.each([
   [['1', '0', "'", '3', '"', '1', '/', '1', '6'], `10' 3 1/16"`],
@@ -14,4 +15,16 @@ test.each([
 
 test('open brackets are closed', () => {
   expect(closeBrackets('ceil((1 + 2) × (3')).toBe('ceil((1 + 2) × (3))');
+});
+
+test('a digit after "=" starts a new calculation', () => {
+  expect(applyKeyToResult('12', '5')).toBe('5');
+});
+
+test('an operator after "=" continues from the result', () => {
+  expect(applyKeyToResult('12', '×')).toBe('12 × ');
+});
+
+test('a carried negative result is the base of a following power', () => {
+  expect(evaluateFormula(`${formatCarriedResult(-5)} ^ 2`)).toBe(25);
 });

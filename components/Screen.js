@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_MAX_WIDTH, SPACING } from '../constants/theme';
-import { useStyles } from '../contexts/useTheme';
+import { useIsShortLayout, useStyles } from '../contexts/useTheme';
 import { SaveErrorBanner } from './SaveErrorBanner';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -24,6 +24,7 @@ export function Screen({ headerContent, footer, children, ...headerProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isShort = useIsShortLayout();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const padding = {
@@ -44,7 +45,7 @@ export function Screen({ headerContent, footer, children, ...headerProps }) {
       <View style={styles.body}>{children}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }} style={styles.footer}>
-          <View style={styles.footerContent}>{footer}</View>
+          <View style={[styles.footerContent, isShort && styles.shortFooterContent]}>{footer}</View>
         </KeyboardStickyView>
       )}
     </View>
@@ -52,11 +53,11 @@ export function Screen({ headerContent, footer, children, ...headerProps }) {
 }
 
 /** The scrolling body of a form or detail screen. It keeps the focused field above the keyboard. */
-export function ScrollBody({ children }) {
+export function ScrollBody({ maxWidth = FORM_MAX_WIDTH, children }) {
   const styles = useStyles(createStyles);
   return (
     <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled">
-      <View style={styles.scrollContent}>{children}</View>
+      <View style={[styles.scrollContent, { maxWidth }]}>{children}</View>
     </KeyboardAwareScrollView>
   );
 }
@@ -76,4 +77,5 @@ const createStyles = (colors) => ({
     paddingVertical: SPACING.md,
     gap: SPACING.sm,
   },
+  shortFooterContent: { paddingVertical: SPACING.xs, gap: SPACING.xs },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../constants/theme';
+import { useIsShortLayout } from '../contexts/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Stack';
@@ -9,6 +10,7 @@ import { Touchable } from './Touchable';
 
 const HEADER = { minHeight: 56, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs };
 const TAB_ROOT_HEADER = { paddingLeft: SPACING.gutter, paddingTop: SPACING.sm };
+const SHORT_HEADER = { minHeight: TOUCH_TARGET, paddingTop: 2, paddingBottom: 2 };
 const TITLE_BLOCK = { minHeight: TOUCH_TARGET, justifyContent: 'center' };
 const SHRINK = { flexShrink: 1 };
 
@@ -23,12 +25,13 @@ export function ScreenHeader({
   onGoBack,
 }) {
   const navigation = useNavigation();
+  const isShort = useIsShortLayout();
   const color = isDark ? 'onNavigation' : 'text';
   const mutedColor = isDark ? 'onNavigationMuted' : 'muted';
   const TitleBlock = onPressTitle ? Touchable : View;
   const chevron = onPressTitle && <Icon name="chevron-down" size={14} color={mutedColor} />;
   return (
-    <Row gap="xs" style={[HEADER, isTabRoot && TAB_ROOT_HEADER]}>
+    <Row gap="xs" style={[HEADER, isTabRoot && TAB_ROOT_HEADER, isShort && SHORT_HEADER]}>
       {!isTabRoot && (
         <IconButton
           icon="chevron-back"
@@ -41,7 +44,7 @@ export function ScreenHeader({
         <TitleBlock style={TITLE_BLOCK} onPress={onPressTitle}>
           <Row gap="xs">
             <Text
-              variant={isTabRoot ? 'title' : 'heading'}
+              variant={isTabRoot && !isShort ? 'title' : 'heading'}
               color={color}
               role="heading"
               numberOfLines={1}

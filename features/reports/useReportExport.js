@@ -36,7 +36,7 @@ export function useReportExport() {
   }
 
   function exportReport(kind, format) {
-    commitPendingFields();
+    if (!commitPendingFields()) return;
     runTask(`Preparing the ${format}`, ({ signal }) => shareReport(kind, format, signal));
   }
 

@@ -4,8 +4,9 @@ import {
   OWNER_DIFFERENCE_LIMIT_PCT,
 } from '../estimate/compareOwnerQuantity';
 import { formatEvidenceQuantities } from '../estimate/formatEvidence';
-import { FORMULA_PRESETS } from '../estimate/formulaPresets';
+
 import { getScopeName } from '../estimate/lineLabels';
+import { describeFormula } from '../formula/describeFormula';
 import { flatMapInSteps, mapInSteps } from '../steps';
 import { formatCount } from '../units/formatNumber';
 import { buildLineColumns, buildReportHeading, getLineCells } from './reportBlocks';
@@ -20,13 +21,13 @@ const COLUMNS = [
   { key: 'status', label: 'Check', widthPct: 20 },
 ];
 
-function describeSource(line, evidenceList) {
+function describeSource(line, evidenceList, units) {
   if (line.quantityMode === 'lumpSum') return 'Lump sum';
   if (line.quantityMode === 'typed') return line.takeoffQty === null ? 'No takeoff' : 'Typed in';
-  const formula = line.formulaPreset
-    ? FORMULA_PRESETS[line.formulaPreset.name].label
-    : line.formula;
-  return [formatCount(evidenceList.length, 'measurement'), formula].filter(Boolean).join(' · ');
+
+  return [formatCount(evidenceList.length, 'measurement'), describeFormula(line, units)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function toEvidenceRow(evidence, units) {
@@ -43,13 +44,19 @@ function toEvidenceRow(evidence, units) {
   };
 }
 
+/** The text starts with a word, because a spreadsheet reads a leading sign as a formula. */
+function describeComparison(comparison) {
+  const differenceText = formatOwnerDifference(comparison);
+  if (comparison.difference === 0) return differenceText;
+  return `${comparison.isFlagged ? 'Over' : 'Within'} ${OWNER_DIFFERENCE_LIMIT_PCT}% (${differenceText})`;
+}
+
 function listLineRows(line, { listEvidence, staleLines, units }) {
   const evidenceList = listEvidence(line);
   const comparison = compareOwnerQuantity(line);
-  const source = describeSource(line, evidenceList);
+  const source = describeSource(line, evidenceList, units);
   const status = [
-    comparison && formatOwnerDifference(comparison),
-    comparison?.isFlagged && `over ${OWNER_DIFFERENCE_LIMIT_PCT}%`,
+    comparison && describeComparison(comparison),
     staleLines.has(line) && 'takeoff changed since the last refresh',
   ]
     .filter(Boolean)

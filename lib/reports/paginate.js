@@ -43,7 +43,7 @@ function measureRun(pieces, index) {
  * Splits pieces ([{ height, keepsWithNext, repeatedHeight }]) into pages. repeatedHeight is that of
  * the table header which is drawn again when the piece starts a page.
  */
-export function paginate(pieces) {
+export function paginatePieces(pieces) {
   const pages = [[]];
   let usedHeight = 0;
   pieces.forEach((piece, index) => {

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { flatMapInSteps, mapInSteps, toSynchronous } from '../steps';
+import { flatMapInSteps, mapInSteps } from '../steps';
 import { writeCsvInSteps } from '../tables/writeCsv';
 
 function toCsvCell(value, { type }) {
@@ -37,5 +37,3 @@ export function* renderReportCsvInSteps({
     ...(yield* flatMapInSteps(blocks, listBlockRowsInSteps)),
   ]);
 }
-
-export const renderReportCsv = toSynchronous(renderReportCsvInSteps);

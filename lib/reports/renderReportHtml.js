@@ -1,8 +1,8 @@
 import { groupByKey } from '../groupByKey';
-import { flatMapInSteps, mapInSteps, toSynchronous } from '../steps';
+import { flatMapInSteps, mapInSteps } from '../steps';
 import { formatMoney, formatRate } from '../units/formatMoney';
 import { formatNumber } from '../units/formatNumber';
-import { estimateLineCount, PAGE_WIDTH, paginate } from './paginate';
+import { estimateLineCount, PAGE_WIDTH, paginatePieces } from './paginate';
 import { METRICS, REPORT_STYLES } from './reportStyles';
 
 // A piece is the unit of page layout: { html, height, keepsWithNext }. A table row also has table,
@@ -165,7 +165,7 @@ export function* renderReportHtmlInSteps(report) {
     });
   }
   const documentTitle = escapeHtml(`${report.title} · ${report.projectName}`);
-  const pages = paginate(pieces);
+  const pages = paginatePieces(pieces);
   const pagesHtml = yield* mapInSteps(
     pages,
     (pagePieces, index) =>
@@ -173,5 +173,3 @@ export function* renderReportHtmlInSteps(report) {
   );
   return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${documentTitle}</title><style>${REPORT_STYLES}</style></head><body>${pagesHtml.join('\n')}</body></html>`;
 }
-
-export const renderReportHtml = toSynchronous(renderReportHtmlInSteps);

@@ -1,7 +1,6 @@
 import { buildCostReportInSteps } from '../../lib/reports/buildCostReport';
 import { buildCustomerBidInSteps } from '../../lib/reports/buildCustomerBid';
 import { buildQuantityReportInSteps } from '../../lib/reports/buildQuantityReport';
-import { toSynchronous } from '../../lib/steps';
 import { getTakeoffStatus, listLineEvidence } from '../estimate/evidence';
 import {
   getBidForm,
@@ -43,5 +42,3 @@ export function* buildProjectReportInSteps(
     staleLines: new Set(getTakeoffStatus(project).quantityChanges.map(({ line }) => line)),
   });
 }
-
-export const buildProjectReport = toSynchronous(buildProjectReportInSteps);

@@ -1,8 +1,13 @@
 import Papa from 'papaparse';
-import { renderReportCsv } from '../../lib/reports/renderReportCsv';
-import { renderReportHtml } from '../../lib/reports/renderReportHtml';
+import { renderReportCsvInSteps } from '../../lib/reports/renderReportCsv';
+import { renderReportHtmlInSteps } from '../../lib/reports/renderReportHtml';
+import { toSynchronous } from '../../lib/steps';
 import { buildReportProject, SAMPLE_COMPANY } from '../../tests/support/buildReportProject';
-import { buildProjectReport } from './selectors';
+import { buildProjectReportInSteps } from './selectors';
+
+const buildProjectReport = toSynchronous(buildProjectReportInSteps);
+const renderReportCsv = toSynchronous(renderReportCsvInSteps);
+const renderReportHtml = toSynchronous(renderReportHtmlInSteps);
 
 const SETTINGS = { company: SAMPLE_COMPANY, currency: 'USD', units: 'imperial' };
 const buildReport = (kind, project = buildReportProject()) =>
@@ -80,7 +85,7 @@ test('the quantity report flags an owner difference', () => {
     '100',
     '90',
     '10',
-    "'+11.1%, over 5%",
+    'Over 5% (+11.1%)',
   ]);
 });
 

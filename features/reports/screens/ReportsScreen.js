@@ -6,10 +6,11 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { navigateToTab } from '../../../components/navigateToTab';
 import { ProgressDialog } from '../../../components/Progress';
-import { Screen, ScrollBody } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Fill, Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { TwoColumnBody } from '../../../components/TwoColumnBody';
 import { useCommands } from '../../../components/useCommands';
 import { MAX_TEXT_LENGTH } from '../../../constants/limits';
 import { useProject } from '../../../contexts/useProject';
@@ -97,20 +98,49 @@ function describeOpenChecks(project) {
     .join(', ');
 }
 
+function OtherReports({ exportReport }) {
+  return (
+    <>
+      <ReportCard
+        title="Cost report"
+        description="Every rate, cost and markup, by line and scope."
+        badge={{ label: 'Internal', tone: 'warning' }}
+        onExport={(format) => exportReport('cost', format)}
+      />
+      <ReportCard
+        title="Quantity report"
+        description="Your takeoff against the owner’s quantities, with the sheets behind each line."
+        badge={{ label: 'No prices' }}
+        onExport={(format) => exportReport('quantity', format)}
+      />
+      <Row align="flex-start">
+        <Icon name="lock-closed-outline" size={16} color="muted" />
+        <Fill>
+          <Text variant="caption" color="muted">
+            A shared file leaves this phone, and anyone who receives it can read and forward your
+            pricing. Each export saves a snapshot in the estimate’s history.
+          </Text>
+        </Fill>
+      </Row>
+    </>
+  );
+}
+
 function ReportList({ navigation }) {
   const { exportReport, progress } = useReportExport();
   const openCheckText = useProject(describeOpenChecks);
   return (
     <>
-      {openCheckText !== '' && (
-        <Banner
-          tone="warning"
-          message={`Check before you send: ${openCheckText}.`}
-          actionLabel="Review"
-          onAction={() => navigateToTab(navigation, 'Estimate', { tab: 'checks' })}
-        />
-      )}
-      <ScrollBody>
+      <TwoColumnBody secondColumn={<OtherReports exportReport={exportReport} />}>
+        {openCheckText !== '' && (
+          <Banner
+            isInset
+            tone="warning"
+            message={`Check before you send: ${openCheckText}.`}
+            actionLabel="Review"
+            onAction={() => navigateToTab(navigation, 'Estimate', { tab: 'checks' })}
+          />
+        )}
         <ReportCard
           isMain
           title="Customer’s bid"
@@ -121,28 +151,7 @@ function ReportList({ navigation }) {
           <BidTotal />
         </ReportCard>
         <BidTerms onOpenCompany={() => navigation.navigate('CompanyDetails')} />
-        <ReportCard
-          title="Cost report"
-          description="Every rate, cost and markup, by line and scope."
-          badge={{ label: 'Internal', tone: 'warning' }}
-          onExport={(format) => exportReport('cost', format)}
-        />
-        <ReportCard
-          title="Quantity report"
-          description="Your takeoff against the owner’s quantities, with the sheets behind each line."
-          badge={{ label: 'No prices' }}
-          onExport={(format) => exportReport('quantity', format)}
-        />
-        <Row align="flex-start">
-          <Icon name="lock-closed-outline" size={16} color="muted" />
-          <Fill>
-            <Text variant="caption" color="muted">
-              A shared file leaves this phone, and anyone who receives it can read and forward your
-              pricing. Each export saves a snapshot in the estimate’s history.
-            </Text>
-          </Fill>
-        </Row>
-      </ScrollBody>
+      </TwoColumnBody>
       {progress && <ProgressDialog {...progress} />}
     </>
   );

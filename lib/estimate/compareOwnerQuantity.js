@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { formatNumber } from '../units/formatNumber';
 
 export const OWNER_DIFFERENCE_LIMIT_PCT = 5;
+const MIN_SHOWN_PCT = 0.1;
 
 /**
  * Returns { difference, differencePct, isFlagged }, relative to ownerQty, or null when either
@@ -18,10 +19,17 @@ export function compareOwnerQuantity({ takeoffQty, ownerQty }) {
   };
 }
 
-/** Formats the result of compareOwnerQuantity: "Match", "+10.0%", or "+12" against a zero. */
+/** True when line's difference is over the limit, and is not the one that the user accepted. */
+export function hasUnacceptedDifference(line) {
+  const comparison = compareOwnerQuantity(line);
+  return Boolean(comparison?.isFlagged) && comparison.difference !== line.acceptedDifference;
+}
+
+/** Formats the result of compareOwnerQuantity: "Match", "+10.0%", "<0.1%", or "+12" against a zero. */
 export function formatOwnerDifference({ difference, differencePct }) {
   if (difference === 0) return 'Match';
   const sign = difference > 0 ? '+' : '−';
   if (differencePct === null) return `${sign}${formatNumber(Math.abs(difference))}`;
+  if (Math.abs(differencePct) < MIN_SHOWN_PCT) return `<${MIN_SHOWN_PCT}%`;
   return `${sign}${formatNumber(Math.abs(differencePct), { minDecimals: 1, maxDecimals: 1 })}%`;
 }

@@ -78,6 +78,8 @@ export const lineItemSchema = defineRecordSchema({
   needsReview: z.boolean().default(false),
   /** takeoffQty before the refresh that set needsReview. */
   previousQty: withNullDefault(quantitySchema),
+  /** The takeoffQty − ownerQty that the user accepted. Another difference is an issue again. */
+  acceptedDifference: withNullDefault(z.number()),
 
   laborRate: amountSchema.default(0),
   materialRate: amountSchema.default(0),

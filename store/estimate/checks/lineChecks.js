@@ -1,6 +1,7 @@
 import {
   compareOwnerQuantity,
   formatOwnerDifference,
+  hasUnacceptedDifference,
 } from '../../../lib/estimate/compareOwnerQuantity';
 import { formatLineQuantity, getLineTitle } from '../../../lib/estimate/lineLabels';
 import { getCostedQuantity } from '../../../lib/pricing/priceLine';
@@ -42,8 +43,8 @@ const listReviewIssues = createLineIssueLister((line) => {
 });
 
 const listOwnerIssues = createLineIssueLister((line) => {
+  if (!hasUnacceptedDifference(line)) return null;
   const comparison = compareOwnerQuantity(line);
-  if (!comparison?.isFlagged) return null;
   return `Takeoff ${formatLineQuantity(line.takeoffQty, line.unit)} · Owner ${formatLineQuantity(line.ownerQty, line.unit)} · ${formatOwnerDifference(comparison)}`;
 });
 
@@ -69,7 +70,7 @@ export function checkOwnerDifferences(project) {
   return {
     id: 'ownerDifferences',
     title: 'Owner differences over 5%',
-    passedTitle: 'No owner difference over 5%',
+    passedTitle: 'Owner differences are within 5% or accepted',
     issues: listOwnerIssues(project),
   };
 }

@@ -66,6 +66,15 @@ export const darkTheme = {
   },
 };
 
+/** The parts of the bid total's cost bar, in both themes. */
+export const COST_COLORS = {
+  labor: '#2563EB',
+  material: '#0D9488',
+  equipment: '#7C3AED',
+  subcontract: '#DB2777',
+  markups: '#94A3B8',
+};
+
 export const FONTS = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

@@ -13,6 +13,7 @@ import {
   test,
   waitForApp,
 } from './support/app';
+import { enterSpan } from './support/calibrate';
 import { tapCanvas, zoomCanvasTo } from './support/canvas';
 import { enterMapPoint } from './support/map';
 import { tapPoints } from './support/takeoff';
@@ -37,6 +38,12 @@ const MANHOLES = [
     coordinates: '40, -99.999108',
   },
 ];
+/** 100 ft north of the first manhole. */
+const CHECK_POINT = { point: toUtilityPlanPoint(50, -92), coordinates: '40.0002745, -100' };
+const QUOTES = [
+  { vendorName: 'Ridge Supply', source: 'Email', pipeRate: '38.10', manholeRate: '3,000' },
+  { vendorName: 'Valley Pipe', source: 'Q-2291', pipeRate: '36.50', manholeRate: '3,150' },
+];
 const MANHOLE_POINTS = MANHOLES.map(({ point }) => point);
 
 const tapRow = (page, name) => page.getByRole('button', { name }).tap();
@@ -51,6 +58,14 @@ async function chooseFile(page, buttonName, name, mimeType, content) {
     mimeType,
     buffer: Buffer.from(content),
   });
+}
+
+/** Resolves to the shared text. In the browser preview, a PDF is shared as its HTML. */
+async function exportReport(page, reportAndFormat) {
+  const { bytes } = await captureSharedFile(page, () =>
+    tapButton(page, `Share ${reportAndFormat}`),
+  );
+  return bytes.toString();
 }
 
 /** Creates a project with the sample plans, and opens Calibrate on one sheet. */
@@ -101,7 +116,12 @@ async function finishDrawing(page) {
 
 test('a site utility job goes from plans and an owner schedule to a bid form', async ({ page }) => {
   await startJob(page, 'Mill Creek sewer', 'C-301');
-  await tapButton(page, 'Skip check');
+
+  await test.step('check the printed scale between the manholes', async () => {
+    await tapButton(page, 'Check with two taps');
+    await enterSpan(page, { start: MANHOLE_POINTS[0], end: MANHOLE_POINTS[1], distance: '250' });
+    await tapButton(page, 'Use this scale');
+  });
 
   await test.step('measure the pipe run and its manholes', async () => {
     await selectToolWithNewGroup(page, 'Pipe run', 'Sewer');
@@ -117,6 +137,7 @@ test('a site utility job goes from plans and an owner schedule to a bid form', a
       await fillField(page, 'Invert', invert);
     }
     await expect(getVisibleText(page, 'Falls 0.40%')).toBeVisible();
+    await tapCheckbox(page, 'Reviewed');
     await tapButton(page, 'Close');
   });
 
@@ -128,6 +149,10 @@ test('a site utility job goes from plans and an owner schedule to a bid form', a
       await tapCanvas(page, point);
       await enterMapPoint(page, coordinates);
     }
+    await tapButton(page, 'Add check point');
+    await tapCanvas(page, CHECK_POINT.point);
+    await enterMapPoint(page, CHECK_POINT.coordinates);
+    await expect(page.getByText(/^Check point is [01]\.\d ft off/).first()).toBeVisible();
     await tapButton(page, 'Save');
     await expect(page.getByRole('button', { name: 'Undo placement of C-301' })).toBeVisible();
     await tapButton(page, 'Back');
@@ -143,10 +168,8 @@ test('a site utility job goes from plans and an owner schedule to a bid form', a
     await tapButton(page, 'Review');
     await tapButton(page, 'Link Manholes to a line');
     await tapRow(page, '4 · Manhole');
-    await tapButton(page, 'Use this quantity');
     await tapButton(page, 'Link Sewer to a line');
     await tapRow(page, '2 · PVC main');
-    await tapButton(page, 'Use this quantity');
     await tapButton(page, 'Done');
 
     await tapRow(page, /^1 Mobilization/);
@@ -162,46 +185,75 @@ test('a site utility job goes from plans and an owner schedule to a bid form', a
     await tapButton(page, 'Formula: None');
     await tapRadio(page, 'Trench excavation');
     await fillField(page, 'Bottom width', '3');
-    await tapButton(page, 'Use this quantity');
+    await tapButton(page, 'Link to this line');
     await fillField(page, 'Equipment', '12');
     await tapButton(page, 'Done');
     // 250 ft × 3 ft × 6.7 ft ÷ 27
     await expect(page.getByRole('button', { name: 'Takeoff 186.11 CY' })).toBeVisible();
   });
 
-  await test.step('take the material rates from a quote', async () => {
+  await test.step('compare two quotes, and take the material rates from the lower', async () => {
     await tapTab(page, 'Quotes');
     await tapButton(page, 'Request quotes');
-    await tapRow(page, /^Scope/);
-    await tapRadio(page, 'Sanitary sewer');
-    await tapButton(page, 'New vendor');
-    await fillField(page, 'Name', 'Valley Pipe');
-    await tapButton(page, 'Save vendor');
-    await tapButton(page, 'Create draft');
-    await tapButton(page, 'Record a reply');
-    await fillField(page, 'Source', 'Q-2291');
-    await fillField(page, 'Rate for PVC main', '36.50');
-    await fillField(page, 'Rate for Manhole', '3,150');
-    await tapButton(page, 'Save reply');
-    await tapButton(page, 'Compare');
+    for (const { vendorName } of QUOTES) {
+      await tapButton(page, 'New vendor');
+      await fillField(page, 'Name', vendorName);
+      await tapButton(page, 'Save vendor');
+    }
+    await tapButton(page, 'Create 2 drafts');
+    for (const { vendorName, source, pipeRate, manholeRate } of QUOTES) {
+      await tapRow(page, new RegExp(`^${vendorName}.*Draft`));
+      await tapButton(page, 'Record a reply');
+      await fillField(page, 'Source', source);
+      await fillField(page, 'Rate for PVC main', pipeRate);
+      await fillField(page, 'Rate for Manhole', manholeRate);
+      await tapButton(page, 'Save reply');
+      await expect(page.getByRole('button', { name: 'Add a revised quote' })).toBeVisible();
+      await tapButton(page, 'Back');
+    }
+    await tapRow(page, /^Compare/);
+    await tapRadio(page, /^Valley Pipe, \$15,425.00/);
     await tapButton(page, 'Use Valley Pipe in estimate');
     await tapButton(page, 'Use these rates');
   });
 
-  await tapTab(page, 'Estimate');
-  await tapTab(page, 'Markups');
-  await fillField(page, 'Profit %', '10');
+  await test.step('add the markup, and clear the checks', async () => {
+    await tapTab(page, 'Estimate');
+    await tapTab(page, 'Markups');
+    await fillField(page, 'Profit %', '10');
+    await tapTab(page, 'Checks');
+    await tapRow(page, /^2 · PVC main/);
+    await tapButton(page, 'Accept');
+    await tapButton(page, 'Done');
+    await tapRow(page, /^Manholes/);
+    await tapCheckbox(page, 'Reviewed');
+    await tapButton(page, 'Back');
+    await expect(getVisibleText(page, '7 of 7 checks done')).toBeVisible();
+  });
+
   await restartApp(page);
   await tapTab(page, 'Estimate');
-
   // (2,500 + 250 × 36.50 + 10 hours × 300 + 190 × 12 + 2 × 3,150) × 1.1
   await expectBidTotal(page, '$25,525.50');
-  await tapButton(page, 'Reports');
-  const { bytes } = await captureSharedFile(page, () =>
-    tapButton(page, 'Share customer’s bid as CSV'),
-  );
-  // The bid form extends $53.35 per LF by the owner's 230 LF, which is 20 LF less.
-  expect(bytes.toString()).toContain('24458.50');
+
+  await test.step('move the bid form’s difference into mobilization', async () => {
+    await tapTab(page, 'Bid form');
+    // The form extends $53.35 per LF by the owner's 230 LF, which is 20 LF less.
+    await expect(getVisibleText(page, 'The form is $1,067.00 below the estimate.')).toBeVisible();
+    await tapButton(page, 'Move difference to: No item');
+    await tapRadio(page, /Mobilization/);
+  });
+
+  await test.step('export the reports', async () => {
+    await tapButton(page, 'Reports');
+    // 2,500 × 1.1 + 1,067
+    expect(await exportReport(page, 'customer’s bid as PDF')).toContain('$3,817.00');
+    expect(await exportReport(page, 'customer’s bid as CSV')).toContain(
+      'Base bid total,,,,25525.50',
+    );
+    expect(await exportReport(page, 'cost report as CSV')).toContain('Direct cost,23205.00');
+    expect(await exportReport(page, 'quantity report as CSV')).toContain('LF,250,230,20,Over 5%');
+  });
 });
 
 test('a building job goes from plans to a bid that a portable copy keeps', async ({ page }) => {
@@ -228,7 +280,7 @@ test('a building job goes from plans to a bid that a portable copy keeps', async
 
   await test.step('add the takeoffs as lines, and price the modeled wall by area', async () => {
     await page.getByRole('link', { name: 'Not in the estimate' }).tap();
-    await tapButton(page, 'Tick all');
+    await tapButton(page, 'Select all');
     await tapButton(page, 'Add 3 lines');
     await page.getByRole('link', { name: 'Used in line' }).tap();
     await tapRadio(page, 'From takeoffs');

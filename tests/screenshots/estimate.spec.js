@@ -12,7 +12,7 @@ import {
   tapTab,
   test,
 } from '../e2e/support/app';
-import { buildSampleProject } from '../support/buildProject';
+import { buildProject, buildSampleProject } from '../support/buildProject';
 import {
   addSewerTakeoffs,
   buildRunPoints,
@@ -37,15 +37,27 @@ async function openSewerEstimate(page) {
   await tapTab(page, 'Estimate');
 }
 
-test('estimate tabs', async ({ page }) => {
+test('estimate lines', async ({ page }) => {
   await openSewerEstimate(page);
   await captureScreen(page, 'estimate', { isMainScreen: true });
   await tapButton(page, 'Edit quantity of 48" manhole');
   await captureScreen(page, 'estimate-inline-quantity');
+  await tapButton(page, 'Edit scope Paving');
+  await captureScreen(page, 'estimate-scope');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Add lines');
+  await captureScreen(page, 'estimate-add-menu');
+});
+
+test('markups, checks and bid form', async ({ page }) => {
+  await openSewerEstimate(page);
   await tapTab(page, 'Markups');
   await captureScreen(page, 'estimate-markups', { isMainScreen: true });
+  await page.getByRole('button', { name: /^Supervision/ }).tap();
+  await captureScreen(page, 'estimate-indirect-cost');
+  await tapButton(page, 'Close');
   await tapTab(page, 'Checks');
-  await captureScreen(page, 'estimate-checks');
+  await captureScreen(page, 'estimate-checks', { isMainScreen: true });
   await tapTab(page, 'Bid form');
   await captureScreen(page, 'estimate-bid-form', { isMainScreen: true });
   await page.getByRole('button', { name: /sewer main/ }).tap();
@@ -74,6 +86,9 @@ test('estimate reviews and history', async ({ page }) => {
   await tapButton(page, 'Refresh');
   await captureScreen(page, 'estimate-refresh');
   await tapButton(page, 'Refresh quantities');
+  await page.getByRole('button', { name: /^05/ }).tap();
+  await captureScreen(page, 'line-editor-review');
+  await tapButton(page, 'Back');
   await tapButton(page, 'History');
   await captureScreen(page, 'estimate-history');
   await page.getByRole('button', { name: /^First pass/ }).tap();
@@ -81,7 +96,45 @@ test('estimate reviews and history', async ({ page }) => {
   await openRoute(page, 'ProductionReview');
   await captureScreen(page, 'estimate-production');
   await openRoute(page, 'ExternalDocuments');
+  await captureScreen(page, 'estimate-external-documents-empty');
+  await tapButton(page, 'Add a document');
+  await fillField(
+    page,
+    'Name, link or location',
+    'Geotechnical report, in the bid folder on the office drive',
+  );
+  await tapButton(page, 'Add');
   await captureScreen(page, 'estimate-external-documents');
+});
+
+test('a long estimate with long text', async ({ page }) => {
+  const lines = Array.from({ length: 30 }, (_, index) => ({
+    itemNumber: `2503.5${index + 10}`,
+    description:
+      'Reinforced concrete pipe sewer, design 3006, class V, including bedding and backfill',
+    unit: 'LF',
+    ownerQty: 118_400,
+    takeoffQty: 128_512.25,
+    materialRate: 1284.125,
+    needsReview: true,
+  }));
+  await launchApp(page);
+  await seedProject(
+    page,
+    buildProject((draft) => addLineItems(draft, { lines })),
+  );
+  await tapTab(page, 'Estimate');
+  await captureScreen(page, 'estimate-long', { isMainScreen: true });
+  await page.getByPlaceholder('Search lines').fill('manhole');
+  await captureScreen(page, 'estimate-no-match');
+  await tapButton(page, 'History');
+  await captureScreen(page, 'estimate-history-empty');
+  await openRoute(page, 'ProductionReview');
+  await captureScreen(page, 'estimate-production-empty');
+  await openRoute(page, 'RefreshQuantities');
+  await captureScreen(page, 'estimate-refresh-empty');
+  await openRoute(page, 'AddTakeoffLines');
+  await captureScreen(page, 'estimate-add-takeoffs-empty');
 });
 
 test('linking a takeoff to an owner item', async ({ page }) => {
@@ -111,4 +164,6 @@ test('starting an estimate', async ({ page }) => {
   await captureScreen(page, 'estimate-add-takeoffs');
   await openRoute(page, 'NewLine', { isOwnerItem: true });
   await captureScreen(page, 'estimate-owner-item');
+  await tapButton(page, 'Add and next');
+  await captureScreen(page, 'estimate-owner-item-error');
 });

@@ -2,11 +2,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { ColorSwatch } from '../../../components/ColorSwatch';
 import { Fill, Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { SPACING } from '../../../constants/theme';
+import { COST_COLORS, SPACING } from '../../../constants/theme';
+import { useIsShortLayout } from '../../../contexts/useTheme';
 import { useMoney } from '../hooks/useMoney';
 
-// Below these window heights, each part would leave too little room for the lines.
-const MIN_HEIGHT_FOR_FIGURE = 480;
+/** In a lower window, the cost bar would leave too little room for the lines. */
 const MIN_HEIGHT_FOR_COST_BAR = 640;
 
 const SHORT_HEADER = { paddingRight: SPACING.gutter };
@@ -16,11 +16,11 @@ const LEGEND = { flexWrap: 'wrap', columnGap: SPACING.gutter, rowGap: 0 };
 
 function listCostParts({ costs, directCost, bidTotal }) {
   return [
-    { label: 'Labor', color: '#2563EB', amount: Number(costs.labor) },
-    { label: 'Material', color: '#0D9488', amount: Number(costs.material) },
-    { label: 'Equipment', color: '#7C3AED', amount: Number(costs.equipment) },
-    { label: 'Subs', color: '#DB2777', amount: Number(costs.subcontract) },
-    { label: 'Markups', color: '#94A3B8', amount: Number(bidTotal) - Number(directCost) },
+    { label: 'Labor', color: COST_COLORS.labor, amount: Number(costs.labor) },
+    { label: 'Material', color: COST_COLORS.material, amount: Number(costs.material) },
+    { label: 'Equipment', color: COST_COLORS.equipment, amount: Number(costs.equipment) },
+    { label: 'Subs', color: COST_COLORS.subcontract, amount: Number(costs.subcontract) },
+    { label: 'Markups', color: COST_COLORS.markups, amount: Number(bidTotal) - Number(directCost) },
   ].filter(({ amount }) => amount > 0);
 }
 
@@ -65,7 +65,8 @@ function CostBar({ parts }) {
 /** The bid total, with children (the tabs) below it, or beside it in a short window. */
 export function BidTotalHeader({ totals, children }) {
   const { formatAmount } = useMoney();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = useIsShortLayout();
   const label = (
     <Text variant="caption" color="muted">
       {totals.alternates.length > 0 ? 'Base bid total' : 'Bid total'}
@@ -77,7 +78,7 @@ export function BidTotalHeader({ totals, children }) {
     </Text>
   );
 
-  if (height < MIN_HEIGHT_FOR_FIGURE) {
+  if (isShort) {
     return (
       <Row style={SHORT_HEADER}>
         <Fill>{children}</Fill>
@@ -94,7 +95,9 @@ export function BidTotalHeader({ totals, children }) {
           {label}
           {renderTotal('figure')}
         </View>
-        {height >= MIN_HEIGHT_FOR_COST_BAR && parts.length > 0 && <CostBar parts={parts} />}
+        {height / fontScale >= MIN_HEIGHT_FOR_COST_BAR && parts.length > 0 && (
+          <CostBar parts={parts} />
+        )}
       </Stack>
       {children}
     </>

@@ -18,7 +18,7 @@ export function CandidateRow({ candidate, selection }) {
   const units = useSetting('units');
   const { colors } = useTheme();
   const canLink = useProject(hasLinkableLine);
-  const { description, evidence, quantitySources, isReviewed } = candidate;
+  const { description, dimension, evidence, quantitySources, isReviewed } = candidate;
 
   function showEvidence() {
     if (evidence.length === 1)
@@ -45,7 +45,11 @@ export function CandidateRow({ candidate, selection }) {
           label="Link"
           aria-label={`Link ${description} to a line`}
           onPress={() =>
-            navigation.navigate('ChooseLine', { takeoffName: description, quantitySources })
+            navigation.navigate('ChooseLine', {
+              takeoffName: description,
+              dimension,
+              quantitySources,
+            })
           }
         />
       )}

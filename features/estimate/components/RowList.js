@@ -8,12 +8,8 @@ import { Text } from '../../../components/Text';
 import { FORM_MAX_WIDTH, SPACING } from '../../../constants/theme';
 
 const KEYBOARD_CLEARANCE = 64;
-const PADDED = {
-  width: '100%',
-  maxWidth: FORM_MAX_WIDTH,
-  alignSelf: 'center',
-  padding: SPACING.gutter,
-};
+const CENTERED = { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center' };
+const PADDED = { padding: SPACING.gutter };
 /** Rows that appear at the top of the list must be shown, not scrolled past. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
@@ -29,25 +25,32 @@ export function createBand(key, title, value) {
   return { type: 'band', key: `band ${key}`, title, value };
 }
 
-/** A long list of items, each { key, type }. renderRow(item) draws all but those of createBand. */
-export function RowList({ items, renderRow, header, footer }) {
+/**
+ * A long list of items, each { key, type }. renderRow(item) draws all but those of createBand.
+ * It is as wide as a form, or with isTable as wide as the window.
+ */
+export function RowList({ items, renderRow, header, footer, isTable = false }) {
+  const widthStyle = isTable ? undefined : CENTERED;
+  const renderItem = ({ item }) => (
+    <View style={widthStyle}>
+      {item.type === 'band' ? (
+        <SectionBand title={item.title} value={item.value} />
+      ) : (
+        <>
+          {renderRow(item)}
+          <Divider />
+        </>
+      )}
+    </View>
+  );
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
       getItemType={getType}
-      renderItem={({ item }) =>
-        item.type === 'band' ? (
-          <SectionBand title={item.title} value={item.value} />
-        ) : (
-          <View>
-            {renderRow(item)}
-            <Divider />
-          </View>
-        )
-      }
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      renderItem={renderItem}
+      ListHeaderComponent={<View style={widthStyle}>{header}</View>}
+      ListFooterComponent={<View style={widthStyle}>{footer}</View>}
       renderScrollComponent={ScrollComponent}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
@@ -62,7 +65,7 @@ export function ListBlock({ children }) {
 
 export function ListNote({ children }) {
   return (
-    <View style={{ padding: SPACING.gutter }}>
+    <View style={PADDED}>
       <Text variant="caption" color="muted">
         {children}
       </Text>

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Fill, Row, Stack } from '../../../components/Stack';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useToast } from '../../../components/useToast';
+import { useIsWideLayout } from '../../../contexts/useTheme';
 import { roundQuantity } from '../../../lib/estimate/lineQuantity';
 import { useMoney } from '../hooks/useMoney';
 
@@ -15,9 +16,9 @@ const MIN_WIDTH_FOR_FIELD_COLUMNS = 350;
 export const UNIT_KEYBOARD = { autoCapitalize: 'characters', autoCorrect: false };
 
 /** Lays its children out as columns of equal width. */
-export function Columns({ children }) {
+export function Columns({ gap, children }) {
   return (
-    <Row align="flex-start">
+    <Row gap={gap} align="flex-start">
       {Children.toArray(children).map((child) => (
         <Fill key={child.key}>{child}</Fill>
       ))}
@@ -28,7 +29,9 @@ export function Columns({ children }) {
 /** Columns of fields, which stack where a small screen or large text would clip their values. */
 export function FieldColumns({ children }) {
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FIELD_COLUMNS;
+  // In the wide layout, a form has half of the window.
+  const formWidth = useIsWideLayout() ? width / 2 : width;
+  const isNarrow = formWidth / fontScale < MIN_WIDTH_FOR_FIELD_COLUMNS;
   return isNarrow ? <Stack gap="sm">{children}</Stack> : <Columns>{children}</Columns>;
 }
 

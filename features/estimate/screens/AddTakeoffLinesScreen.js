@@ -1,4 +1,3 @@
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
@@ -86,7 +85,7 @@ export function AddTakeoffLinesScreen({ navigation }) {
       actions={
         <Button
           variant="link"
-          label={isAllSelected ? 'Tick none' : 'Tick all'}
+          label={isAllSelected ? 'Select none' : 'Select all'}
           style={HEADER_LINK}
           onPress={() => selection.setSelected(candidates, !isAllSelected)}
         />
@@ -103,15 +102,11 @@ export function AddTakeoffLinesScreen({ navigation }) {
         items={items}
         renderRow={({ candidate }) => <CandidateRow candidate={candidate} selection={selection} />}
         header={
-          <>
-            {mayDuplicateOwnerItem && (
-              <Banner message="If the owner’s schedule already has the item, tap Link. Ticking a takeoff adds an extra line to the bid." />
-            )}
-            <ListNote>
-              Tick the takeoffs whose scale and shape you have checked. Adding them marks them
-              reviewed.
-            </ListNote>
-          </>
+          <ListNote>
+            {mayDuplicateOwnerItem
+              ? 'Link each takeoff to the owner’s item. Select one only to add it as an extra line, which marks it reviewed.'
+              : 'Select the takeoffs whose scale and shape you have checked. Adding them marks them reviewed.'}
+          </ListNote>
         }
       />
     </Screen>

@@ -1,41 +1,71 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
+import { useCommands } from '../../../components/useCommands';
 import { useProject } from '../../../contexts/useProject';
-import { formatLineQuantity, getLineTitle } from '../../../lib/estimate/lineLabels';
+import { formatLineQuantity, getLineNumber, getLineTitle } from '../../../lib/estimate/lineLabels';
+import { groupByKey } from '../../../lib/groupByKey';
+import { getUnitDimension } from '../../../lib/units/bidUnits';
+import { linkLineToTakeoffs } from '../../../store/estimate/quantityCommands';
 import { listLineItems } from '../../../store/estimate/selectors';
 import { createBand, ListBlock, ListNote, RowList } from '../components/RowList';
+import { searchLines } from '../searchLines';
 
-const SECTIONS = [
-  { quantityMode: 'typed', title: 'Not linked to takeoffs' },
-  { quantityMode: 'takeoff', title: 'Linked to other takeoffs' },
-];
+const SECTION_TITLES = {
+  direct: 'In a matching unit, with no takeoff yet',
+  other: 'Other lines',
+  linked: 'Linked to other takeoffs',
+};
 
-function listItems(lines, query) {
-  const searchText = query.trim().toLowerCase();
-  const matches = lines.filter((line) => getLineTitle(line).toLowerCase().includes(searchText));
-  return SECTIONS.flatMap(({ quantityMode, title }) => {
-    const items = matches
-      .filter((line) => line.quantityMode === quantityMode)
-      .map((line) => ({ type: 'line', key: line.id, line }));
-    return items.length > 0 ? [createBand(quantityMode, title), ...items] : [];
-  });
+/** A 'direct' line takes the takeoff without a formula, and has no quantity to overwrite. */
+function getSectionName(line, dimension) {
+  if (line.quantityMode === 'takeoff') return 'linked';
+  const isDirect = line.takeoffQty === null && getUnitDimension(line.unit) === dimension;
+  return isDirect ? 'direct' : 'other';
 }
 
-/** Chooses the line that a takeoff feeds. Params: { takeoffName, quantitySources }. */
+function listItems(lines, dimension) {
+  const linesBySection = groupByKey(
+    lines.filter((line) => line.quantityMode !== 'lumpSum'),
+    (line) => getSectionName(line, dimension),
+  );
+  return Object.entries(SECTION_TITLES)
+    .filter(([name]) => linesBySection.has(name))
+    .flatMap(([name, title]) => [
+      createBand(name, title),
+      ...linesBySection.get(name).map((line) => ({ type: name, key: line.id, line })),
+    ]);
+}
+
+/** Chooses the line that a takeoff feeds. Params: { takeoffName, dimension, quantitySources }. */
 export function ChooseLineScreen({ navigation, route }) {
-  const { takeoffName, quantitySources } = route.params;
+  const { takeoffName, dimension, quantitySources } = route.params;
+  const lines = useProject(listLineItems);
+  const { tryCommand } = useCommands();
   const [query, setQuery] = useState('');
-  const items = listItems(useProject(listLineItems), query);
-  const renderRow = ({ line }) => (
+  const items = useMemo(
+    () => listItems(searchLines(lines, query), dimension),
+    [lines, query, dimension],
+  );
+
+  function linkLine(line) {
+    const { isApplied } = tryCommand(
+      linkLineToTakeoffs,
+      { lineItemId: line.id, link: { quantitySources, formula: null, formulaPreset: null } },
+      `Linked to line ${getLineNumber(line)}`,
+    );
+    if (isApplied) navigation.goBack();
+  }
+
+  const openLinkEditor = (line) =>
+    navigation.replace('LineTakeoffs', { lineItemId: line.id, addedSources: quantitySources });
+  const renderRow = ({ type, line }) => (
     <ListRow
       title={getLineTitle(line)}
       value={formatLineQuantity(line.ownerQty ?? line.takeoffQty, line.unit)}
-      hasChevron
-      onPress={() =>
-        navigation.replace('LineTakeoffs', { lineItemId: line.id, addedSources: quantitySources })
-      }
+      hasChevron={type !== 'direct'}
+      onPress={() => (type === 'direct' ? linkLine(line) : openLinkEditor(line))}
     />
   );
   return (

@@ -54,7 +54,8 @@ test('a typed owner item is costed on the owner quantity, and the item number ad
   expect(screen.getByLabelText('Item number')).toHaveDisplayValue('010');
 });
 
-test('a takeoff links to an owner item without adding a line', async () => {
+/** Opens the line list of the 100 ft takeoff "Curb", in an estimate of ownerItem alone. */
+async function renderLineChoice(ownerItem) {
   const project = buildSampleProject((draft) => {
     addMeasurement(draft, {
       sheetId: 'C-301',
@@ -62,15 +63,47 @@ test('a takeoff links to an owner item without adding a line', async () => {
       label: 'Curb',
       points: buildRunPoints(100, 600),
     });
-    addLineItems(draft, { lines: [{ description: 'Concrete curb', unit: 'LF', ownerQty: 90 }] });
+    addLineItems(draft, { lines: [{ description: 'Concrete curb', ownerQty: 90, ...ownerItem }] });
   });
-  const { getProject } = await renderApp({ project, route: 'AddTakeoffLines' });
-
+  const app = await renderApp({ project, route: 'AddTakeoffLines' });
   await pressButton('Link Curb to a line');
+  return app;
+}
+
+test('one tap links a takeoff to an owner item in a matching unit', async () => {
+  const { getProject } = await renderLineChoice({ unit: 'LF' });
+
   await pressButton(/Concrete curb/);
-  await pressButton('Use this quantity');
 
   expect(listLineItems(getProject())).toMatchObject([{ ownerQty: 90, takeoffQty: 100 }]);
+});
+
+test('a typed quantity is not replaced before its link is confirmed', async () => {
+  const { getProject } = await renderLineChoice({ unit: 'LF', takeoffQty: 95 });
+
+  await pressButton(/Concrete curb/);
+
+  expect(await screen.findByText('Quantity from takeoffs')).toBeOnTheScreen();
+  expect(listLineItems(getProject())).toMatchObject([{ takeoffQty: 95 }]);
+});
+
+test('a formula that changes the unit of an owner item shows a warning', async () => {
+  await renderLineChoice({ unit: 'EA' });
+  await pressButton(/Concrete curb/);
+
+  await pressButton('Formula');
+  await pressButton('Formula: None');
+  await pressRole('radio', 'Length × height');
+
+  expect(screen.getByText(/The owner’s 90 EA would be bid as 90 SF/)).toBeOnTheScreen();
+});
+
+test('a lump sum offers no link to takeoffs', async () => {
+  const project = buildEstimate({ id: 'sum', description: 'Bond', unit: 'LS', ownerQty: 1 });
+  await renderApp({ project, route: 'LineEditor', params: { lineItemId: 'sum' } });
+
+  expect(await screen.findByText('Rates')).toBeOnTheScreen();
+  expect(screen.queryByText('Link takeoffs')).toBeNull();
 });
 
 test('leaving a half-typed line asks first', async () => {
@@ -107,6 +140,17 @@ test('"Use my takeoff" costs the line on its takeoff', async () => {
   await pressButton('Use my takeoff');
 
   expect(getProject().lineItems.pipe.total).toBe(20);
+});
+
+test('accepting an owner difference clears its check', async () => {
+  await renderEstimateTab(buildEstimate({ ...PIPE, ownerQty: 8 }));
+  await pressRole('tab', 'Checks');
+  await pressButton(/Owner 8 LF/);
+
+  await pressButton('Accept');
+  await pressButton('Done');
+
+  expect(await screen.findByText('7 of 7 checks done')).toBeOnTheScreen();
 });
 
 test('the bid form moves its difference into the chosen lump sum', async () => {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { Screen, ScrollBody } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
+import { TwoColumnBody } from '../../../components/TwoColumnBody';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useCommands } from '../../../components/useCommands';
 import { useProject } from '../../../contexts/useProject';
@@ -61,13 +62,19 @@ function LineEditor({ navigation, line }) {
         </Columns>
       }
     >
-      <ScrollBody key={line.id}>
+      <TwoColumnBody
+        key={line.id}
+        secondColumn={
+          <>
+            <QuantitySection line={line} />
+            <BidItemSection line={line} />
+          </>
+        }
+      >
         <QuantitySummary line={line} />
         <RatesSection line={line} />
         <CostBreakdown line={line} />
-        <QuantitySection line={line} />
-        <BidItemSection line={line} />
-      </ScrollBody>
+      </TwoColumnBody>
       {isMenuOpen && (
         <LineMenu
           line={line}

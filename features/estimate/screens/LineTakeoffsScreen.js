@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useCommands } from '../../../components/useCommands';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { ValueRow } from '../../../components/ValueRow';
 import { useProject } from '../../../contexts/useProject';
 import { formatLineQuantity } from '../../../lib/estimate/lineLabels';
@@ -22,12 +23,14 @@ import { findLineItem } from '../../../store/estimate/selectors';
 import { FormulaForm } from '../components/lineTakeoffs/FormulaForm';
 import { SourcePicker } from '../components/lineTakeoffs/SourcePicker';
 import { MissingLineScreen } from '../components/MissingLineScreen';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
 
 const TABS = [
   { value: 'takeoffs', label: 'Takeoffs' },
   { value: 'formula', label: 'Formula and unit' },
 ];
+
+/** These errors only ask for the next input. */
+const PROMPT_CODES = ['incompatibleQuantitySource', 'formulaParameterMissing', 'formulaEmpty'];
 
 function previewLink(sourceIndex, link) {
   try {
@@ -56,11 +59,18 @@ function LinkPreview({ sourceIndex, link, onOpenFormula }) {
   if (link.quantitySources.length === 0)
     return (
       <Text variant="caption" color="muted">
-        Tick the takeoffs that feed this line.
+        Select the takeoffs that feed this line.
       </Text>
     );
   if (error)
-    return <Banner isInset tone="danger" message={getErrorMessage(error)} {...getFixProps()} />;
+    return (
+      <Banner
+        isInset
+        tone={PROMPT_CODES.includes(error.code) ? 'info' : 'danger'}
+        message={getErrorMessage(error)}
+        {...getFixProps()}
+      />
+    );
   return (
     <ValueRow isTotal label="Takeoff quantity" value={formatLineQuantity(quantity, link.unit)} />
   );
@@ -118,7 +128,7 @@ function LineTakeoffs({ navigation, line, addedSources = [] }) {
             onOpenFormula={tab === 'takeoffs' ? () => setTab('formula') : null}
           />
           <Button
-            label="Use this quantity"
+            label={line.quantityBasis === 'owner' ? 'Link to this line' : 'Use this quantity'}
             isDisabled={link.quantitySources.length === 0}
             onPress={saveLink}
           />
@@ -133,6 +143,7 @@ function LineTakeoffs({ navigation, line, addedSources = [] }) {
         />
       ) : (
         <FormulaForm
+          line={line}
           link={link}
           evidenceList={listDistinctEvidence(resolveSources(sourceIndex, link.quantitySources))}
           updateLink={updateLink}
@@ -143,7 +154,7 @@ function LineTakeoffs({ navigation, line, addedSources = [] }) {
   );
 }
 
-/** Params: { lineItemId, addedSources? }. addedSources start ticked, beside the line's own. */
+/** Params: { lineItemId, addedSources? }. addedSources start selected, beside the line's own. */
 export function LineTakeoffsScreen({ navigation, route }) {
   const line = useProject((project) => findLineItem(project, route.params.lineItemId));
   return line ? (

@@ -7,13 +7,13 @@ import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useCommands } from '../../../components/useCommands';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { useToast } from '../../../components/useToast';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
 import { parseNumber } from '../../../lib/units/parseNumber';
 import { addLineItems } from '../../../store/estimate/commands';
 import { parseUnit } from '../../../store/estimate/quantityCommands';
 import { CalculatorButton, Columns, UNIT_KEYBOARD } from '../components/fields';
-import { useDiscardGuard } from '../../../components/useDiscardGuard';
 
 const EMPTY_TEXTS = { itemNumber: '', code: '', description: '', quantity: '', unit: '' };
 const FIELD_BY_ERROR_CODE = {

@@ -1,6 +1,7 @@
 import { NumberField } from '../../../components/AutosaveFields';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
+import { navigateToTab } from '../../../components/navigateToTab';
 import { Screen } from '../../../components/Screen';
 import { useCommands } from '../../../components/useCommands';
 import { useProject } from '../../../contexts/useProject';
@@ -30,6 +31,8 @@ export function ProductionReviewScreen({ navigation }) {
           icon="people-outline"
           title="No production rates yet"
           message="Give a line a production rate, and its crew hours and days appear here."
+          actionLabel="Open the lines"
+          onAction={() => navigateToTab(navigation, 'Estimate', { tab: 'lines' })}
         />
       </Screen>
     );

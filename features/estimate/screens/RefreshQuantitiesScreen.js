@@ -59,6 +59,8 @@ export function RefreshQuantitiesScreen({ navigation }) {
           icon="checkmark-done-outline"
           title="Quantities are up to date"
           message="Every line matches its takeoffs."
+          actionLabel="Done"
+          onAction={() => navigation.goBack()}
         />
       </Screen>
     );

@@ -1,5 +1,6 @@
 import { Card, Divider } from '../../../../components/Card';
 import { SelectField } from '../../../../components/SelectField';
+import { Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { useCommands } from '../../../../components/useCommands';
 import { ValueRow } from '../../../../components/ValueRow';
@@ -7,7 +8,7 @@ import { getLineTitle } from '../../../../lib/estimate/lineLabels';
 import { setBalancingLine } from '../../../../store/estimate/bidCommands';
 import { updateEstimate } from '../../../../store/estimate/commands';
 import { useMoney } from '../../hooks/useMoney';
-import { Columns } from '../fields';
+import { Columns, FieldColumns } from '../fields';
 
 const CAUSE_LABELS = {
   quantities: 'Owner quantities that differ from yours',
@@ -38,15 +39,16 @@ export function DifferenceRows({ section, totalLabel }) {
   );
 }
 
-export function BidFormSummary({ estimate, bidForm }) {
+export function BidFormSummary({ estimate, bidForm, isSideBySide }) {
   const { tryCommand } = useCommands();
   const { formatAmount } = useMoney();
   const difference = Number(bidForm.difference);
   const lumpSumOptions = bidForm.rows
     .filter(({ line, quantity }) => line.quantityMode === 'lumpSum' && quantity === 1)
     .map(({ line }) => ({ value: line.id, label: getLineTitle(line) }));
+  const [SummaryLayout, FieldLayout] = isSideBySide ? [Columns, Stack] : [Stack, FieldColumns];
   return (
-    <>
+    <SummaryLayout gap="gutter">
       <Card>
         <DifferenceRows section={bidForm} totalLabel="Bid form total" />
         <Text variant="caption" color={difference === 0 ? 'success' : 'warning'}>
@@ -55,7 +57,7 @@ export function BidFormSummary({ estimate, bidForm }) {
             : `The form is ${formatAmount(Math.abs(difference))} ${difference < 0 ? 'below' : 'above'} the estimate.`}
         </Text>
       </Card>
-      <Columns>
+      <FieldLayout>
         <SelectField
           label="Round prices to"
           value={estimate.unitPriceDecimals}
@@ -72,7 +74,7 @@ export function BidFormSummary({ estimate, bidForm }) {
           options={[{ value: null, label: 'No item' }, ...lumpSumOptions]}
           onChange={(lineItemId) => tryCommand(setBalancingLine, { lineItemId })}
         />
-      </Columns>
-    </>
+      </FieldLayout>
+    </SummaryLayout>
   );
 }

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Badge } from '../../../../components/Badge';
 import { Card } from '../../../../components/Card';
 import { EmptyState } from '../../../../components/EmptyState';
-import { Fill, Row } from '../../../../components/Stack';
+import { Fill, Row, Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import { SPACING } from '../../../../constants/theme';
+import { SPACING, TOUCH_TARGET } from '../../../../constants/theme';
 import { useProject } from '../../../../contexts/useProject';
 import { useStyles } from '../../../../contexts/useTheme';
 import { formatLineQuantity, getScopeTitle } from '../../../../lib/estimate/lineLabels';
@@ -15,8 +16,15 @@ import { useFocusedProject } from '../../hooks/useFocusedProject';
 import { useMoney } from '../../hooks/useMoney';
 import { LineTitle } from '../LineTitle';
 import { createBand, ListBlock, RowList } from '../RowList';
+import { TableCell, TableTitles, useIsTableLayout } from '../TableColumns';
 import { BidFormSummary, DifferenceRows } from './BidFormSummary';
 import { ROW_WARNINGS, UnitPriceSheet } from './UnitPriceSheet';
+
+const COLUMNS = {
+  quantity: { title: 'Quantity', width: 120 },
+  unitPrice: { title: 'Unit price', width: 120 },
+  amount: { title: 'Amount', width: 136 },
+};
 
 function listItems(bidForm, scopes, formatAmount) {
   const listRowItems = ({ rows }) => rows.map((row) => ({ type: 'row', key: row.line.id, row }));
@@ -37,36 +45,68 @@ function listItems(bidForm, scopes, formatAmount) {
   ];
 }
 
-function BidFormRow({ row, onPress }) {
+function listBadges({ line, isOverridden, isBalancing, warning }) {
+  return [
+    line.paymentBasis === 'plan' && { label: 'Plan quantity' },
+    isOverridden && { tone: 'info', label: 'Your price' },
+    isBalancing && { tone: 'info', label: 'Takes the difference' },
+    warning && { tone: 'warning', label: ROW_WARNINGS[warning].label },
+  ].filter(Boolean);
+}
+
+function BidFormRow({ row, isTable, onPress }) {
   const styles = useStyles(createStyles);
   const { formatAmount, formatUnitRate } = useMoney();
-  const { line } = row;
+  const quantityText = formatLineQuantity(row.quantity, row.line.unit);
+  const priceText = formatUnitRate(row.unitPrice);
+  const amountText = formatAmount(row.extension);
+  const badges = listBadges(row).map((props) => <Badge key={props.label} {...props} />);
+  const title = (
+    <Fill>
+      <LineTitle line={row.line} />
+    </Fill>
+  );
+
+  if (isTable) {
+    return (
+      <Touchable style={styles.row} onPress={onPress}>
+        <Row>
+          {title}
+          {badges.length > 0 && <Stack gap="xs">{badges}</Stack>}
+          <TableCell column={COLUMNS.quantity} variant="body">
+            {quantityText}
+          </TableCell>
+          <TableCell column={COLUMNS.unitPrice} variant="body" color="text">
+            {priceText}
+          </TableCell>
+          <TableCell column={COLUMNS.amount} variant="bodyMedium" color="text">
+            {amountText}
+          </TableCell>
+        </Row>
+      </Touchable>
+    );
+  }
   return (
     <Touchable style={styles.row} onPress={onPress}>
       <Row align="flex-start">
-        <Fill>
-          <LineTitle line={line} />
-        </Fill>
+        {title}
         <Text variant="bodyMedium" isNumeric>
-          {formatAmount(row.extension)}
+          {amountText}
         </Text>
       </Row>
       <Row gap="xs" style={styles.details}>
-        <Text
-          variant="caption"
-          color="muted"
-          style={styles.price}
-        >{`${formatLineQuantity(row.quantity, line.unit)} × ${formatUnitRate(row.unitPrice)}`}</Text>
-        {line.paymentBasis === 'plan' && <Badge label="Plan quantity" />}
-        {row.isOverridden && <Badge tone="info" label="Your price" />}
-        {row.isBalancing && <Badge tone="info" label="Takes the difference" />}
-        {row.warning && <Badge tone="warning" label={ROW_WARNINGS[row.warning].label} />}
+        <Text variant="caption" color="muted" style={styles.price}>
+          {`${quantityText} × ${priceText}`}
+        </Text>
+        {badges}
       </Row>
     </Touchable>
   );
 }
 
 export function BidFormTab({ estimate, totals }) {
+  const navigation = useNavigation();
+  const isTable = useIsTableLayout();
   const bidForm = useFocusedProject(getBidForm);
   const scopes = useProject(listScopes);
   const { formatAmount } = useMoney();
@@ -83,13 +123,15 @@ export function BidFormTab({ estimate, totals }) {
         icon="receipt-outline"
         title="No bid items yet"
         message="Add and price lines first. Their unit prices appear here, with the markups spread in."
+        actionLabel="Add lines"
+        onAction={() => navigation.setParams({ tab: 'lines' })}
       />
     );
   }
 
   const renderRow = ({ type, row, section }) =>
     type === 'row' ? (
-      <BidFormRow row={row} onPress={() => setEditedLineId(row.line.id)} />
+      <BidFormRow row={row} isTable={isTable} onPress={() => setEditedLineId(row.line.id)} />
     ) : (
       <ListBlock>
         <Card>
@@ -100,12 +142,18 @@ export function BidFormTab({ estimate, totals }) {
   return (
     <>
       <RowList
+        isTable
         items={items}
         renderRow={renderRow}
         header={
-          <ListBlock>
-            <BidFormSummary estimate={estimate} bidForm={bidForm} />
-          </ListBlock>
+          <>
+            <ListBlock>
+              <BidFormSummary estimate={estimate} bidForm={bidForm} isSideBySide={isTable} />
+            </ListBlock>
+            {isTable && (
+              <TableTitles columns={Object.values(COLUMNS)} endPadding={SPACING.gutter} />
+            )}
+          </>
         }
       />
       {editedRow && <UnitPriceSheet row={editedRow} onClose={() => setEditedLineId(null)} />}
@@ -115,6 +163,8 @@ export function BidFormTab({ estimate, totals }) {
 
 const createStyles = (colors) => ({
   row: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 10,

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, Divider, RowCard } from '../../../../components/Card';
 import { ListRow } from '../../../../components/ListRow';
-import { ScrollBody } from '../../../../components/Screen';
+
 import { Section } from '../../../../components/Section';
 import { Fill, Row, Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
+import { TwoColumnBody } from '../../../../components/TwoColumnBody';
 import { useCommands } from '../../../../components/useCommands';
 import { ValueRow } from '../../../../components/ValueRow';
 import { useProject } from '../../../../contexts/useProject';
@@ -64,52 +65,57 @@ function AlternateTotals({ alternates }) {
   );
 }
 
-export function MarkupsTab({ estimate, totals }) {
-  const navigation = useNavigation();
+function MarkupSteps({ estimate, totals }) {
+  const { formatAmount } = useMoney();
+  return (
+    <Card>
+      <ValueRow isTotal label="Direct cost" value={formatAmount(totals.directCost)} />
+      <MarkupRow
+        label="Sales tax"
+        basis="material"
+        field="salesTaxPct"
+        estimate={estimate}
+        amount={totals.salesTax}
+      />
+      <MarkupRow
+        label="Indirect"
+        basis="direct cost"
+        field="indirectPct"
+        estimate={estimate}
+        amount={totals.indirect}
+      />
+      <ValueRow label="Itemized indirect costs" value={formatAmount(totals.itemizedIndirect)} />
+      <Divider />
+      <ValueRow isTotal label="Total cost" value={formatAmount(totals.totalCost)} />
+      <MarkupRow
+        label="Profit"
+        basis="total cost"
+        field="profitPct"
+        estimate={estimate}
+        amount={totals.profit}
+      />
+      <MarkupRow
+        label="Bond"
+        basis="cost and profit"
+        field="bondPct"
+        estimate={estimate}
+        amount={totals.bond}
+      />
+      <Divider />
+      <ValueRow isTotal label="Bid total" value={formatAmount(totals.bidTotal)} />
+      <ValueRow
+        label="Margin"
+        value={`${formatNumber(totals.marginPct, { minDecimals: 1, maxDecimals: 1 })}%`}
+      />
+    </Card>
+  );
+}
+
+function IndirectCosts({ estimate }) {
   const { formatAmount } = useMoney();
   const [editedCost, setEditedCost] = useState(null);
   return (
-    <ScrollBody>
-      <Card>
-        <ValueRow isTotal label="Direct cost" value={formatAmount(totals.directCost)} />
-        <MarkupRow
-          label="Sales tax"
-          basis="material"
-          field="salesTaxPct"
-          estimate={estimate}
-          amount={totals.salesTax}
-        />
-        <MarkupRow
-          label="Indirect"
-          basis="direct cost"
-          field="indirectPct"
-          estimate={estimate}
-          amount={totals.indirect}
-        />
-        <ValueRow label="Itemized indirect costs" value={formatAmount(totals.itemizedIndirect)} />
-        <Divider />
-        <ValueRow isTotal label="Total cost" value={formatAmount(totals.totalCost)} />
-        <MarkupRow
-          label="Profit"
-          basis="total cost"
-          field="profitPct"
-          estimate={estimate}
-          amount={totals.profit}
-        />
-        <MarkupRow
-          label="Bond"
-          basis="cost and profit"
-          field="bondPct"
-          estimate={estimate}
-          amount={totals.bond}
-        />
-        <Divider />
-        <ValueRow isTotal label="Bid total" value={formatAmount(totals.bidTotal)} />
-        <ValueRow
-          label="Margin"
-          value={`${formatNumber(totals.marginPct, { minDecimals: 1, maxDecimals: 1 })}%`}
-        />
-      </Card>
+    <>
       <Section title="Itemized indirect costs">
         <RowCard>
           {estimate.indirectCosts.map((cost) => (
@@ -129,17 +135,32 @@ export function MarkupsTab({ estimate, totals }) {
           />
         </RowCard>
       </Section>
-      {totals.alternates.length > 0 && <AlternateTotals alternates={totals.alternates} />}
-      <RowCard>
-        <ListRow
-          icon="people-outline"
-          title="Production review"
-          subtitle="Crew hours and days by line and scope"
-          hasChevron
-          onPress={() => navigation.navigate('ProductionReview')}
-        />
-      </RowCard>
       {editedCost && <IndirectCostSheet cost={editedCost} onClose={() => setEditedCost(null)} />}
-    </ScrollBody>
+    </>
+  );
+}
+
+export function MarkupsTab({ estimate, totals }) {
+  const navigation = useNavigation();
+  return (
+    <TwoColumnBody
+      secondColumn={
+        <>
+          <IndirectCosts estimate={estimate} />
+          {totals.alternates.length > 0 && <AlternateTotals alternates={totals.alternates} />}
+          <RowCard>
+            <ListRow
+              icon="people-outline"
+              title="Production review"
+              subtitle="Crew hours and days by line and scope"
+              hasChevron
+              onPress={() => navigation.navigate('ProductionReview')}
+            />
+          </RowCard>
+        </>
+      }
+    >
+      <MarkupSteps estimate={estimate} totals={totals} />
+    </TwoColumnBody>
   );
 }

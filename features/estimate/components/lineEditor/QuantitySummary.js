@@ -6,16 +6,21 @@ import { Stack } from '../../../../components/Stack';
 import { commitPendingFields } from '../../../../components/useAutosaveText';
 import { useCommands } from '../../../../components/useCommands';
 import { useProject } from '../../../../contexts/useProject';
+import { useSetting } from '../../../../contexts/useSettings';
 import {
   compareOwnerQuantity,
   formatOwnerDifference,
+  hasUnacceptedDifference,
+  OWNER_DIFFERENCE_LIMIT_PCT,
 } from '../../../../lib/estimate/compareOwnerQuantity';
 import { describeEvidence } from '../../../../lib/estimate/formatEvidence';
-import { FORMULA_PRESETS } from '../../../../lib/estimate/formulaPresets';
+
 import { formatLineQuantity } from '../../../../lib/estimate/lineLabels';
+import { describeFormula } from '../../../../lib/formula/describeFormula';
 import { getErrorMessage } from '../../../../lib/getErrorMessage';
 import { updateLineItem } from '../../../../store/estimate/commands';
 import { getLineMeasurement } from '../../../../store/estimate/evidence';
+import { isSingleLumpSum } from '../../isSingleLumpSum';
 import { FigureStrip } from '../FigureStrip';
 
 /** Switches the costed quantity. It shows only while the two quantities differ. */
@@ -41,6 +46,7 @@ export function CostBasisBanner({ line }) {
 
 function EvidenceSummary({ line, measurement: { countedEvidence, quantity, error } }) {
   const navigation = useNavigation();
+  const units = useSetting('units');
   const openRoute = (name) => () => navigation.navigate(name, { lineItemId: line.id });
   return (
     <>
@@ -74,7 +80,7 @@ function EvidenceSummary({ line, measurement: { countedEvidence, quantity, error
         <ListRow
           icon="analytics-outline"
           title={describeEvidence(countedEvidence)}
-          subtitle={line.formula ?? FORMULA_PRESETS[line.formulaPreset?.name]?.label}
+          subtitle={describeFormula(line, units)}
           hasChevron
           onPress={openRoute('LineEvidence')}
         />
@@ -100,24 +106,48 @@ function LinkTakeoffsRow({ line }) {
   );
 }
 
+function DifferenceBanner({ line, difference }) {
+  const { tryCommand } = useCommands();
+  const amountText = formatLineQuantity(Math.abs(difference), line.unit);
+  return (
+    <Banner
+      isInset
+      tone="warning"
+      message={`${amountText} ${difference > 0 ? 'above' : 'below'} the owner’s, which is over ${OWNER_DIFFERENCE_LIMIT_PCT}%`}
+      actionLabel="Accept"
+      onAction={() =>
+        tryCommand(
+          updateLineItem,
+          { lineItemId: line.id, changes: { acceptedDifference: difference } },
+          'Difference accepted',
+        )
+      }
+    />
+  );
+}
+
+function ReviewBanner({ line: { previousQty, unit } }) {
+  return (
+    <Banner
+      isInset
+      tone="warning"
+      message={
+        previousQty === null
+          ? 'Needs review: check that the rates fit the quantity and the unit.'
+          : `Needs review: the takeoff was ${formatLineQuantity(previousQty, unit)}. Check that the rates still hold.`
+      }
+    />
+  );
+}
+
 export function QuantitySummary({ line }) {
   const measurement = useProject((project) => getLineMeasurement(project, line));
   const comparison = compareOwnerQuantity(line);
-  const previousText =
-    line.previousQty === null ? null : formatLineQuantity(line.previousQty, line.unit);
+  const reviewBanner = line.needsReview && <ReviewBanner line={line} />;
+  if (isSingleLumpSum(line)) return reviewBanner;
   return (
     <Stack gap="sm">
-      {line.needsReview && (
-        <Banner
-          isInset
-          tone="warning"
-          message={
-            previousText
-              ? `Needs review: the takeoff was ${previousText}. Check that the rates still hold.`
-              : 'Needs review: check that the rates fit the quantity and the unit.'
-          }
-        />
-      )}
+      {reviewBanner}
       <FigureStrip
         figures={[
           { label: 'Takeoff', value: formatLineQuantity(line.takeoffQty, line.unit) },
@@ -129,6 +159,9 @@ export function QuantitySummary({ line }) {
           },
         ]}
       />
+      {hasUnacceptedDifference(line) && (
+        <DifferenceBanner line={line} difference={comparison.difference} />
+      )}
       {line.quantityBasis === 'owner' && <CostBasisBanner line={line} />}
       {measurement && <EvidenceSummary line={line} measurement={measurement} />}
       {!measurement && line.takeoffQty === null && <LinkTakeoffsRow line={line} />}

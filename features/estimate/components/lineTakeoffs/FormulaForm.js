@@ -4,6 +4,7 @@ import {
   LengthField,
   NumberField,
 } from '../../../../components/AutosaveFields';
+import { Banner } from '../../../../components/Banner';
 import { Card } from '../../../../components/Card';
 import { ScrollBody } from '../../../../components/Screen';
 import { Section } from '../../../../components/Section';
@@ -11,26 +12,34 @@ import { SelectField } from '../../../../components/SelectField';
 import { Stack } from '../../../../components/Stack';
 import { TextField } from '../../../../components/TextField';
 import { ValueRow } from '../../../../components/ValueRow';
+import { useProject } from '../../../../contexts/useProject';
 import { useSetting } from '../../../../contexts/useSettings';
 import { AppError } from '../../../../lib/AppError';
 import { FORMULA_PRESETS } from '../../../../lib/estimate/formulaPresets';
+import { formatLineQuantity } from '../../../../lib/estimate/lineLabels';
 import { sumVariables } from '../../../../lib/estimate/lineQuantity';
-import { convertQuantity, getUnitDimension, normalizeUnit } from '../../../../lib/units/bidUnits';
+import { DENSITY_UNITS } from '../../../../lib/formula/describeFormula';
+import { getUnitDimension, normalizeUnit } from '../../../../lib/units/bidUnits';
 import { formatNumber } from '../../../../lib/units/formatNumber';
 import { parseNumber } from '../../../../lib/units/parseNumber';
 import { DEFAULT_LINE_UNITS } from '../../../../store/estimate/quantityCommands';
+import { listLineItems } from '../../../../store/estimate/selectors';
 import { UNIT_KEYBOARD } from '../fields';
+import { findSharedParameters, listPresetNames } from './formulaChoices';
 
-const FORMULA_OPTIONS = [
-  { value: 'none', label: 'None', description: 'The measured quantity, in the line’s unit' },
-  ...Object.entries(FORMULA_PRESETS).map(([value, { label }]) => ({ value, label })),
-  { value: 'custom', label: 'Your own formula' },
-];
-/** One pound per cubic foot in kilograms per cubic meter. */
-const METRIC_DENSITY_FACTOR = convertQuantity(1, 'lb', 'kg') / convertQuantity(1, 'cu ft', 'm³');
+function listFormulaOptions(link, evidenceList) {
+  return [
+    { value: 'none', label: 'None', description: 'The measured quantity, in the line’s unit' },
+    ...listPresetNames(link, evidenceList).map((value) => ({
+      value,
+      label: FORMULA_PRESETS[value].label,
+    })),
+    { value: 'custom', label: 'Your own formula' },
+  ];
+}
 
 function ParameterField({ parameter: { label, kind, defaultValue }, value, onSave }) {
-  const isMetric = useSetting('units') === 'metric';
+  const densityUnit = DENSITY_UNITS[useSetting('units')];
   const props = {
     label,
     value,
@@ -42,13 +51,13 @@ function ParameterField({ parameter: { label, kind, defaultValue }, value, onSav
   };
   if (kind === 'ratio') return <NumberField {...props} suffix="horizontal to 1 vertical" />;
   if (kind !== 'density') return <LengthField {...props} isSmall={kind === 'smallLength'} />;
-  const factor = isMetric ? METRIC_DENSITY_FACTOR : 1;
+
   return (
     <NumberField
       {...props}
-      suffix={isMetric ? 'kg per m³' : 'lb per CF'}
-      format={(density) => formatNumber(density * factor)}
-      parse={(text) => parseNumber(text) / factor}
+      suffix={densityUnit.label}
+      format={(density) => formatNumber(density * densityUnit.factor)}
+      parse={(text) => parseNumber(text) / densityUnit.factor}
     />
   );
 }
@@ -61,7 +70,7 @@ function Variables({ evidenceList }) {
       note="Values are in feet, square feet and cubic feet. The result is taken as the line’s unit. Functions: ceil, floor, round, min, max, sqrt, abs."
     >
       <Card>
-        {entries.length === 0 && <ValueRow label="Tick a takeoff to see its values." />}
+        {entries.length === 0 && <ValueRow label="Select a takeoff to see its values." />}
         {entries.map(([name, value]) => (
           <ValueRow key={name} label={name} value={formatNumber(value)} />
         ))}
@@ -70,16 +79,25 @@ function Variables({ evidenceList }) {
   );
 }
 
-/** Edits the unit and formula of link. updateLink takes a function from the link to its changes. */
-export function FormulaForm({ link, evidenceList, updateLink }) {
+/** Edits the unit and formula of line's unsaved link. updateLink takes a function from it to changes. */
+export function FormulaForm({ line, link, evidenceList, updateLink }) {
+  const lines = useProject(listLineItems);
   const units = useSetting('units');
   const selectedName = link.formulaPreset?.name ?? (link.formula === null ? 'none' : 'custom');
 
   function selectFormula(name) {
     const preset = FORMULA_PRESETS[name];
-    updateLink(({ unit, formula, formulaPreset }) => ({
+    updateLink(({ unit, formula, formulaPreset, quantitySources }) => ({
       formula: name === 'custom' ? (formula ?? '') : null,
-      formulaPreset: preset ? { name, parameters: formulaPreset?.parameters ?? {} } : null,
+      formulaPreset: preset
+        ? {
+            name,
+            parameters: {
+              ...findSharedParameters(lines, name, quantitySources),
+              ...formulaPreset?.parameters,
+            },
+          }
+        : null,
       unit:
         preset && getUnitDimension(unit) !== preset.dimension
           ? DEFAULT_LINE_UNITS[units][preset.dimension]
@@ -105,7 +123,7 @@ export function FormulaForm({ link, evidenceList, updateLink }) {
       <Stack>
         <SelectField
           label="Formula"
-          options={FORMULA_OPTIONS}
+          options={listFormulaOptions(link, evidenceList)}
           value={selectedName}
           onChange={selectFormula}
         />
@@ -132,6 +150,13 @@ export function FormulaForm({ link, evidenceList, updateLink }) {
           value={link.unit}
           onSave={(text) => updateLink(() => ({ unit: normalizeUnit(text) }))}
         />
+        {line.ownerQty !== null && link.unit !== line.unit && (
+          <Banner
+            isInset
+            tone="warning"
+            message={`The owner’s ${formatLineQuantity(line.ownerQty, line.unit)} would be bid as ${formatLineQuantity(line.ownerQty, link.unit)}. Keep the owner’s unit, or correct that quantity.`}
+          />
+        )}
       </Stack>
       {selectedName === 'custom' && <Variables evidenceList={evidenceList} />}
     </ScrollBody>

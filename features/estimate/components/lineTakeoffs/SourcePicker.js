@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { CheckRow } from '../../../../components/CheckRow';
 import { EmptyState } from '../../../../components/EmptyState';
@@ -7,15 +8,19 @@ import {
   describeEvidence,
   formatEvidenceQuantities,
 } from '../../../../lib/estimate/formatEvidence';
+import { resolveSources } from '../../../../store/estimate/evidence';
 import { SOURCE_KINDS } from '../../../../store/estimate/sources/sourceKinds';
 import { createBand, ListBlock, ListNote, RowList } from '../RowList';
 
-function listItems(sourceIndex, query) {
+/** A source without measurements is listed only when it is one of linkedSources. */
+function listItems(sourceIndex, linkedSources, query) {
   const searchText = query.trim().toLowerCase();
   const isMatch = ({ name, evidence }) =>
     `${name} ${evidence[0]?.locationNames.join(' ') ?? ''}`.toLowerCase().includes(searchText);
   return Object.entries(SOURCE_KINDS).flatMap(([kind, { title }]) => {
-    const sources = [...new Set(sourceIndex[kind].values())].filter(isMatch);
+    const sources = [...new Set(sourceIndex[kind].values())]
+      .filter((source) => source.evidence.length > 0 || linkedSources.includes(source))
+      .filter(isMatch);
     if (sources.length === 0) return [];
     return [
       createBand(kind, title),
@@ -26,9 +31,14 @@ function listItems(sourceIndex, query) {
 
 /** Lists every source of a quantity. value is a line's quantitySources. */
 export function SourcePicker({ sourceIndex, value, onChange }) {
+  const navigation = useNavigation();
   const units = useSetting('units');
+  const [initialValue] = useState(value);
   const [query, setQuery] = useState('');
-  const items = useMemo(() => listItems(sourceIndex, query), [sourceIndex, query]);
+  const items = useMemo(
+    () => listItems(sourceIndex, resolveSources(sourceIndex, initialValue), query),
+    [sourceIndex, initialValue, query],
+  );
 
   if (items.length === 0 && query === '') {
     return (
@@ -36,6 +46,8 @@ export function SourcePicker({ sourceIndex, value, onChange }) {
         icon="analytics-outline"
         title="No takeoffs yet"
         message="Measure a sheet or the map first, then choose the measurements here."
+        actionLabel="Open the sheets"
+        onAction={() => navigation.navigate('ProjectHome')}
       />
     );
   }
@@ -68,7 +80,7 @@ export function SourcePicker({ sourceIndex, value, onChange }) {
         <ListNote>
           {items.length === 0
             ? 'No takeoff matches your search.'
-            : 'A group or a scope also includes what you add to it later. A measurement counts once, however often it is ticked.'}
+            : 'A group or a scope also includes what you add to it later. A measurement counts once, however often it is selected.'}
         </ListNote>
       }
     />

@@ -6,8 +6,8 @@ import { IconButton } from '../../../../components/IconButton';
 import { Fill, Row, Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import { SPACING } from '../../../../constants/theme';
-import { useIsWideLayout, useStyles } from '../../../../contexts/useTheme';
+import { FORM_MAX_WIDTH, SPACING } from '../../../../constants/theme';
+import { useStyles } from '../../../../contexts/useTheme';
 import {
   compareOwnerQuantity,
   formatOwnerDifference,
@@ -16,13 +16,15 @@ import { formatLineQuantity } from '../../../../lib/estimate/lineLabels';
 import { isCostedOnOwnerQuantity } from '../../../../lib/pricing/priceLine';
 import { isLineAwaitingReview, isLineUnpriced } from '../../../../store/estimate/selectors';
 import { useMoney } from '../../hooks/useMoney';
+import { isSingleLumpSum } from '../../isSingleLumpSum';
 import { LineQuantityFields } from '../LineQuantityFields';
 import { LineTitle } from '../LineTitle';
-import { CostCells, TOTAL_COLUMN } from './CostColumns';
+import { TableCell } from '../TableColumns';
+import { COST_COLUMNS, TOTAL_COLUMN } from './costColumns';
 
 function describeQuantities(line) {
   const { quantityMode, takeoffQty, ownerQty, unit } = line;
-  if (quantityMode === 'lumpSum' && (ownerQty ?? takeoffQty) === 1) return 'Lump sum';
+  if (isSingleLumpSum(line)) return 'Lump sum';
   if (takeoffQty === null)
     return ownerQty === null ? 'No quantity' : `Owner ${formatLineQuantity(ownerQty, unit)}`;
   const takeoffText = `${quantityMode === 'takeoff' ? 'Takeoff' : 'Typed'} ${formatLineQuantity(takeoffQty, unit)}`;
@@ -50,9 +52,26 @@ function LineBadges({ line, isChangedByAddendum }) {
   );
 }
 
+function CostCells({ line }) {
+  const { formatAmount, formatUnitRate } = useMoney();
+  return (
+    <>
+      {COST_COLUMNS.map((column) => (
+        <TableCell key={column.title} column={column}>
+          {column.formatCell(line, formatUnitRate)}
+        </TableCell>
+      ))}
+      <TableCell column={TOTAL_COLUMN} variant="bodyMedium" color="text">
+        {formatAmount(line.total)}
+      </TableCell>
+    </>
+  );
+}
+
 /** One line of the estimate. While isEditing, its quantity fields show below it. */
 export const LineRow = memo(function LineRow({
   line,
+  isTable,
   isChangedByAddendum,
   isEditing,
   onToggleEditing,
@@ -60,7 +79,7 @@ export const LineRow = memo(function LineRow({
 }) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const isWide = useIsWideLayout();
+
   const { formatAmount } = useMoney();
   return (
     <View style={styles.row}>
@@ -70,14 +89,17 @@ export const LineRow = memo(function LineRow({
           onPress={() => navigation.navigate('LineEditor', { lineItemId: line.id })}
           onLongPress={() => onOpenMenu(line)}
         >
-          <Row align="flex-start">
+          <Row align="baseline">
             <Fill>
               <LineTitle line={line} />
             </Fill>
-            {isWide && <CostCells line={line} />}
-            <Text variant="bodyMedium" align="right" isNumeric style={isWide && TOTAL_COLUMN}>
-              {formatAmount(line.total)}
-            </Text>
+            {isTable ? (
+              <CostCells line={line} />
+            ) : (
+              <Text variant="bodyMedium" isNumeric>
+                {formatAmount(line.total)}
+              </Text>
+            )}
           </Row>
           <Row gap="xs" style={styles.details}>
             <Text variant="caption" color="muted" style={styles.quantities}>
@@ -108,5 +130,9 @@ const createStyles = (colors) => ({
   content: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.gutter, paddingVertical: 10 },
   details: { flexWrap: 'wrap', justifyContent: 'flex-end', minHeight: 20 },
   quantities: { flexGrow: 1, flexShrink: 1 },
-  editor: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  editor: {
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.md,
+    maxWidth: FORM_MAX_WIDTH,
+  },
 });

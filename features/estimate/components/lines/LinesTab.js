@@ -1,49 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+
 import { ActionMenu } from '../../../../components/ActionMenu';
 import { Banner } from '../../../../components/Banner';
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../../../components/FloatingButton';
+import { Divider } from '../../../../components/Card';
+import { IconButton } from '../../../../components/IconButton';
+import { ListRow } from '../../../../components/ListRow';
 import { SearchField } from '../../../../components/SearchField';
-import { Stack } from '../../../../components/Stack';
+import { Fill, Row, Stack } from '../../../../components/Stack';
 import { commitPendingFields } from '../../../../components/useAutosaveText';
 import { ValueRow } from '../../../../components/ValueRow';
 import { SPACING, TOUCH_TARGET } from '../../../../constants/theme';
 import { useProject } from '../../../../contexts/useProject';
-import { useIsWideLayout } from '../../../../contexts/useTheme';
-import { getLineNumber } from '../../../../lib/estimate/lineLabels';
+import { useIsShortLayout } from '../../../../contexts/useTheme';
 import { toCents } from '../../../../lib/pricing/cents';
 import { formatCount, formatNumber } from '../../../../lib/units/formatNumber';
 import { getTakeoffStatus } from '../../../../store/estimate/evidence';
 import { listLineSections } from '../../../../store/estimate/selectors';
 import { useFocusedProject } from '../../hooks/useFocusedProject';
 import { useMoney } from '../../hooks/useMoney';
+import { searchLines } from '../../searchLines';
 import { LineMenu } from '../LineMenu';
 import { ListNote, RowList } from '../RowList';
-import { CostColumnTitles } from './CostColumns';
+import { TableTitles, useIsTableLayout } from '../TableColumns';
+import { COST_COLUMNS, TOTAL_COLUMN } from './costColumns';
 import { LineRow } from './LineRow';
 import { listAddActions } from './listAddActions';
 import { ScopeBand, ScopeSheet } from './ScopeBand';
 import { StartEstimate } from './StartEstimate';
 
 const MIN_ITEM_COUNT_FOR_SEARCH = 15;
-const MIN_HEIGHT_FOR_PINNED_HEADER = 640;
-const SEARCH = { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm };
+const TOOLBAR = { paddingLeft: SPACING.gutter, paddingVertical: SPACING.sm };
 const TOTALS = {
+  width: '100%',
+  maxWidth: 440,
+  alignSelf: 'flex-end',
   padding: SPACING.gutter,
   paddingRight: TOUCH_TARGET,
-  paddingBottom: FLOATING_BUTTON_CLEARANCE,
 };
 
 function listItems(sections, scopeTotals, query) {
-  const searchText = query.trim().toLowerCase();
-  const isMatch = (line) =>
-    `${getLineNumber(line)} ${line.code} ${line.description}`.toLowerCase().includes(searchText);
   const costsByScope = new Map(
     scopeTotals.map(({ scopeCode, directCost }) => [scopeCode, directCost]),
   );
   return sections.flatMap(({ scopeCode, scope, lines }) => {
-    const matches = searchText === '' ? lines : lines.filter(isMatch);
+    const matches = searchLines(lines, query);
     if (matches.length === 0) return [];
     return [
       {
@@ -101,8 +102,8 @@ function TotalsFooter({ estimate, totals }) {
 
 export function LinesTab({ estimate, totals }) {
   const navigation = useNavigation();
-  const isWide = useIsWideLayout();
-  const { height } = useWindowDimensions();
+  const isTable = useIsTableLayout();
+  const isShort = useIsShortLayout();
   const sections = useProject(listLineSections);
   const takeoffStatus = useFocusedProject(getTakeoffStatus);
   const [query, setQuery] = useState('');
@@ -128,42 +129,55 @@ export function LinesTab({ estimate, totals }) {
     ) : (
       <LineRow
         line={line}
+        isTable={isTable}
         isChangedByAddendum={takeoffStatus.addendumLineIds.has(line.id)}
         isEditing={line.id === editedLineId}
         onToggleEditing={toggleEditing}
         onOpenMenu={setMenuLine}
       />
     );
-  const searchField = (query !== '' || items.length >= MIN_ITEM_COUNT_FOR_SEARCH) && (
-    <View style={SEARCH}>
-      <SearchField placeholder="Search lines" value={query} onChangeText={setQuery} />
-    </View>
-  );
+  const openAddMenu = () => commitPendingFields() && setIsAdding(true);
+  // A long list offers Add beside its search field, and a short one after its last line.
+  const hasToolbar = query !== '' || items.length >= MIN_ITEM_COUNT_FOR_SEARCH;
   const header = (
     <>
       <TakeoffBanner status={takeoffStatus} />
-      {searchField}
-      {isWide && <CostColumnTitles />}
+      {hasToolbar && (
+        <Row gap="xs" style={TOOLBAR}>
+          <Fill>
+            <SearchField placeholder="Search lines" value={query} onChangeText={setQuery} />
+          </Fill>
+          <IconButton icon="add" color="accent" label="Add lines" onPress={openAddMenu} />
+        </Row>
+      )}
+      {isTable && (
+        <TableTitles columns={[...COST_COLUMNS, TOTAL_COLUMN]} endPadding={TOUCH_TARGET} />
+      )}
     </>
   );
-  const isHeaderPinned = isWide && height >= MIN_HEIGHT_FOR_PINNED_HEADER;
+  const footer = (
+    <>
+      {!hasToolbar && (
+        <>
+          <ListRow icon="add" color="accent" title="Add lines" onPress={openAddMenu} />
+          <Divider />
+        </>
+      )}
+      <TotalsFooter estimate={estimate} totals={totals} />
+    </>
+  );
+  const isHeaderPinned = isTable && !isShort;
 
   return (
     <>
       {isHeaderPinned && header}
       <RowList
+        isTable
         items={items}
         renderRow={renderRow}
         header={isHeaderPinned ? null : header}
-        footer={
-          items.length === 0 ? (
-            <ListNote>No line matches your search.</ListNote>
-          ) : (
-            <TotalsFooter estimate={estimate} totals={totals} />
-          )
-        }
+        footer={items.length === 0 ? <ListNote>No line matches your search.</ListNote> : footer}
       />
-      {editedLineId === null && <FloatingButton label="Add" onPress={() => setIsAdding(true)} />}
       {isAdding && (
         <ActionMenu
           title="Add to the estimate"

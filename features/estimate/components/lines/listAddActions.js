@@ -3,7 +3,7 @@ export function listAddActions(navigation) {
   return [
     {
       label: 'From takeoffs',
-      description: 'Review your measurements and tick the ones to price',
+      description: 'Review your measurements and select the ones to price',
       icon: 'analytics-outline',
       onPress: () => navigation.navigate('AddTakeoffLines'),
     },

@@ -13,7 +13,7 @@ import { calibrateSheet, setScaleRegions } from '../../../store/scale/commands';
  * 'secondDirection', 'regions' and 'regionScale' follow as the sheet needs them. A step carries
  * the pending calibration, { scaleFtPerPx, isChecked, points? }, which only the last one saves.
  */
-export function useCalibrationFlow({ sheet, analysis, span, regionEditor }) {
+export function useCalibrationFlow({ sheet, hasMeasurements, analysis, span, regionEditor }) {
   const navigation = useNavigation();
   const units = useSetting('units');
   const { tryCommand } = useCommands();
@@ -50,10 +50,12 @@ export function useCalibrationFlow({ sheet, analysis, span, regionEditor }) {
       ...scale,
       isChecked: isChecked && !findScaleConflict(analysis.dimensions, scale),
     };
+    const isRemeasured = hasMeasurements && scaleFtPerPx !== sheet.scaleFtPerPx;
+    const note = isRemeasured ? '. Review this sheet’s takeoffs again.' : '';
     saveAndLeave(
       calibrateSheet,
       input,
-      `Scale set to ${formatScale({ ...sheet, scaleFtPerPx }, units)}`,
+      `Scale set to ${formatScale({ ...sheet, scaleFtPerPx }, units)}${note}`,
     );
   }
 

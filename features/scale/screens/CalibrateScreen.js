@@ -64,11 +64,18 @@ function CalibrateSheet({ sheet }) {
   const choice = useScaleChoice(sheet, analysis);
   const span = useSpanInput(canvasRef, useDrawingSnap(sheet));
   const regionEditor = useRegionEditor();
-  const flow = useCalibrationFlow({ sheet, analysis, span, regionEditor });
+  const measurements = useProject((project) => listSheetMeasurements(project, sheet.id));
+  const flow = useCalibrationFlow({
+    sheet,
+    hasMeasurements: measurements.length > 0,
+    analysis,
+    span,
+    regionEditor,
+  });
   const stepName = flow.step.name;
 
   const { regions } = regionEditor;
-  const measurements = useProject((project) => listSheetMeasurements(project, sheet.id));
+
   const cutMeasurements = useMemo(
     () => listCutMeasurements(measurements, regions),
     [measurements, regions],

@@ -1,12 +1,14 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { Dropdown } from '../Dropdown';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { SPACING, TOUCH_TARGET } from '../../constants/theme';
 
+/** On a narrower window, the area tool's toggles leave the name too little room beside a chevron. */
+const MIN_WIDTH_FOR_CHEVRON = 360;
 const SHRINK = { flexShrink: 1 };
 const TRIGGER = {
   minHeight: TOUCH_TARGET,
@@ -19,6 +21,7 @@ const TRIGGER = {
 export function OptionPicker({ label, options, value, onChange, createLabel, onCreate }) {
   const anchorRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_CHEVRON;
   const selectedOption = options.find((option) => option.value === value);
   const closeThen = (action) => () => {
     setIsOpen(false);
@@ -33,10 +36,15 @@ export function OptionPicker({ label, options, value, onChange, createLabel, onC
         onPress={() => setIsOpen(true)}
       >
         {selectedOption.leading}
-        <Text variant="captionMedium" color="secondary" numberOfLines={1} style={SHRINK}>
+        <Text
+          variant={isNarrow ? 'small' : 'captionMedium'}
+          color={isNarrow ? 'accent' : 'secondary'}
+          numberOfLines={2}
+          style={SHRINK}
+        >
           {selectedOption.label}
         </Text>
-        <Icon name="chevron-down" size={14} color="muted" />
+        {!isNarrow && <Icon name="chevron-down" size={14} color="muted" />}
       </Touchable>
       {isOpen && (
         <Dropdown anchorRef={anchorRef} onClose={() => setIsOpen(false)}>

@@ -56,8 +56,7 @@ function sumExtendedCents(cells, lines) {
   return sumCents(cells.map(({ rate = 0 }, index) => extendRateCents(lines[index], rate)));
 }
 
-function priceQuote(reply, lines, { costType, shouldPlugGaps }) {
-  const quotedCells = listQuoteCells(reply, lines);
+function priceQuote(reply, quotedCells, lines, { costType, shouldPlugGaps }) {
   const cells = quotedCells.map((cell, index) => {
     const ownRate = shouldPlugGaps && isGap(cell) ? getOwnRate(lines[index], costType) : 0;
     return ownRate > 0 ? { kind: 'plugged', rate: ownRate } : cell;
@@ -76,12 +75,30 @@ function priceQuote(reply, lines, { costType, shouldPlugGaps }) {
 }
 
 /**
- * Extends each reply by the lines' quantities. Returns { quotes, own }: complete quotes sort first,
- * cheapest first, and only those get isLowest or percentAboveLowest.
+ * Returns, for each line, whether it is compared. Between two or more replies, a line that none of
+ * them prices cannot change their rank: no supplier quotes excavation.
  */
-export function compareQuotes(replies, lines, options) {
+function listComparedFlags(cellsByReply, lines) {
+  const pricedFlags = lines.map((line, index) =>
+    cellsByReply.some((cells) => !isGap(cells[index])),
+  );
+  return cellsByReply.length > 1 && pricedFlags.includes(true)
+    ? pricedFlags
+    : lines.map(() => true);
+}
+
+/**
+ * Extends each reply by the lines' quantities. Returns { lines, unquotedLines, quotes, own }, where
+ * the totals cover lines and leave out unquotedLines. Complete quotes sort first, cheapest first,
+ * and only those get isLowest or percentAboveLowest.
+ */
+export function compareQuotes(replies, scopeLines, options) {
+  const cellsByReply = replies.map((reply) => listQuoteCells(reply, scopeLines));
+  const comparedFlags = listComparedFlags(cellsByReply, scopeLines);
+  const filterCompared = (items) => items.filter((item, index) => comparedFlags[index]);
+  const lines = filterCompared(scopeLines);
   const quotes = replies
-    .map((reply) => priceQuote(reply, lines, options))
+    .map((reply, index) => priceQuote(reply, filterCompared(cellsByReply[index]), lines, options))
     .sort(
       (first, second) =>
         second.isComplete - first.isComplete || first.totalCents - second.totalCents,
@@ -89,6 +106,8 @@ export function compareQuotes(replies, lines, options) {
   const lowestCents = quotes[0]?.totalCents;
   const ownRates = lines.map((line) => getOwnRate(line, options.costType));
   return {
+    lines,
+    unquotedLines: scopeLines.filter((line, index) => !comparedFlags[index]),
     quotes: quotes.map((quote) => ({
       ...quote,
       isLowest: quote.isComplete && quote.totalCents === lowestCents,

@@ -112,3 +112,32 @@ test.each([
 
   expect(quotes[0].statedDifferenceCents).toBe(0);
 });
+
+describe('a line that neither of two replies prices', () => {
+  const replies = [delta, buildRatedReply('ridge', [38.1, undefined, 21.4])];
+
+  test('does not keep them from being ranked', () => {
+    const { quotes } = compareQuotes(replies, lines, OPTIONS);
+
+    expect(quotes.map(({ totalCents, isLowest }) => [totalCents, isLowest])).toEqual([
+      [4_569_000, true],
+      [5_047_000, false],
+    ]);
+  });
+
+  test('is listed as unquoted', () => {
+    expect(compareQuotes(replies, lines, OPTIONS).unquotedLines).toEqual([lines[1]]);
+  });
+
+  test('is left out of the own cost', () => {
+    expect(compareQuotes(replies, lines, OPTIONS).own.totalCents).toBe(5_117_500);
+  });
+});
+
+test('replies that price none of the lines are incomplete', () => {
+  const otherLines = [{ ...lines[0], id: 'other', description: 'Excavation' }];
+
+  const { quotes } = compareQuotes([valley, ridge], otherLines, OPTIONS);
+
+  expect(quotes.map(({ isComplete }) => isComplete)).toEqual([false, false]);
+});

@@ -2,7 +2,7 @@ import { getLineTitle } from '../estimate/lineLabels';
 import { formatDate } from '../formatDate';
 import { getCostedQuantity } from '../pricing/priceLine';
 import { formatMoney, formatRate } from '../units/formatMoney';
-import { formatNumber } from '../units/formatNumber';
+import { formatCount, formatNumber } from '../units/formatNumber';
 
 // A cell is { text?, color?, caption?, badge?, isStrong? }.
 
@@ -11,6 +11,7 @@ const CELLS_WITHOUT_RATE = {
   excluded: { text: 'Excluded', color: 'warning' },
   missing: { text: 'No price', color: 'warning' },
 };
+const MAX_NAMED_LINE_COUNT = 3;
 const EMPTY_CELL = { text: '–', color: 'muted' };
 
 function describeRank({ isComplete, isLowest, percentAboveLowest }) {
@@ -67,12 +68,18 @@ function describeOwnColumn({ rates, totalCents, isComplete }, currency) {
   };
 }
 
+function describeUnquotedLines(lines) {
+  const names = lines.slice(0, MAX_NAMED_LINE_COUNT).map(({ description }) => description);
+  if (lines.length > names.length) names.push(`and ${lines.length - names.length} more`);
+  return `The totals leave out ${formatCount(lines.length, 'line')} that no vendor priced: ${names.join('; ')}.`;
+}
+
 /**
  * Takes the result of compareScope. Returns { quoteColumns, ownColumn, totalRows, lineRows,
- * sourceRow }, where a row is { key, label, caption?, getCell(column) }. ownColumn is null while no
- * line is priced.
+ * sourceRow }, where a row is { key, label, caption?, getCell(column) } or { key, warning }.
+ * ownColumn is null while no line is priced.
  */
-export function describeComparison({ lines, quotes, own }, currency) {
+export function describeComparison({ lines, unquotedLines, quotes, own }, currency) {
   const totalRow = { key: 'total', label: 'Total', getCell: (column) => column.total };
   const statedTotalRow = {
     key: 'statedTotal',
@@ -83,7 +90,14 @@ export function describeComparison({ lines, quotes, own }, currency) {
   return {
     quoteColumns: quotes.map((quote) => describeQuoteColumn(quote, currency)),
     ownColumn: own.totalCents === 0 ? null : describeOwnColumn(own, currency),
-    totalRows: hasStatedDifference ? [totalRow, statedTotalRow] : [totalRow],
+    totalRows: [
+      totalRow,
+      hasStatedDifference && statedTotalRow,
+      unquotedLines.length > 0 && {
+        key: 'unquoted',
+        warning: describeUnquotedLines(unquotedLines),
+      },
+    ].filter(Boolean),
     lineRows: lines.map((line, index) => ({
       key: line.id,
       label: getLineTitle(line),

@@ -40,6 +40,22 @@ export function listReplies(data, requestId) {
   return data.repliesByRequestId.get(requestId) ?? NO_REPLIES;
 }
 
+/** Returns the latest reply, or null. A vendor who declined has withdrawn every reply. */
+export function findCurrentReply(data, request) {
+  return request.status === 'declined' ? null : (listReplies(data, request.id)[0] ?? null);
+}
+
+/**
+ * usedReplyIds comes from collectUsedReplyIds. Returns 'outdated' when a superseded or withdrawn
+ * reply of request prices a line, 'current' when only its current reply does, and otherwise null.
+ */
+export function getEstimateUsage(data, request, usedReplyIds) {
+  const usedReplies = listReplies(data, request.id).filter(({ id }) => usedReplyIds.has(id));
+  if (usedReplies.length === 0) return null;
+  const currentReply = findCurrentReply(data, request);
+  return usedReplies.every((reply) => reply === currentReply) ? 'current' : 'outdated';
+}
+
 export const listVendors = memoizeByReference((data) =>
   [...data.vendors.values()].sort((first, second) => first.name.localeCompare(second.name)),
 );

@@ -40,7 +40,7 @@ test('an imported copy links its origin’s quotes, and levels an incomplete one
     ],
   });
   await tapTab(page, 'Quotes');
-  await tapButton(page, 'Link');
+  await tapButton(page, 'Show here');
   await tapButton(page, 'Compare Sanitary sewer');
   const column = page.getByRole('radio', { name: /Valley Pipe/ });
   await expect(column).toHaveAccessibleName('Valley Pipe, $45,690.00, Incomplete');

@@ -25,9 +25,9 @@ const tapRow = (page, text) => getVisibleText(page, text).first().tap();
 const readLabels = async (page) =>
   listCurrentMeasurements(await readProject(page)).map(({ label }) => label);
 
-async function startWithProject(page, populate) {
+async function startWithProject(page, populateProject) {
   await launchApp(page);
-  await seedProject(page, buildWallProject(populate));
+  await seedProject(page, buildWallProject(populateProject));
 }
 
 async function chooseProjectAction(page, label) {

@@ -118,12 +118,24 @@ test('quote list and comparison', async ({ page }) => {
   await captureScreen(page, 'quotes-compare', { isMainScreen: true });
   await tapButton(page, 'Use Valley Pipe in estimate');
   await captureScreen(page, 'quotes-use');
+  await tapButton(page, 'Use these rates');
+  await tapButton(page, 'Open the quote from Valley Pipe');
+  await tapButton(page, 'Add a revised quote');
+  await tapButton(page, 'Save reply');
+  await tapButton(page, 'Compare');
+  await captureScreen(page, 'quotes-compare-outdated');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'quotes-outdated');
 });
 
 test('a long comparison', async ({ page }) => {
   const project = buildProject((draft) => {
     const scopeCode = ensureScope(draft, SEWER_SCOPE);
-    addLineItems(draft, { lines: LONG_LINES.map((line) => ({ ...line, scopeCode })) });
+    const lines = [
+      ...LONG_LINES,
+      { description: 'Trench excavation', unit: 'CY', takeoffQty: 900 },
+    ];
+    addLineItems(draft, { lines: lines.map((line) => ({ ...line, scopeCode })) });
   });
   await launchWithQuotes(page, project, LONG_QUOTES);
   await tapButton(page, 'Compare Sanitary sewer');

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CardList, CardListRow } from '../../../components/CardList';
 import { Stack } from '../../../components/Stack';
@@ -68,24 +69,20 @@ export function ComparisonTable({ comparison, selectedQuote, onSelect, children 
       ? lineRows
       : [...lineRows.slice(0, COLLAPSED_LINE_COUNT), EXPAND_ROW];
 
-  const renderRow = ({ item: row }) => (
-    <CardListRow isLast={row === sourceRow}>
-      {row === EXPAND_ROW ? (
+  function renderRowContent(row) {
+    if (row.warning) return <Banner tone="warning" message={row.warning} />;
+    if (row === EXPAND_ROW)
+      return (
         <Button
           variant="link"
           label={`Show all ${lineRows.length} lines`}
           onPress={() => setIsExpanded(true)}
         />
-      ) : (
-        <ComparisonRow
-          row={row}
-          layout={layout}
-          selectedQuote={selectedQuote}
-          onSelect={onSelect}
-        />
-      )}
-    </CardListRow>
-  );
+      );
+    return (
+      <ComparisonRow row={row} layout={layout} selectedQuote={selectedQuote} onSelect={onSelect} />
+    );
+  }
 
   return (
     <>
@@ -102,7 +99,9 @@ export function ComparisonTable({ comparison, selectedQuote, onSelect, children 
       <CardList
         data={[...totalRows, ...shownLineRows, sourceRow]}
         keyExtractor={({ key }) => key}
-        renderItem={renderRow}
+        renderItem={({ item }) => (
+          <CardListRow isLast={item === sourceRow}>{renderRowContent(item)}</CardListRow>
+        )}
         contentContainerStyle={LIST}
         ListFooterComponent={<Stack style={FOOTER}>{children}</Stack>}
       />

@@ -11,7 +11,12 @@ import { collectUsedReplyIds } from '../../../lib/quotes/compareQuotes';
 import { groupRequests } from '../../../lib/quotes/requestStatus';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { listLineItems } from '../../../store/estimate/selectors';
-import { getVendorName, listReplies, withCurrentNames } from '../../../store/quotes/selectors';
+import {
+  getEstimateUsage,
+  getVendorName,
+  listReplies,
+  withCurrentNames,
+} from '../../../store/quotes/selectors';
 import { useQuoteData } from '../hooks/useQuotes';
 import { RequestRow } from './RequestRow';
 
@@ -45,7 +50,7 @@ function listItems(data, requests, grouping, { summaries, project }) {
       request,
       isFirst: index === 0,
       isLast: index === group.requests.length - 1,
-      isInEstimate: listReplies(data, request.id).some(({ id }) => usedReplyIds.has(id)),
+      usage: getEstimateUsage(data, request, usedReplyIds),
       ...getLabels(request),
     })),
   ]);
@@ -91,7 +96,7 @@ function renderItem({ item }) {
         request={item.request}
         title={item.title}
         caption={item.caption}
-        isInEstimate={item.isInEstimate}
+        usage={item.usage}
       />
     </CardListRow>
   );

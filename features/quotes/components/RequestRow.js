@@ -38,8 +38,8 @@ function describeDates(request, reply) {
   return dates.filter(Boolean).join(' · ') || 'Not sent yet';
 }
 
-/** caption is an optional line above the dates. */
-export function RequestRow({ request, title, caption, isInEstimate }) {
+/** caption is an optional line above the dates. usage comes from getEstimateUsage. */
+export function RequestRow({ request, title, caption, usage }) {
   const navigation = useNavigation();
   const data = useQuoteData();
   const currency = useSetting('currency');
@@ -52,7 +52,7 @@ export function RequestRow({ request, title, caption, isInEstimate }) {
         caption,
         describeDates(request, reply),
         excludedCount > 0 && `Excludes ${formatCount(excludedCount, 'line')}`,
-        isInEstimate && 'Used in the estimate',
+        usage === 'current' && 'Used in the estimate',
       ]
         .filter(Boolean)
         .join('\n')}
@@ -64,6 +64,7 @@ export function RequestRow({ request, title, caption, isInEstimate }) {
             </Text>
           )}
           <RequestBadge request={request} />
+          {usage === 'outdated' && <Badge label="Old price in bid" tone="warning" />}
           {isRequestRefused(data, request) && <Badge label="Not synced" tone="danger" />}
         </Stack>
       }

@@ -89,7 +89,7 @@ export function CompareQuotesScreen({ navigation, route }) {
         {outdatedVendorNames.length > 0 && (
           <Banner
             tone="warning"
-            message={`The estimate still uses a revised or withdrawn quote from ${outdatedVendorNames.join(' and ')}.`}
+            message={`The estimate still uses prices that ${outdatedVendorNames.join(' and ')} revised or withdrew.`}
           />
         )}
         {selectedQuote ? (

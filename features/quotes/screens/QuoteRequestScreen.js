@@ -27,6 +27,9 @@ const STATUS_OPTIONS = Object.entries(STATUS_BADGES).map(([value, { label }]) =>
   label,
 }));
 
+const FOOTER = { flexWrap: 'wrap' };
+const FOOTER_BUTTON = { flexGrow: 1 };
+
 function TrackingFields({ request }) {
   const { tryCommand } = useQuoteCommands();
   const requestId = request.id;
@@ -86,26 +89,32 @@ function RequestDetail({ request }) {
     tryCommand(deleteRequest, { requestId }, 'Request deleted.');
   }
 
+  function getMainAction() {
+    if (isDraft)
+      return {
+        label: 'Review email',
+        onPress: () => navigation.navigate('QuoteEmail', { requestId }),
+      };
+    if (!lines || replies.length === 0) return null;
+    return {
+      label: 'Compare',
+      onPress: () =>
+        navigation.navigate('CompareQuotes', { scopeCode: request.scopeCode }, { pop: true }),
+    };
+  }
+
+  const mainAction = getMainAction();
   const footer = (
-    <Row align="stretch">
-      <Fill>
-        <Button
-          variant={isDraft ? 'secondary' : 'primary'}
-          label={replies.length > 0 ? 'Add a revised quote' : 'Record a reply'}
-          onPress={() => navigation.navigate('QuoteReply', { requestId })}
-        />
-      </Fill>
-      {isDraft && (
-        <Fill>
-          <Button
-            label="Review email"
-            onPress={() => navigation.navigate('QuoteEmail', { requestId })}
-          />
-        </Fill>
-      )}
+    <Row style={FOOTER}>
+      <Button
+        variant={mainAction ? 'secondary' : 'primary'}
+        label={replies.length > 0 ? 'Add a revised quote' : 'Record a reply'}
+        style={FOOTER_BUTTON}
+        onPress={() => navigation.navigate('QuoteReply', { requestId })}
+      />
+      {mainAction && <Button {...mainAction} style={FOOTER_BUTTON} />}
     </Row>
   );
-  const canCompare = lines && replies.length > 0;
 
   return (
     <Screen
@@ -145,10 +154,7 @@ function RequestDetail({ request }) {
         <TrackingFields request={request} />
         <Section
           title="Replies"
-          actionLabel={canCompare ? 'Compare' : undefined}
-          onAction={() =>
-            navigation.navigate('CompareQuotes', { scopeCode: request.scopeCode }, { pop: true })
-          }
+
           note={
             replies.length === 0
               ? 'No reply yet. Tallyrod doesn’t read your mailbox, so record each reply when it arrives.'

@@ -31,9 +31,9 @@ function LinkOriginBanner({ projectInfo }) {
   return (
     <Banner
       message={`This project is a copy, and its original has ${formatCount(requestCount, 'quote request')}.`}
-      actionLabel="Link"
+      actionLabel="Show here"
       onAction={() =>
-        tryCommand(linkOriginRequests, { projectInfo }, 'Quotes linked to this copy.')
+        tryCommand(linkOriginRequests, { projectInfo }, 'These quotes now show in both projects.')
       }
     />
   );

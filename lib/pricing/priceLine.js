@@ -1,10 +1,9 @@
-import Big from 'big.js';
-import { toCents } from './cents';
-import { isRoundingCertain } from './roundFraction';
+import { roundFractionSum, sumFractions } from './roundFraction';
 
 export const COST_TYPES = ['labor', 'material', 'equipment', 'subcontract'];
 export const RATE_FIELDS = COST_TYPES.map((costType) => `${costType}Rate`);
 
+const CENTS_PER_DOLLAR = 100;
 const NO_COST_CENTS = Object.freeze({ labor: 0, material: 0, equipment: 0, subcontract: 0 });
 
 /** Returns the quantity that line is costed on. A blank quantity falls back to the other one. */
@@ -24,70 +23,41 @@ export function hasRates(line) {
   return Boolean(line.laborRate || line.materialRate || line.equipmentRate || line.subcontractRate);
 }
 
-/** Returns the unrounded cost of quantity for each of COST_TYPES, as Big values. */
-function computeCosts(line, quantity) {
-  const extendRate = (rate) => new Big(quantity).times(rate ?? 0);
-  const labor = extendRate(line.laborRate);
-  const wasteFactor = new Big(line.wastePct ?? 0).times(0.01).plus(1);
+/** Returns the cost of quantity, times multiplier, as the fractions to sum for each of COST_TYPES. */
+function getCostFractions(line, quantity, multiplier) {
+  const extendRate = (rate, factor = 1, divisor = 1) => ({
+    factors: [quantity, rate ?? 0, factor, multiplier],
+    divisors: [divisor],
+  });
   return {
-    labor: line.productionPerHour ? labor.div(line.productionPerHour) : labor,
-    material: extendRate(line.materialRate).times(wasteFactor),
-    equipment: extendRate(line.equipmentRate),
-    subcontract: extendRate(line.subcontractRate),
+    labor: [extendRate(line.laborRate, 1, line.productionPerHour || 1)],
+    material: [
+      extendRate(line.materialRate),
+      extendRate(line.materialRate, line.wastePct ?? 0, 100),
+    ],
+    equipment: [extendRate(line.equipmentRate)],
+    subcontract: [extendRate(line.subcontractRate)],
   };
-}
-
-function sumCosts({ labor, material, equipment, subcontract }) {
-  return labor.plus(material).plus(equipment).plus(subcontract);
 }
 
 /** Returns the unrounded cost of one unit of line, as a Big. */
 export function computeUnitCost(line) {
-  return sumCosts(computeCosts(line, 1));
-}
-
-/** Returns the running sums of the costs of quantity, in the order of COST_TYPES, as rounded cents. */
-function roundRunningCostsExactly(line, quantity) {
-  const costs = computeCosts(line, quantity);
-  let runningCost = new Big(0);
-  return COST_TYPES.map((costType) => {
-    runningCost = runningCost.plus(costs[costType]);
-    return toCents(runningCost);
-  });
-}
-
-/** Like roundRunningCostsExactly in floating point, or null where its error could change a cent. */
-function roundRunningCostsIfCertain(line, quantity) {
-  const unitCosts = [
-    (line.laborRate ?? 0) / (line.productionPerHour || 1),
-    (line.materialRate ?? 0) * (1 + (line.wastePct ?? 0) / 100),
-    line.equipmentRate ?? 0,
-    line.subcontractRate ?? 0,
-  ];
-  const roundedSums = [];
-  let runningCents = 0;
-  let magnitude = 0;
-  for (const unitCost of unitCosts) {
-    const cents = unitCost * quantity * 100;
-    runningCents += cents;
-    magnitude += Math.abs(cents);
-    if (!isRoundingCertain(runningCents, magnitude)) return null;
-    // Adding zero turns -0 into 0.
-    roundedSums.push(Math.round(runningCents) + 0);
-  }
-  return roundedSums;
+  return sumFractions(Object.values(getCostFractions(line, 1, 1)).flat());
 }
 
 /** Rounds running sums, so that the parts add up to the total that is rounded once. */
 function computeCostCents(line, quantity) {
-  const sums =
-    roundRunningCostsIfCertain(line, quantity) ?? roundRunningCostsExactly(line, quantity);
-  return {
-    labor: sums[0],
-    material: sums[1] - sums[0],
-    equipment: sums[2] - sums[1],
-    subcontract: sums[3] - sums[2],
-  };
+  const fractionsByCostType = getCostFractions(line, quantity, CENTS_PER_DOLLAR);
+  const costCents = {};
+  const fractions = [];
+  let previousCents = 0;
+  for (const costType of COST_TYPES) {
+    fractions.push(...fractionsByCostType[costType]);
+    const runningCents = roundFractionSum(fractions);
+    costCents[costType] = runningCents - previousCents;
+    previousCents = runningCents;
+  }
+  return costCents;
 }
 
 export function sumCostCents({ labor, material, equipment, subcontract }) {
@@ -101,7 +71,7 @@ export function priceLine(line) {
   return {
     crewHours: line.productionPerHour ? quantity / line.productionPerHour : null,
     costCents,
-    total: sumCostCents(costCents) / 100,
+    total: sumCostCents(costCents) / CENTS_PER_DOLLAR,
   };
 }
 

@@ -21,8 +21,15 @@ function roundExactly(factors, divisors, decimalCount) {
     .toFixed();
 }
 
+function evaluateFraction(factors, divisors) {
+  let value = 1;
+  for (let index = 0; index < factors.length; index += 1) value *= factors[index];
+  for (let index = 0; index < divisors.length; index += 1) value /= divisors[index];
+  return value;
+}
+
 /** Whether value rounds to the same integer despite the error of operands as large as magnitude. */
-export function isRoundingCertain(value, magnitude) {
+function isRoundingCertain(value, magnitude) {
   return 0.5 - Math.abs(value - Math.round(value)) > magnitude * ERROR_BOUND;
 }
 
@@ -35,10 +42,33 @@ export function isRoundingCertain(value, magnitude) {
  */
 export function roundFraction(factors, divisors, decimalCount) {
   const scale = 10 ** decimalCount;
-  let scaled = scale;
-  for (let index = 0; index < factors.length; index += 1) scaled *= factors[index];
-  for (let index = 0; index < divisors.length; index += 1) scaled /= divisors[index];
+  const scaled = evaluateFraction(factors, divisors) * scale;
   return isRoundingCertain(scaled, Math.abs(scaled))
     ? String(Math.round(scaled) / scale)
     : roundExactly(factors, divisors, decimalCount);
+}
+
+/** Returns the sum of fractions, each { factors, divisors }, as a Big. */
+export function sumFractions(fractions) {
+  return fractions.reduce(
+    (sum, { factors, divisors }) =>
+      sum.plus(new Big(multiplyExactly(factors)).div(multiplyExactly(divisors))),
+    new Big(0),
+  );
+}
+
+/** Returns sumFractions(fractions) rounded half up to an integer, in the way of roundFraction. */
+export function roundFractionSum(fractions) {
+  let sum = 0;
+  let magnitude = 0;
+  for (let index = 0; index < fractions.length; index += 1) {
+    const value = evaluateFraction(fractions[index].factors, fractions[index].divisors);
+    sum += value;
+    magnitude += Math.abs(value);
+  }
+  const rounded = isRoundingCertain(sum, magnitude)
+    ? Math.round(sum)
+    : sumFractions(fractions).round(0, Big.roundHalfUp).toNumber();
+  // Adding zero turns -0 into 0.
+  return rounded + 0;
 }

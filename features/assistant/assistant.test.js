@@ -32,6 +32,7 @@ test('a batch accepts only the selected changes', async () => {
 
   fireEvent.press((await screen.findAllByRole('checkbox'))[1]);
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Accept 1' })));
+  await screen.findByText('1 edit accepted.');
 
   expect(listAllRecords(getProject(), 'measurements')).toMatchObject([{ label: 'Windows' }]);
 });

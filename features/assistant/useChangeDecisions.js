@@ -1,4 +1,5 @@
 import { useCommands } from '../../components/useCommands';
+import { useTask } from '../../components/useTask';
 import { useToast } from '../../components/useToast';
 import { useServices } from '../../contexts/ServicesContext';
 import { formatCount } from '../../lib/units/formatNumber';
@@ -19,6 +20,7 @@ function formatBatchOutcome(acceptedCount, totalCount) {
 export function useChangeDecisions() {
   const services = useServices();
   const { tryCommand } = useCommands();
+  const { progress, runTask } = useTask();
   const { showToast, showError } = useToast();
 
   function undoOne(changeId) {
@@ -40,11 +42,10 @@ export function useChangeDecisions() {
   }
 
   function acceptBatch(changeIds) {
-    try {
-      showToast(formatBatchOutcome(acceptChanges(services, { changeIds }), changeIds.length));
-    } catch (error) {
-      showError(error);
-    }
+    runTask('Accepting edits', async ({ signal }) => {
+      const acceptedCount = await acceptChanges(services, { changeIds, signal });
+      showToast(formatBatchOutcome(acceptedCount, changeIds.length));
+    });
   }
 
   function rejectBatch(changeIds) {
@@ -56,5 +57,5 @@ export function useChangeDecisions() {
 
   const reopenOne = (changeId) => tryCommand(reopenChange, { changeId }, 'Moved back to Pending.');
 
-  return { acceptOne, acceptBatch, rejectBatch, undoOne, reopenOne };
+  return { progress, acceptOne, acceptBatch, rejectBatch, undoOne, reopenOne };
 }

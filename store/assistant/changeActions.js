@@ -1,5 +1,6 @@
 import { AppError } from '../../lib/AppError';
 import { isJsonEqual } from '../../lib/assistant/isJsonEqual';
+import { runInSlices } from '../../lib/steps';
 import { createProjectStore } from '../createProjectStore';
 import { getStore } from '../getStore';
 import { getRecord } from '../records';
@@ -97,15 +98,12 @@ export function acceptChange(services, { changeId, isConflictConfirmed = false }
   else runCommand(services, applyChange, { changeId, summary });
 }
 
-/**
- * Accepts a batch in order, as one undo step, and returns the accepted count. A change with a
- * conflict or an error stays pending, also when an earlier change of the batch causes it.
- */
-export function acceptChanges(services, { changeIds }) {
-  let project = getOpenProject(services);
+function* planBatchInSteps(services, openProject, changeIds) {
+  let project = openProject;
   const applications = [];
   const externalChanges = [];
   for (const change of listPendingChanges(project).filter(({ id }) => changeIds.includes(id))) {
+    yield;
     const { error, hasConflict, summary, nextProject } = inspectChange(
       change,
       project,
@@ -116,6 +114,22 @@ export function acceptChanges(services, { changeIds }) {
     else applications.push({ changeId: change.id, summary });
     project = nextProject;
   }
+  return { applications, externalChanges };
+}
+
+/**
+ * Accepts a batch in order, as one undo step, and resolves to the accepted count. A change with a
+ * conflict or an error stays pending, also when an earlier change of the batch causes it.
+ */
+export async function acceptChanges(services, { changeIds, signal }) {
+  let project;
+  let plan;
+  // An edit between two slices may conflict with a change that was already inspected.
+  do {
+    project = getOpenProject(services);
+    plan = await runInSlices(planBatchInSteps(services, project, changeIds), signal);
+  } while (project !== getOpenProject(services));
+  const { applications, externalChanges } = plan;
   runCommand(services, applyChanges, { applications });
   for (const { change, summary } of externalChanges)
     acceptExternalChange(services, change, summary);

@@ -235,7 +235,7 @@ test('a batch skips an addition whose sheet was recalibrated', async () => {
   });
   runCommand(calibrateSheet, { sheetId, scaleFtPerPx: 1 });
 
-  expect(acceptChanges(services, { changeIds: [changeId] })).toBe(0);
+  expect(await acceptChanges(services, { changeIds: [changeId] })).toBe(0);
 });
 
 test('a batch does not let its second edit of a target overwrite the first', async () => {
@@ -243,9 +243,23 @@ test('a batch does not let its second edit of a target overwrite the first', asy
   const first = await callTool('edit_estimate_line', { lineItemId: 'slab', materialRate: 7 });
   const second = await callTool('edit_estimate_line', { lineItemId: 'slab', materialRate: 9 });
 
-  acceptChanges(services, { changeIds: [first.changeId, second.changeId] });
+  await acceptChanges(services, { changeIds: [first.changeId, second.changeId] });
 
   expect(getProject().lineItems.slab.materialRate).toBe(7);
+});
+
+test('a batch does not overwrite an edit that is made while it is inspected', async () => {
+  const { services, callTool, runCommand, getProject } = await createHarness();
+  const { changeId } = await callTool('edit_estimate_line', {
+    lineItemId: 'slab',
+    materialRate: 7,
+  });
+
+  const pendingBatch = acceptChanges(services, { changeIds: [changeId] });
+  runCommand(updateLineItem, { lineItemId: 'slab', changes: { materialRate: 8 } });
+  await pendingBatch;
+
+  expect(getProject().lineItems.slab.materialRate).toBe(8);
 });
 
 test('a change on a deleted sheet cannot be accepted', async () => {

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { navigateToTab } from '../../../components/navigateToTab';
+import { ProgressDialog } from '../../../components/Progress';
 import { Screen } from '../../../components/Screen';
 import { Fill, Row } from '../../../components/Stack';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
@@ -157,6 +158,7 @@ export function AiChangesScreen({ navigation, route }) {
           <NoChanges navigation={navigation} hasProject={project !== null} tab={tab} />
         }
       />
+      {decisions.progress && <ProgressDialog {...decisions.progress} />}
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ export function addModelElements(draft, { measurementIds, sizes, baseElevationFt
 }
 
 /** The parts of a takeoff that spans sheets are edited together. */
-function listSpanElementIds(draft, elementId) {
+export function listSpanElementIds(draft, elementId) {
   const { measurementId } = getRecord(draft, 'modelElements', elementId);
   const parts = listAffectedParts(draft, [measurementId]);
   if (parts.length === 1) return [elementId];

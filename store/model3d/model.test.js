@@ -12,7 +12,13 @@ import { addMeasurement, deleteMeasurements, updateMeasurement } from '../measur
 import { calibrateSheet } from '../scale/commands';
 import { addModelElements, setElementDimension } from './commands';
 import { compareCosts } from './compareCosts';
-import { findCurrentVersion, listModelVersions, listSolids } from './selectors';
+import { addLineFromElement } from './lineCommands';
+import {
+  findCurrentVersion,
+  listLinesUsingSolid,
+  listModelVersions,
+  listSolids,
+} from './selectors';
 import { restoreModelVersion, saveModelVersion } from './versionCommands';
 
 const WALL = {
@@ -164,4 +170,16 @@ test('an element counts once in a line that links both it and its group', () => 
   ];
 
   expect(computeLinkedQuantity(getSourceIndex(project), { unit: 'CY', quantitySources })).toBe(4);
+});
+
+test('a new line from a wall takes its face area', () => {
+  const model = buildModel();
+  const [solid] = listSolids(model);
+
+  const project = applyCommand(model, addLineFromElement, {
+    elementId: solid.id,
+    units: 'imperial',
+  });
+
+  expect(listLinesUsingSolid(project, solid).at(-1)).toMatchObject({ unit: 'SF', takeoffQty: 216 });
 });

@@ -1,5 +1,6 @@
 import { isSameSolid } from '../../lib/model3d/compareSolids';
 import { createSolid, KIND_BY_MEASUREMENT_TYPE } from '../../lib/model3d/solid';
+import { listLineItems } from '../estimate/selectors';
 import { listCurrentMeasurements } from '../measurements/selectors';
 import { memoizeByReference } from '../memoizeByReference';
 import { listActiveRecords } from '../records';
@@ -49,6 +50,15 @@ const filterUnmodeled = memoizeByReference((measurements, solids) => {
 /** Returns the lengths, areas and pipe runs that are not in the model. */
 export function listUnmodeledMeasurements(project) {
   return filterUnmodeled(listCurrentMeasurements(project), listSolids(project));
+}
+
+/** Returns the lines linked to solid or to its 3D group. The array is new on each call. */
+export function listLinesUsingSolid(project, solid) {
+  const isSource = ({ kind, id }) =>
+    (kind === 'modelElement' && id === solid.id) || (kind === 'modelGroup' && id === solid.groupId);
+  return listLineItems(project).filter(
+    (line) => line.quantityMode === 'takeoff' && line.quantitySources.some(isSource),
+  );
 }
 
 const sortNewestFirst = memoizeByReference((versions) =>

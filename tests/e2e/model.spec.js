@@ -17,6 +17,13 @@ async function openModel(page, populate) {
   await openRoute(page, 'Model');
 }
 
+function addOfficeWall(draft) {
+  addModelElements(draft, {
+    measurementIds: ['Office wall'],
+    sizes: { height: 9, thickness: 0.5 },
+  });
+}
+
 async function saveVersion(page) {
   await tapButton(page, 'Save version');
   await tapButton(page, 'Save');
@@ -44,15 +51,20 @@ test('a wall is built, edited, and compared between two versions', async ({ page
 });
 
 test('a tap on the model selects the element under it', async ({ page }) => {
-  await openModel(page, (draft) =>
-    addModelElements(draft, {
-      measurementIds: ['Office wall'],
-      sizes: { height: 9, thickness: 0.5 },
-    }),
-  );
+  await openModel(page, addOfficeWall);
   await expect(page.getByRole('img', { name: '3D model' }).locator('canvas')).toBeVisible();
 
   await page.getByRole('img', { name: '3D model' }).tap();
 
   await expect(page.getByRole('dialog', { name: 'Office wall' })).toBeVisible();
+});
+
+test('an element becomes an estimate line from its editor', async ({ page }) => {
+  await openModel(page, addOfficeWall);
+  await page.getByRole('button', { name: /^Office wall/ }).tap();
+
+  await tapButton(page, 'New line');
+
+  await expect(page.getByRole('button', { name: 'From codebook' })).toBeVisible();
+  await expect(getVisibleText(page, '216 SF').last()).toBeVisible();
 });

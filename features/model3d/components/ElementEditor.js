@@ -15,6 +15,7 @@ import { listQuantityRows } from '../../../lib/model3d/formatSolid';
 import { DIMENSIONS_BY_KIND } from '../../../lib/model3d/solid';
 import { deleteModelElement, setElementDimension } from '../../../store/model3d/commands';
 import { findRecord } from '../../../store/records';
+import { ElementLines } from './ElementLines';
 import { SizeFields } from './SizeFields';
 
 function describeAdjustment(measurement) {
@@ -50,6 +51,7 @@ function ElementForm({ solid }) {
             {adjustment}
           </Text>
         )}
+        <ElementLines solid={solid} />
       </Stack>
       <Row>
         <Fill>

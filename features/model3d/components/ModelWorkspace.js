@@ -99,8 +99,6 @@ export function ModelWorkspace({
         )}
         {showsPlan && (
           <PlanPane
-            // A new size fits the takeoffs again.
-            key={`${width}×${height}`}
             sheet={sheet}
             solids={visibleSolids}
             selectedSolid={selectedSolid}
@@ -149,7 +147,7 @@ const createStyles = (colors) => ({
   panes: { gap: 1, backgroundColor: colors.inputBorder },
   panel: { backgroundColor: colors.surface },
   coveredPanel: { opacity: 0 },
-  sidePanel: { width: SIDE_PANEL_WIDTH },
+  sidePanel: { width: SIDE_PANEL_WIDTH, borderLeftWidth: 1, borderLeftColor: colors.border },
   sheetField: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, width: 132 },
   buttons: { padding: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -5,7 +5,7 @@ const FIELD_PROPS = {
   height: { label: 'Height' },
   thickness: { label: 'Thickness', isSmall: true },
   diameter: { label: 'Diameter', isSmall: true },
-  baseElevationFt: { label: 'Base elevation' },
+  baseElevationFt: { label: 'Elevation' },
 };
 
 /** One field for each of fields, and the base elevation. onSave receives (field, feet). */

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Divider } from '../../../components/Card';
 import { ColorSwatch } from '../../../components/ColorSwatch';
@@ -11,7 +12,7 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/theme';
 import { useProject } from '../../../contexts/useProject';
 import { useSetting } from '../../../contexts/useSettings';
-import { useIsWideLayout } from '../../../contexts/useTheme';
+
 import { compareSolids } from '../../../lib/model3d/compareSolids';
 import { formatDifference, formatSolidSize } from '../../../lib/model3d/formatSolid';
 import { formatMoney } from '../../../lib/units/formatMoney';
@@ -35,7 +36,8 @@ function listCostRows(costs, currency) {
       {
         row: {
           title: 'Not priced',
-          subtitle: 'Feed an estimate line from a 3D group or element to see the cost difference.',
+          subtitle:
+            'To see the cost difference, tap an element in the model, put it in the estimate and price its line.',
         },
       },
     ];
@@ -95,7 +97,7 @@ export function ModelComparisonScreen({
   const project = useProject((openProject) => openProject);
   const units = useSetting('units');
   const currency = useSetting('currency');
-  const isWide = useIsWideLayout();
+  const { width, height } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState(null);
   const before = project.modelVersions[beforeId];
   const after = project.modelVersions[afterId] ?? {
@@ -153,7 +155,7 @@ export function ModelComparisonScreen({
   );
   return (
     <Screen isDark title="Compare versions" subtitle={`${before.name} → ${after.name}`}>
-      <Fill style={{ flexDirection: isWide ? 'row' : 'column' }}>
+      <Fill style={{ flexDirection: width > height ? 'row' : 'column' }}>
         <ModelViewport
           solids={solids}
           groundSheet={project.sheets[sheetId]}

@@ -21,7 +21,7 @@ import { SaveVersionDialog } from '../components/SaveVersionDialog';
 const TEXT_ACTION = {
   minHeight: TOUCH_TARGET,
   justifyContent: 'center',
-  paddingHorizontal: SPACING.xs,
+  paddingHorizontal: SPACING.sm,
 };
 
 function describeVersion(project) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAppState } from '../../contexts/useAppStore';
+import { useAppState, useAppStore } from '../../contexts/useAppStore';
 import { useProject } from '../../contexts/useProject';
 import { useSetting } from '../../contexts/useSettings';
 import { computeLineRates } from '../../lib/codebook/computeLineRates';
@@ -106,22 +106,33 @@ function ResourceTabs({ line, onSelect, onAddRate }) {
 export function RatePicker({ lineItemId, onClose }) {
   const navigation = useNavigation();
   const { tryCommand } = useCommands();
+  const codebookStore = useAppStore(createCodebookStore);
+  const currency = useSetting('currency');
   const line = useProject((project) => findLineItem(project, lineItemId));
   const [isAddingRate, setIsAddingRate] = useState(false);
   if (!line) return null;
-  if (isAddingRate) {
-    const record = { kind: 'rate', description: line.description, unit: line.unit };
-    return <RecordDialog record={record} onClose={() => setIsAddingRate(false)} />;
-  }
 
   function selectResource(resource) {
     onClose();
     tryCommand(applyResource, { lineItemId, resource }, `Applied ${resource.description}`);
   }
 
+  /** A rate that cannot price the line stays in the list, which says why. */
+  function applyNewRate(rateItemId) {
+    const resource = codebookStore.getState().records.get(rateItemId);
+    if (previewResource(resource, line, currency).canApply) selectResource(resource);
+  }
+
   function openCodebook() {
     onClose();
     navigation.navigate('Codebook');
+  }
+
+  if (isAddingRate) {
+    const record = { kind: 'rate', description: line.description, unit: line.unit };
+    return (
+      <RecordDialog record={record} onSaved={applyNewRate} onClose={() => setIsAddingRate(false)} />
+    );
   }
 
   return (

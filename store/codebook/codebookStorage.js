@@ -9,6 +9,7 @@ import { codebookRecordSchema } from './schema';
 
 const MANIFEST_KEY = 'codebook/manifest';
 const CHUNK_KEY_PREFIX = 'codebook/chunk/';
+const UNREADABLE_KEY_PREFIX = 'codebook/unreadable/';
 const TARGET_CHUNK_LENGTH = 48_000;
 const SEQUENCE_DIGITS = 9;
 
@@ -104,4 +105,14 @@ export async function deleteUnusedChunks(keyValueStore, { chunks }) {
   const usedKeys = new Set(chunks.map(({ key }) => key));
   const unusedKeys = (await listChunkKeys(keyValueStore)).filter((key) => !usedKeys.has(key));
   if (unusedKeys.length > 0) await keyValueStore.multiRemove(unusedKeys);
+}
+
+/** Copies the unreadable chunks to keys that are never deleted. Returns savedState without them. */
+export async function archiveUnreadableChunks(keyValueStore, savedState) {
+  for (const { key, records } of savedState.chunks) {
+    const text = records === null ? await keyValueStore.getItem(key) : null;
+    if (text !== null)
+      await keyValueStore.setItem(key.replace(CHUNK_KEY_PREFIX, UNREADABLE_KEY_PREFIX), text);
+  }
+  return { ...savedState, chunks: savedState.chunks.filter(({ records }) => records !== null) };
 }

@@ -2,7 +2,12 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../lib/AppError';
 import { runInSlices, toSynchronous } from '../../lib/steps';
 import { createSaver } from '../persistence/createSaver';
-import { deleteUnusedChunks, loadCodebook, saveCodebook } from './codebookStorage';
+import {
+  archiveUnreadableChunks,
+  deleteUnusedChunks,
+  loadCodebook,
+  saveCodebook,
+} from './codebookStorage';
 
 /**
  * Holds the company codebook. State: { records, isLoaded, loadError, saveError, isDamaged }, where
@@ -24,7 +29,8 @@ export function createCodebookStore({ keyValueStore }) {
   const saver = createSaver({
     hasChanges: () => getState().records !== savedRecords,
     async save() {
-      const { records } = getState();
+      const { records, isDamaged } = getState();
+      if (!isDamaged) savedState = await archiveUnreadableChunks(keyValueStore, savedState);
       savedState = await saveCodebook(keyValueStore, savedState, records);
       savedRecords = records;
       await deleteUnusedChunks(keyValueStore, savedState);
@@ -54,6 +60,12 @@ export function createCodebookStore({ keyValueStore }) {
   function commitRecords(records) {
     setState({ records });
     saver.flush();
+  }
+
+  /** Stops reporting the unreadable chunks. A copy of the records starts the save that archives them. */
+  function dismissDamage() {
+    setState({ isDamaged: false });
+    commitRecords(new Map(getState().records));
   }
 
   function getLoadedRecords() {
@@ -96,6 +108,6 @@ export function createCodebookStore({ keyValueStore }) {
   return {
     ...store,
     whenLoaded: loadRecords(),
-    actions: { applyEdit, applyEditInSlices, loadRecords, flush: saver.flush },
+    actions: { applyEdit, applyEditInSlices, dismissDamage, loadRecords, flush: saver.flush },
   };
 }

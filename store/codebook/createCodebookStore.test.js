@@ -179,3 +179,23 @@ describe('an import in slices', () => {
     expect(store.listItems()).toHaveLength(CATALOGUE.length + 1);
   });
 });
+
+describe('dismissed damage', () => {
+  let keyValueStore;
+  beforeEach(async () => {
+    const catalogue = await openCatalogue();
+    ({ keyValueStore } = catalogue);
+    keyValueStore.values.set(listChunkKeys(catalogue)[0], '[{"id":');
+    const store = await openStore(keyValueStore);
+    store.dismissDamage();
+    await store.flush();
+  });
+
+  test('is not reported after a restart', async () => {
+    expect((await openStore(keyValueStore)).getState().isDamaged).toBe(false);
+  });
+
+  test('keeps the unreadable text', () => {
+    expect([...keyValueStore.values.values()]).toContain('[{"id":');
+  });
+});

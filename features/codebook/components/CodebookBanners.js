@@ -4,7 +4,7 @@ import { createCodebookStore } from '../../../store/codebook/createCodebookStore
 
 export function CodebookBanners() {
   const { saveError, isDamaged } = useAppState(createCodebookStore, (state) => state);
-  const { flush } = useAppStore(createCodebookStore).actions;
+  const { dismissDamage, flush } = useAppStore(createCodebookStore).actions;
   return (
     <>
       {saveError && (
@@ -19,6 +19,8 @@ export function CodebookBanners() {
         <Banner
           tone="warning"
           message="Part of the saved codebook is damaged, so some rates are missing. Import your last export to bring them back."
+          actionLabel="Dismiss"
+          onAction={dismissDamage}
         />
       )}
     </>

@@ -3,14 +3,15 @@ import {
   fillField,
   launchApp,
   openRoute,
+  readProject,
   restartApp,
   seedProject,
   tapButton,
   tapTab,
   test,
 } from '../e2e/support/app';
-import { buildProject } from '../support/buildProject';
-import { buildWorkbook } from '../support/sampleTables';
+import { buildReportProject } from '../support/buildReportProject';
+import { buildWorkbook, PRICE_BOOK_FILE } from '../support/sampleTables';
 import { captureScreen } from './captureScreen';
 
 const LONG_DESCRIPTION =
@@ -33,8 +34,42 @@ const WORKBOOK_FILE = {
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page);
-  await seedProject(page, buildProject());
+  await seedProject(page, buildReportProject());
   await openRoute(page, 'Codebook');
+});
+
+test('codebook, filled', async ({ page }) => {
+  await captureScreen(page, 'codebook-empty');
+  await tapButton(page, 'Import from CSV or Excel');
+  await chooseFiles(page, () => tapButton(page, 'Choose a file'), [PRICE_BOOK_FILE]);
+  await tapButton(page, 'Cost type: Choose');
+  await page.getByRole('radio', { name: 'Material' }).tap();
+  await captureScreen(page, 'codebook-import');
+  await tapButton(page, 'Import 5 rates');
+  await page.getByText('5 rates added').waitFor();
+  await captureScreen(page, 'codebook-rates', { isMainScreen: true });
+  await page.getByRole('button', { name: /^Pipe layer/ }).tap();
+  await captureScreen(page, 'codebook-rate-editor');
+  await tapButton(page, 'Cancel');
+
+  await tapTab(page, 'Crews');
+  await tapButton(page, 'Add crew or assembly');
+  await fillField(page, 'Description', 'Sewer main crew');
+  await fillField(page, 'Unit', 'LF');
+  await tapButton(page, 'Save');
+  await fillField(page, 'Production', '25');
+  for (const name of [/^Pipe layer/, /^Excavator/]) {
+    await tapButton(page, 'Add a rate');
+    await page.getByRole('dialog').getByRole('button', { name }).tap();
+  }
+  await fillField(page, 'Quantity of Pipe layer', '3');
+  await captureScreen(page, 'codebook-crew');
+
+  await openRoute(page, 'LineEditor', {
+    lineItemId: Object.keys((await readProject(page)).lineItems)[0],
+  });
+  await tapButton(page, 'From codebook');
+  await captureScreen(page, 'codebook-rate-picker');
 });
 
 test('codebook, empty tabs and a refused rate', async ({ page }) => {

@@ -1,4 +1,3 @@
-import { freeze } from 'immer';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../lib/AppError';
 import { parseName } from '../lib/parseName';
@@ -14,7 +13,7 @@ import {
   toProjectSummary,
 } from './persistence/projectStorage';
 import { toStorageError } from './persistence/toStorageError';
-import { createEmptyProject } from './records';
+import { createEmptyProject, freezeProject } from './records';
 import {
   EMPTY_HISTORY,
   invertStep,
@@ -183,7 +182,7 @@ export function createProjectStore({ keyValueStore }) {
       const { project } = getState();
       if (project?.info.id !== earlierProject.info.id)
         throw new AppError('noOpenProject', `project ${earlierProject.info.id} is not open`);
-      commitProject(freeze({ ...earlierProject, info: project.info }, true), EMPTY_HISTORY);
+      commitProject(freezeProject({ ...earlierProject, info: project.info }), EMPTY_HISTORY);
     },
 
     /** Stores project in place of the damaged data under the same id. */

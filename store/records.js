@@ -40,6 +40,12 @@ export function listAllRecords(project, collectionName) {
   return values.flatMap((partition) => Object.values(partition));
 }
 
+/** Freezes project down to its records. Freezing their contents too would be far slower. */
+export function freezeProject(project) {
+  for (const { name } of COLLECTIONS) listAllRecords(project, name).forEach(Object.freeze);
+  return freeze(project, true);
+}
+
 /** Returns the values of one { [id]: record } object. Enumerating a large object is slow. */
 export const listRecordValues = memoizeByReference(Object.values);
 

@@ -58,6 +58,7 @@ export function setLineUnit(draft, { lineItemId, unit: unitText }) {
 
 /** Adds a line for each of candidateKeys (see listLineCandidates), and marks its takeoffs reviewed. */
 export function addLinesFromTakeoffs(draft, { candidateKeys, units }) {
+  if (candidateKeys.length === 0) return [];
   const project = readSnapshot(draft);
   const keys = new Set(candidateKeys);
   const candidates = listLineCandidates(project).filter(({ key }) => keys.has(key));

@@ -34,8 +34,7 @@ function assertValidAmounts({ multiplier, manualQty }) {
   if (manualQty < 0) throw new AppError('negativeAmount', `manualQty ${manualQty} < 0`);
 }
 
-function measureOnSheet(draft, measurement) {
-  const sheet = getRecord(draft, 'sheets', measurement.sheetId);
+function measureOnSheet(sheet, measurement) {
   const shape = { type: measurement.type, points: getOutlinePoints(measurement) };
   return computeQuantity(measurement, getScaleForShape(sheet, shape));
 }
@@ -46,7 +45,7 @@ function deriveFields(draft, measurement) {
   assertValidAmounts(measurement);
   return {
     unit: UNIT_BY_TYPE[measurement.type],
-    computedQty: measureOnSheet(draft, measurement),
+    computedQty: measureOnSheet(getRecord(draft, 'sheets', measurement.sheetId), measurement),
     pipe: measurement.type === 'pipe' ? getPipe(measurement) : null,
   };
 }
@@ -124,8 +123,9 @@ export function deleteMeasurements(draft, { measurementIds }) {
 
 /** Recomputes every measurement of a sheet, deleted ones too, so that a restore is current. */
 export function recomputeSheetMeasurements(draft, { sheetId }) {
+  const sheet = readSnapshot(getRecord(draft, 'sheets', sheetId));
   for (const measurement of Object.values(readSnapshot(draft.measurements[sheetId] ?? {}))) {
-    const computedQty = measureOnSheet(draft, measurement);
+    const computedQty = measureOnSheet(sheet, measurement);
     if (computedQty !== measurement.computedQty)
       updateRecord(draft, 'measurements', measurement, { computedQty, reviewedAt: null });
   }

@@ -7,7 +7,7 @@ import { getRecord, readSnapshot } from '../records';
 
 /** A measurement in Trash counts too: it could not be measured when it is restored. */
 function replaceRegions(draft, sheet, scaleRegions) {
-  const measurements = Object.values(readSnapshot(draft.measurements)[sheet.id] ?? {});
+  const measurements = Object.values(readSnapshot(draft.measurements[sheet.id] ?? {}));
   const cutMeasurements = listCutMeasurements(measurements, scaleRegions);
   if (cutMeasurements.length > 0) {
     throw new AppError(

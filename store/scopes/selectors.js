@@ -9,6 +9,10 @@ export function listScopes(project) {
   return sortByOrder(listActiveRecords(project.scopes));
 }
 
+const indexByCode = memoizeByReference(
+  (scopesById) => new Map(listActiveRecords(scopesById).map((scope) => [scope.code, scope])),
+);
+
 export function findScopeByCode(project, code) {
-  return listScopes(project).find((scope) => scope.code === code) ?? null;
+  return indexByCode(project.scopes).get(code) ?? null;
 }

@@ -30,6 +30,17 @@ export const listTakeoffs = memoizeByReference((project) =>
   }),
 );
 
+const countDistinct = memoizeByReference((measurements) => {
+  const spanParts = measurements.filter(({ spanId }) => spanId !== null);
+  const spanCount = new Set(spanParts.map(({ spanId }) => spanId)).size;
+  return measurements.length - spanParts.length + spanCount;
+});
+
+/** Returns the length of listTakeoffs without building it. */
+export function countTakeoffs(project) {
+  return countDistinct(listCurrentMeasurements(project));
+}
+
 const SECTION_GETTERS = {
   group: ({ group }) => ({ key: group?.id ?? 'none', title: group?.name ?? 'No group' }),
   scope: ({ scope }) => ({ key: scope?.id ?? 'none', title: scope?.name ?? 'No scope' }),

@@ -6,7 +6,7 @@ import { useFocusedProject } from '../../../contexts/useFocusedProject';
 import { useIsWideLayout } from '../../../contexts/useTheme';
 import { formatNumber } from '../../../lib/units/formatNumber';
 import { listCurrentSheets } from '../../../store/sheets/selectors';
-import { listTakeoffs } from '../../../store/takeoffList/selectors';
+import { countTakeoffs } from '../../../store/takeoffList/selectors';
 import { BidSummaryCard } from './BidSummaryCard';
 import { MissingFilesBanner } from './MissingFilesBanner';
 import { ProjectShortcuts } from './ProjectShortcuts';
@@ -22,7 +22,7 @@ export function ProjectOverview({ tab, onChangeTab, onImport }) {
   const shortcuts = <ProjectShortcuts project={project} />;
   const tabOptions = [
     { value: 'sheets', label: `Sheets ${formatNumber(listCurrentSheets(project).length)}` },
-    { value: 'takeoffs', label: `Takeoffs ${formatNumber(listTakeoffs(project).length)}` },
+    { value: 'takeoffs', label: `Takeoffs ${formatNumber(countTakeoffs(project))}` },
   ];
   return (
     <>

@@ -3,11 +3,13 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { searchTextItems } from '../../../lib/sheets/searchTextItems';
 
 const DEBOUNCE_MS = 250;
+const PROGRESS_INTERVAL_MS = 200;
 const MIN_QUERY_LENGTH = 2;
 export const MAX_MATCH_COUNT = 500;
 
 async function searchSheets({ sheetDocuments, sheets, query, signal, onProgress }) {
   let progress = { query, matches: [], searchedCount: 0, textlessCount: 0, isDone: false };
+  let nextProgressTime = 0;
   for (const sheet of sheets) {
     // A sheet that cannot be read is reported with those that have no text.
     const textItems = await sheetDocuments.getTextItems(sheet, { signal }).catch(() => []);
@@ -20,7 +22,9 @@ async function searchSheets({ sheetDocuments, sheets, query, signal, onProgress 
       textlessCount: progress.textlessCount + (textItems.length === 0 ? 1 : 0),
     };
     if (progress.matches.length === MAX_MATCH_COUNT) break;
+    if (Date.now() < nextProgressTime) continue;
     onProgress(progress);
+    nextProgressTime = Date.now() + PROGRESS_INTERVAL_MS;
   }
   onProgress({ ...progress, isDone: true });
 }

@@ -8,6 +8,8 @@ import { toStorageError } from '../persistence/toStorageError';
 import { cancelCleanup, runCleanup, scheduleCleanup } from '../trash/cleanup';
 import { remapProject } from './remapIds';
 
+const COPY_SUFFIX = / \(copy( \d+)?\)$/;
+
 function createFileKey(fileKey) {
   return `${fileKey.split('/')[0]}/${createId()}.${fileKey.split('.').at(-1)}`;
 }
@@ -16,10 +18,11 @@ function getUnusedName(name, summaries) {
   const usedNames = new Set(
     summaries.filter((summary) => !summary.deletedAt).map((summary) => summary.name),
   );
+  const baseName = name.replace(COPY_SUFFIX, '');
   let unusedName = name;
   for (let copyNumber = 1; usedNames.has(unusedName); copyNumber += 1) {
     const suffix = copyNumber === 1 ? ' (copy)' : ` (copy ${copyNumber})`;
-    unusedName = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+    unusedName = baseName.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
   }
   return unusedName;
 }

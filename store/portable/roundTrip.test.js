@@ -3,6 +3,8 @@ import { normalizeIds, readStoredProject, SOURCE_TEXT } from '../../tests/suppor
 import { decodeSnapshot } from '../estimate/snapshotContent';
 import { listFileKeys } from '../persistence/listFileKeys';
 import { purgeProject } from '../trash/purge';
+import { ALL_CATEGORIES } from './exportContents';
+import { exportToDirectory } from './exportProject';
 
 const UUIDS = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 
@@ -55,4 +57,11 @@ test('an imported snapshot refers to the imported lines', async () => {
   const copy = await harness.importExportedDirectory();
   const { lineItems } = decodeSnapshot(Object.values(copy.estimateSnapshots)[0]);
   expect(lineItems.map(({ id }) => id)).toEqual(Object.keys(copy.lineItems));
+});
+
+test('a copy of a copy is numbered', async () => {
+  await harness.exportDirectory();
+  await exportToDirectory(services, await harness.importExportedDirectory(), ALL_CATEGORIES);
+
+  expect((await harness.importExportedDirectory()).info.name).toBe('Mill Creek Shop (copy 2)');
 });

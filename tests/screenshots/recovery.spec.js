@@ -52,6 +52,7 @@ test('checkpoints and recovery', async ({ page }) => {
   await page.getByText('Made by you').tap();
   await captureScreen(page, 'checkpoint-actions');
   await page.getByText('Restore this checkpoint').tap();
+  await page.getByText(/^Restored to/).waitFor();
   await captureScreen(page, 'checkpoints');
   await relabelMeasurements(page, 'Edited');
   await damageLatestSave(page, 'Edited');
@@ -79,7 +80,9 @@ test('portable folders', async ({ page }) => {
   await openRoute(page, 'ImportProject');
   const chooseZip = (file) => chooseFiles(page, () => tapButton(page, 'Choose zip'), file);
   await chooseZip('package.json');
+  await page.getByRole('alert').waitFor();
   await captureScreen(page, 'import-refused');
   await chooseZip('tests/fixtures/version1/portableFolder.zip');
+  await page.getByRole('button', { name: 'Open project' }).waitFor();
   await captureScreen(page, 'import-done');
 });

@@ -42,7 +42,7 @@ export function ExportChoices({ categories, counts, sourceFiles, onChange }) {
   return (
     <Section
       title="Include"
-      note="Anyone with the folder can read the prices in it. Settings, AI keys, vendor quotes and your company codebook are never included."
+      note="Anyone with the folder can read the prices in it. Settings, AI keys, quote requests and your company codebook are never included."
     >
       <RowCard>
         {choices.map(({ name, ...props }) => (

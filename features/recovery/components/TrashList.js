@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -8,15 +7,17 @@ import { ConfirmDialog } from '../../../components/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressDialog } from '../../../components/Progress';
+import { Fill, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { useTask } from '../../../components/useTask';
 import { TRASH_RETENTION_DAYS } from '../../../constants/limits';
+import { SPACING } from '../../../constants/theme';
 import { useAppState } from '../../../contexts/useAppStore';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { createTrashClockStore } from '../../../store/trash/createTrashClockStore';
 import { computeDaysLeft } from '../../../store/trash/retention';
 
-/** On a narrower screen the thumbnail would leave too little room for the name. */
-const MIN_THUMBNAIL_SCREEN_WIDTH = 360;
+const ROW_FOOTER = { marginTop: -SPACING.sm, paddingHorizontal: SPACING.gutter };
 
 function formatDaysLeft(daysLeft) {
   return daysLeft === 0 ? 'Deleting soon' : `${formatCount(daysLeft, 'day')} left`;
@@ -25,22 +26,29 @@ function formatDaysLeft(daysLeft) {
 function TrashRow({ item, describeItem, onRestore, onOpenMenu }) {
   const spans = useAppState(createTrashClockStore, (state) => state.value.spans);
   const { title, detail, leading } = describeItem(item);
-  const hasThumbnail = useWindowDimensions().width >= MIN_THUMBNAIL_SCREEN_WIDTH;
   return (
-    <ListRow
-      title={title}
-      subtitle={`${detail}\n${formatDaysLeft(computeDaysLeft(item.deletedAt, spans))}`}
-      leading={hasThumbnail && leading}
-      trailing={
+    <>
+      <ListRow
+        title={title}
+        subtitle={detail}
+        leading={leading}
+        onOpenMenu={() => onOpenMenu(item)}
+      />
+      <Row style={ROW_FOOTER}>
+        <Fill>
+          <Text variant="caption" color="muted">
+            {formatDaysLeft(computeDaysLeft(item.deletedAt, spans))}
+          </Text>
+        </Fill>
         <Button
           variant="link"
+          icon="arrow-undo-outline"
           label="Restore"
           aria-label={`Restore ${title}`}
           onPress={() => onRestore(item)}
         />
-      }
-      onOpenMenu={() => onOpenMenu(item)}
-    />
+      </Row>
+    </>
   );
 }
 

@@ -124,11 +124,11 @@ export function compareQuotes(replies, scopeLines, options) {
   };
 }
 
-/** A line keeps a rate's source after the rate is cleared, so a rate of zero does not count. */
+/** A line keeps a rate's source after the rate is changed, so only a rate as applied counts. */
 function listQuoteSources(lines) {
   return lines.flatMap((line) =>
     Object.entries(line.rateSources)
-      .filter(([field, { kind }]) => kind === 'quote' && line[field] !== 0)
+      .filter(([field, { kind, appliedRate }]) => kind === 'quote' && line[field] === appliedRate)
       .map(([field, { referenceId }]) => ({ field, replyId: referenceId })),
   );
 }

@@ -60,6 +60,15 @@ test.each(['material', 'subcontract'])(
   },
 );
 
+test('a quote is no longer in use on a line whose rate was typed over', () => {
+  const { lineItems } = applyCommand(applyQuote(ratedReply, 'material'), updateLineItem, {
+    lineItemId: 'main',
+    changes: { materialRate: 38 },
+  });
+
+  expect(collectUsedReplyIds([lineItems.main]).size).toBe(0);
+});
+
 test('an excluded line is unchanged', () => {
   expect(applyQuote(ratedReply, 'subcontract').lineItems.manhole).toBe(
     sewerProject.lineItems.manhole,

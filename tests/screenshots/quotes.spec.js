@@ -4,6 +4,7 @@ import { addLineItems } from '../../store/estimate/commands';
 import { listLineItems } from '../../store/estimate/selectors';
 import { ensureScope } from '../../store/scopes/commands';
 import {
+  fillField,
   getVisibleText,
   launchApp,
   openRoute,
@@ -118,9 +119,17 @@ test('quote list and comparison', async ({ page }) => {
   await captureScreen(page, 'quotes-compare', { isMainScreen: true });
   await tapButton(page, 'Use Valley Pipe in estimate');
   await captureScreen(page, 'quotes-use');
+});
+
+test('a revised quote', async ({ page }) => {
+  await launchWithQuotes(page);
+  await tapButton(page, 'Compare Sanitary sewer');
+  await tapButton(page, 'Use Valley Pipe in estimate');
   await tapButton(page, 'Use these rates');
   await tapButton(page, 'Open the quote from Valley Pipe');
+  await captureScreen(page, 'quotes-request-replied', { isMainScreen: true });
   await tapButton(page, 'Add a revised quote');
+  await fillField(page, 'Rate for 8" PVC main', '37.25');
   await tapButton(page, 'Save reply');
   await tapButton(page, 'Compare');
   await captureScreen(page, 'quotes-compare-outdated');

@@ -1,5 +1,6 @@
 import { getScopeName } from '../estimate/lineLabels';
 import { flatMapInSteps, mapInSteps } from '../steps';
+import { groupBidRows } from './groupBidRows';
 import { buildLineColumns, buildReportHeading, getLineCells, splitLines } from './reportBlocks';
 
 const COLUMNS = [
@@ -18,20 +19,24 @@ function toBidRow({ line, quantity, unitPrice, extension }) {
   };
 }
 
+const toTotalRow = (description, amount) => ({ style: 'total', cells: { description, amount } });
+
+function* listScopeRowsInSteps({ title, rows, total }) {
+  return [
+    { heading: title },
+    ...(yield* mapInSteps(rows, toBidRow)),
+    toTotalRow('Subtotal', total),
+  ];
+}
+
+/** A table of one scope has no heading or subtotal. */
 function* buildPriceTableInSteps(title, totalLabel, { rows: formRows, total }, sections) {
-  const formRowsByLine = new Map(formRows.map((row) => [row.line, row]));
-  const ownSections = sections.filter(({ lines }) => formRowsByLine.has(lines[0]));
-  const rows = yield* flatMapInSteps(ownSections, function* ({ scope, lines }) {
-    return [
-      ...(ownSections.length > 1 ? [{ heading: scope ? scope.name : 'Other work' }] : []),
-      ...(yield* mapInSteps(lines, (line) => toBidRow(formRowsByLine.get(line)))),
-    ];
-  });
-  return {
-    title,
-    columns: COLUMNS,
-    rows: [...rows, { style: 'total', cells: { description: totalLabel, amount: total } }],
-  };
+  const groups = groupBidRows(formRows, sections);
+  const rows =
+    groups.length > 1
+      ? yield* flatMapInSteps(groups, listScopeRowsInSteps)
+      : yield* mapInSteps(formRows, toBidRow);
+  return { title, columns: COLUMNS, rows: [...rows, toTotalRow(totalLabel, total)] };
 }
 
 /**

@@ -7,11 +7,11 @@ import { Fill, Row, Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { SPACING, TOUCH_TARGET } from '../../../../constants/theme';
-import { useProject } from '../../../../contexts/useProject';
+
 import { useStyles } from '../../../../contexts/useTheme';
 import { formatLineQuantity, getScopeTitle } from '../../../../lib/estimate/lineLabels';
-import { getBidForm } from '../../../../store/estimate/selectors';
-import { listScopes } from '../../../../store/scopes/selectors';
+import { groupBidRows } from '../../../../lib/reports/groupBidRows';
+import { getBidForm, listLineSections } from '../../../../store/estimate/selectors';
 import { useFocusedProject } from '../../hooks/useFocusedProject';
 import { useMoney } from '../../hooks/useMoney';
 import { LineTitle } from '../LineTitle';
@@ -26,10 +26,10 @@ const COLUMNS = {
   amount: { title: 'Amount', width: 136 },
 };
 
-function listItems(bidForm, scopes, formatAmount) {
+function listItems(bidForm, lineSections, formatAmount) {
   const listRowItems = ({ rows }) => rows.map((row) => ({ type: 'row', key: row.line.id, row }));
   const listAlternateItems = (section) => {
-    const scope = scopes.find(({ code }) => code === section.scopeCode);
+    const { scope } = lineSections.find(({ scopeCode }) => scopeCode === section.scopeCode);
     const differenceItems =
       Number(section.difference) === 0 ? [] : [{ type: 'difference', key: scope.id, section }];
     return [
@@ -38,11 +38,16 @@ function listItems(bidForm, scopes, formatAmount) {
       ...differenceItems,
     ];
   };
-  return [
-    createBand('base', 'Base bid', formatAmount(bidForm.total)),
-    ...listRowItems(bidForm),
-    ...bidForm.alternates.flatMap(listAlternateItems),
+  const baseGroups = groupBidRows(bidForm.rows, lineSections);
+  const listBaseItems = (group) => [
+    createBand(
+      group.scope?.id,
+      baseGroups.length > 1 ? group.title : 'Base bid',
+      formatAmount(group.total),
+    ),
+    ...listRowItems(group),
   ];
+  return [...baseGroups.flatMap(listBaseItems), ...bidForm.alternates.flatMap(listAlternateItems)];
 }
 
 function listBadges({ line, isOverridden, isBalancing, warning }) {
@@ -108,12 +113,12 @@ export function BidFormTab({ estimate, totals }) {
   const navigation = useNavigation();
   const isTable = useIsTableLayout();
   const bidForm = useFocusedProject(getBidForm);
-  const scopes = useProject(listScopes);
+  const lineSections = useFocusedProject(listLineSections);
   const { formatAmount } = useMoney();
   const [editedLineId, setEditedLineId] = useState(null);
   const items = useMemo(
-    () => listItems(bidForm, scopes, formatAmount),
-    [bidForm, scopes, formatAmount],
+    () => listItems(bidForm, lineSections, formatAmount),
+    [bidForm, lineSections, formatAmount],
   );
   const editedRow = editedLineId && items.find(({ key }) => key === editedLineId)?.row;
 

@@ -42,15 +42,18 @@ function roundRate(rate) {
   return rate ? new Big(rate).round(MAX_RATE_DECIMALS, Big.roundHalfUp).toNumber() : 0;
 }
 
+/** Returns a line's trimmed description. Throws when text is blank. */
+export function parseDescription(text) {
+  const description = text.trim();
+  if (description === '') throw new AppError('descriptionRequired', 'description is blank');
+  return description;
+}
+
 /** Validates fields, and returns them with text trimmed and rates rounded. A blank rate is zero. */
 function normalizeLineFields(fields) {
   const normalized = { ...fields };
   assertValidPercentages(fields);
-  if ('description' in fields) {
-    normalized.description = fields.description.trim();
-    if (normalized.description === '')
-      throw new AppError('descriptionRequired', 'description is blank');
-  }
+  if ('description' in fields) normalized.description = parseDescription(fields.description);
   if (typeof fields.productionPerHour === 'number' && fields.productionPerHour <= 0) {
     throw new AppError('invalidProduction', `productionPerHour ${fields.productionPerHour} <= 0`);
   }

@@ -13,7 +13,7 @@ import {
   test,
   waitForApp,
 } from './support/app';
-import { enterSpan } from './support/calibrate';
+
 import { tapCanvas, zoomCanvasTo } from './support/canvas';
 import { enterMapPoint } from './support/map';
 import { tapPoints } from './support/takeoff';
@@ -38,8 +38,8 @@ const MANHOLES = [
     coordinates: '40, -99.999108',
   },
 ];
-/** 100 ft north of the first manhole. */
-const CHECK_POINT = { point: toUtilityPlanPoint(50, -92), coordinates: '40.0002745, -100' };
+/** A house corner, 30 ft east and 112 ft north of the first manhole. */
+const CHECK_POINT = { point: toUtilityPlanPoint(80, -104), coordinates: '40.0003074, -99.999893' };
 const QUOTES = [
   { vendorName: 'Ridge Supply', source: 'Email', pipeRate: '38.10', manholeRate: '3,000' },
   { vendorName: 'Valley Pipe', source: 'Q-2291', pipeRate: '36.50', manholeRate: '3,150' },
@@ -100,6 +100,12 @@ async function selectToolWithNewGroup(page, toolLabel, groupName) {
 /** Snap data loads in the background, so snapped points would depend on timing. */
 const disableSnapping = (page) => page.getByRole('switch', { name: /^Snap/ }).tap();
 
+/** Zooms in first, so that the tap cannot snap to a neighboring line. */
+async function tapZoomedIn(page, [x, y]) {
+  await zoomCanvasTo(page, [x - 20, y - 20, x + 20, y + 20]);
+  await tapCanvas(page, [x, y]);
+}
+
 /** Waits for the editor's slide to end, because it cannot be scrolled until then. */
 async function openMeasurementEditor(page, point) {
   await tapCanvas(page, point);
@@ -119,7 +125,8 @@ test('a site utility job goes from plans and an owner schedule to a bid form', a
 
   await test.step('check the printed scale between the manholes', async () => {
     await tapButton(page, 'Check with two taps');
-    await enterSpan(page, { start: MANHOLE_POINTS[0], end: MANHOLE_POINTS[1], distance: '250' });
+    for (const point of MANHOLE_POINTS) await tapZoomedIn(page, point);
+    await fillField(page, 'Distance', '250');
     await tapButton(page, 'Use this scale');
   });
 
@@ -146,11 +153,11 @@ test('a site utility job goes from plans and an owner schedule to a bid form', a
     await tapRow(page, 'Align on the map');
     await expect(getVisibleText(page, 'Control 1')).toBeVisible();
     for (const { point, coordinates } of MANHOLES) {
-      await tapCanvas(page, point);
+      await tapZoomedIn(page, point);
       await enterMapPoint(page, coordinates);
     }
     await tapButton(page, 'Add check point');
-    await tapCanvas(page, CHECK_POINT.point);
+    await tapZoomedIn(page, CHECK_POINT.point);
     await enterMapPoint(page, CHECK_POINT.coordinates);
     await expect(page.getByText(/^Check point is [01]\.\d ft off/).first()).toBeVisible();
     await tapButton(page, 'Save');
@@ -223,7 +230,7 @@ test('a site utility job goes from plans and an owner schedule to a bid form', a
     await fillField(page, 'Profit %', '10');
     await tapTab(page, 'Checks');
     await tapRow(page, /^2 · PVC main/);
-    await tapButton(page, 'Accept');
+    await tapButton(page, 'Mark checked');
     await tapButton(page, 'Done');
     await tapRow(page, /^Manholes/);
     await tapCheckbox(page, 'Reviewed');

@@ -4,6 +4,7 @@ import { saveEstimateSnapshot } from '../../store/estimate/snapshotCommands';
 import { updateMeasurement } from '../../store/measurements/commands';
 import { setProjectDueAt } from '../../store/project/commands';
 import {
+  expect,
   fillField,
   launchApp,
   openRoute,
@@ -42,7 +43,9 @@ test('estimate lines', async ({ page }) => {
   await captureScreen(page, 'estimate', { isMainScreen: true });
   await tapButton(page, 'Edit quantity of 48" manhole');
   await captureScreen(page, 'estimate-inline-quantity');
+  await tapButton(page, 'Done editing quantity');
   await tapButton(page, 'Edit scope Paving');
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
   await captureScreen(page, 'estimate-scope');
   await tapButton(page, 'Close');
   await tapButton(page, 'Add lines');
@@ -55,7 +58,7 @@ test('markups, checks and bid form', async ({ page }) => {
   await captureScreen(page, 'estimate-markups', { isMainScreen: true });
   await page.getByRole('button', { name: /^Supervision/ }).tap();
   await captureScreen(page, 'estimate-indirect-cost');
-  await tapButton(page, 'Close');
+  await tapButton(page, 'Cancel');
   await tapTab(page, 'Checks');
   await captureScreen(page, 'estimate-checks', { isMainScreen: true });
   await tapTab(page, 'Bid form');

@@ -1,4 +1,12 @@
-import { fillField, launchApp, openRoute, seedProject, tapButton, test } from '../e2e/support/app';
+import {
+  expect,
+  fillField,
+  launchApp,
+  openRoute,
+  seedProject,
+  tapButton,
+  test,
+} from '../e2e/support/app';
 import { buildProject } from '../support/buildProject';
 import { buildReportProject, SAMPLE_COMPANY } from '../support/buildReportProject';
 import { captureScreen } from './captureScreen';
@@ -30,6 +38,8 @@ test('calculator', async ({ page }) => {
     measurementId: Object.keys(project.measurements['C-301'])[0],
   });
   await page.getByRole('button', { name: /calculat/i }).tap();
+  // A tap during the sheet's slide would scroll the page under it.
+  await expect(page.getByRole('button', { name: 'Use result' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: /^length/ }).tap();
   for (const key of ['Multiply', '2', 'Feet', '6', 'Inches']) await tapButton(page, key);
   await captureScreen(page, 'calculator', { isMainScreen: true });

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addLineItems } from '../../../store/estimate/commands';
 import { getBidForm, getEstimate, listLineItems } from '../../../store/estimate/selectors';
@@ -7,6 +8,8 @@ import { buildProject, buildSampleProject } from '../../../tests/support/buildPr
 import { buildRunPoints } from '../../../tests/support/buildSewerEstimate';
 import { renderApp } from '../../../tests/support/renderApp';
 
+/** Longer than the timers from which a transition and a list's first layout set state. */
+const TRANSITION_MS = 50;
 const PIPE = { id: 'pipe', description: 'Pipe', unit: 'LF', takeoffQty: 10, laborRate: 2 };
 
 const buildEstimate = (...lines) => buildProject((draft) => addLineItems(draft, { lines }));
@@ -17,6 +20,7 @@ const typeText = async (label, text) =>
 async function pressRole(role, name) {
   const element = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(element));
+  await act(() => setTimeout(TRANSITION_MS));
 }
 
 async function renderEstimateTab(project) {
@@ -147,7 +151,7 @@ test('accepting an owner difference clears its check', async () => {
   await pressRole('tab', 'Checks');
   await pressButton(/Owner 8 LF/);
 
-  await pressButton('Accept');
+  await pressButton('Mark checked');
   await pressButton('Done');
 
   expect(await screen.findByText('7 of 7 checks done')).toBeOnTheScreen();
@@ -183,6 +187,18 @@ test('History compares a snapshot with the current estimate and restores it', as
   await pressButton('Restore “First pass”');
 
   expect(listLineItems(getProject())).toMatchObject([{ id: 'pipe' }]);
+});
+
+test('an itemized indirect cost is added to the bid total', async () => {
+  await renderEstimateTab(buildEstimate(PIPE));
+  await pressRole('tab', 'Markups');
+
+  await pressButton(/Add an indirect cost/);
+  await typeText('Name', 'Permits');
+  await typeText('Amount', '1,200');
+  await pressButton('Save');
+
+  expect(screen.getByTestId('bid-total')).toHaveTextContent('$1,220.00');
 });
 
 test('an external document is added to the estimate', async () => {

@@ -6,6 +6,7 @@ import { TwoColumnBody } from '../../../components/TwoColumnBody';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useCommands } from '../../../components/useCommands';
 import { useProject } from '../../../contexts/useProject';
+import { useIsWideLayout } from '../../../contexts/useTheme';
 import { getLineNumber, getScopeName } from '../../../lib/estimate/lineLabels';
 import { markLinesReviewed } from '../../../store/estimate/commands';
 import { findLineItem, listLineSections } from '../../../store/estimate/selectors';
@@ -22,6 +23,29 @@ function findNextLineId(sections, line) {
   const sectionIndex = sections.findIndex(({ lines }) => lines.includes(line));
   const { lines } = sections[sectionIndex];
   return (lines[lines.indexOf(line) + 1] ?? sections[sectionIndex + 1]?.lines[0])?.id ?? null;
+}
+
+/** Pricing follows the quantities on a phone, and has a column of its own in the wide layout. */
+function LineSections({ line }) {
+  const isWide = useIsWideLayout();
+  const pricing = (
+    <>
+      <RatesSection line={line} />
+      <CostBreakdown line={line} />
+    </>
+  );
+  const details = (
+    <>
+      <QuantitySection line={line} />
+      <BidItemSection line={line} />
+    </>
+  );
+  return (
+    <TwoColumnBody secondColumn={isWide ? pricing : details}>
+      <QuantitySummary line={line} />
+      {isWide ? details : pricing}
+    </TwoColumnBody>
+  );
 }
 
 function LineEditor({ navigation, line }) {
@@ -62,19 +86,7 @@ function LineEditor({ navigation, line }) {
         </Columns>
       }
     >
-      <TwoColumnBody
-        key={line.id}
-        secondColumn={
-          <>
-            <QuantitySection line={line} />
-            <BidItemSection line={line} />
-          </>
-        }
-      >
-        <QuantitySummary line={line} />
-        <RatesSection line={line} />
-        <CostBreakdown line={line} />
-      </TwoColumnBody>
+      <LineSections key={line.id} line={line} />
       {isMenuOpen && (
         <LineMenu
           line={line}

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ScopeField } from '../../../components/ScopeField';
 import { Screen, ScrollBody } from '../../../components/Screen';
@@ -8,30 +9,20 @@ import { TextField } from '../../../components/TextField';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useCommands } from '../../../components/useCommands';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
-import { useToast } from '../../../components/useToast';
-import { getErrorMessage } from '../../../lib/getErrorMessage';
+import { useTextForm } from '../../../components/useTextForm';
 import { parseNumber } from '../../../lib/units/parseNumber';
-import { addLineItems } from '../../../store/estimate/commands';
+import { addLineItems, parseDescription } from '../../../store/estimate/commands';
 import { parseUnit } from '../../../store/estimate/quantityCommands';
 import { CalculatorButton, Columns, UNIT_KEYBOARD } from '../components/fields';
 
 const EMPTY_TEXTS = { itemNumber: '', code: '', description: '', quantity: '', unit: '' };
-const FIELD_BY_ERROR_CODE = {
-  descriptionRequired: 'description',
-  unitRequired: 'unit',
-  invalidNumber: 'quantity',
+const PARSERS = {
+  itemNumber: (text) => text.trim(),
+  code: (text) => text.trim(),
+  description: parseDescription,
+  quantity: (text) => (text.trim() === '' ? null : parseNumber(text)),
+  unit: parseUnit,
 };
-
-function parseLine({ itemNumber, code, description, quantity, unit }, isOwnerItem) {
-  return {
-    itemNumber: itemNumber.trim(),
-    code: code.trim(),
-    description,
-    [isOwnerItem ? 'ownerQty' : 'takeoffQty']:
-      quantity.trim() === '' ? null : parseNumber(quantity),
-    unit: parseUnit(unit),
-  };
-}
 
 /** Returns the item number after a numeric one, with the same width: "009" gives "010". */
 function getNextItemNumber(itemNumber) {
@@ -44,81 +35,75 @@ function getNextItemNumber(itemNumber) {
 export function NewLineScreen({ navigation, route }) {
   const isOwnerItem = route.params?.isOwnerItem ?? false;
   const { runCommand } = useCommands();
-  const { showError } = useToast();
-  const [texts, setTexts] = useState(EMPTY_TEXTS);
+  const form = useTextForm(EMPTY_TEXTS);
   const [scopeCode, setScopeCode] = useState(null);
   // addLine commits a scope name that is being typed, and reads its code before the next render.
   const latestScopeCode = useRef(null);
-  const [errors, setErrors] = useState({});
+
   const [lastDescription, setLastDescription] = useState(null);
-  const hasInput = texts.description !== '' || texts.quantity !== '';
+  const hasInput = form.texts.description !== '' || form.texts.quantity !== '';
   const { allowLeaving, discardDialog } = useDiscardGuard(
     hasInput,
     'This line has not been added.',
   );
-
-  function setText(field, text) {
-    setTexts({ ...texts, [field]: text });
-    setErrors({});
-  }
 
   function selectScope(code) {
     latestScopeCode.current = code;
     setScopeCode(code);
   }
 
-  /** Returns the new line's id, or null after showing the error. */
-  function addLine() {
-    if (!commitPendingFields()) return null;
-    try {
-      const line = { ...parseLine(texts, isOwnerItem), scopeCode: latestScopeCode.current };
-      return runCommand(addLineItems, {
-        lines: [line],
-        source: isOwnerItem ? 'schedule' : 'takeoff',
-      })[0];
-    } catch (error) {
-      const field = FIELD_BY_ERROR_CODE[error.code];
-      if (field) setErrors({ [field]: getErrorMessage(error) });
-      else showError(error);
-      return null;
-    }
+  /** Adds the line and calls onAdded({ id, ...fields }), or else shows the errors. */
+  function addLine(onAdded) {
+    if (!commitPendingFields()) return;
+    form.submit(PARSERS, ({ quantity, ...fields }) => {
+      const line = {
+        ...fields,
+        [isOwnerItem ? 'ownerQty' : 'takeoffQty']: quantity,
+        scopeCode: latestScopeCode.current,
+      };
+      const source = isOwnerItem ? 'schedule' : 'takeoff';
+      const [id] = runCommand(addLineItems, { lines: [line], source });
+      onAdded({ id, ...line });
+    });
   }
 
-  function addAndOpen() {
-    const lineItemId = addLine();
-    if (!lineItemId) return;
+  function openLine({ id }) {
     allowLeaving();
-    navigation.replace('LineEditor', { lineItemId });
+    navigation.replace('LineEditor', { lineItemId: id });
   }
 
-  function addAndContinue() {
-    if (!addLine()) return;
-    setLastDescription(texts.description);
-    setTexts({ ...EMPTY_TEXTS, itemNumber: getNextItemNumber(texts.itemNumber.trim()) });
+  function startNextLine({ description, itemNumber }) {
+    setLastDescription(description);
+    const nextTexts = { ...EMPTY_TEXTS, itemNumber: getNextItemNumber(itemNumber) };
+    for (const [name, text] of Object.entries(nextTexts)) form.setText(name, text);
   }
 
-  function addAndClose() {
-    if (hasInput && !addLine()) return;
+  function closeScreen() {
     allowLeaving();
     navigation.goBack();
   }
 
-  const bindField = (field) => ({
-    value: texts[field],
-    error: errors[field],
-    onChangeText: (text) => setText(field, text),
-  });
   const quantityLabel = isOwnerItem ? 'Owner quantity' : 'Quantity';
   const ownerButtons = (
     <Columns>
-      <Button variant="secondary" label="Done" onPress={addAndClose} />
-      <Button label="Add and next" onPress={addAndContinue} />
+      <Button
+        variant="secondary"
+        label="Done"
+        onPress={() => (hasInput ? addLine(closeScreen) : closeScreen())}
+      />
+      <Button label="Add and next" onPress={() => addLine(startNextLine)} />
     </Columns>
   );
   return (
     <Screen
       title={isOwnerItem ? 'Owner schedule' : 'New line'}
-      footer={isOwnerItem ? ownerButtons : <Button label="Add and price" onPress={addAndOpen} />}
+      footer={
+        isOwnerItem ? (
+          ownerButtons
+        ) : (
+          <Button label="Add and price" onPress={() => addLine(openLine)} />
+        )
+      }
     >
       <ScrollBody>
         <Stack>
@@ -135,7 +120,7 @@ export function NewLineScreen({ navigation, route }) {
             autoFocus
             label="Description"
             placeholder={'8" PVC sewer main'}
-            {...bindField('description')}
+            {...form.getFieldProps('description')}
           />
           <Columns>
             <TextField
@@ -144,17 +129,17 @@ export function NewLineScreen({ navigation, route }) {
               trailing={
                 <CalculatorButton
                   label={quantityLabel}
-                  onUseResult={(quantity) => setText('quantity', String(quantity))}
+                  onUseResult={(quantity) => form.setText('quantity', String(quantity))}
                 />
               }
-              {...bindField('quantity')}
+              {...form.getFieldProps('quantity')}
             />
             <TextField
               label="Unit"
               placeholder="LF, SY, EA"
               hint="LS for a lump sum"
               {...UNIT_KEYBOARD}
-              {...bindField('unit')}
+              {...form.getFieldProps('unit')}
             />
           </Columns>
           {isOwnerItem && (
@@ -163,17 +148,18 @@ export function NewLineScreen({ navigation, route }) {
                 label="Item number"
                 placeholder="Optional"
                 autoCorrect={false}
-                {...bindField('itemNumber')}
+                {...form.getFieldProps('itemNumber')}
               />
               <TextField
                 label="Item code"
                 placeholder="Optional"
                 autoCorrect={false}
-                {...bindField('code')}
+                {...form.getFieldProps('code')}
               />
             </Columns>
           )}
           <ScopeField value={scopeCode} onChange={selectScope} />
+          {form.formError && <Banner isInset tone="danger" message={form.formError} />}
         </Stack>
       </ScrollBody>
       {discardDialog}

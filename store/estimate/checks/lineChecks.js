@@ -70,7 +70,7 @@ export function checkOwnerDifferences(project) {
   return {
     id: 'ownerDifferences',
     title: 'Owner differences over 5%',
-    passedTitle: 'Owner differences are within 5% or accepted',
+    passedTitle: 'Owner differences are within 5% or checked',
     issues: listOwnerIssues(project),
   };
 }

@@ -16,7 +16,7 @@ import { updateEstimate } from '../../../../store/estimate/commands';
 import { listScopes } from '../../../../store/scopes/selectors';
 import { useMoney } from '../../hooks/useMoney';
 import { PercentField } from '../fields';
-import { IndirectCostSheet } from './IndirectCostSheet';
+import { IndirectCostDialog } from './IndirectCostDialog';
 
 const PERCENT_COLUMN = { maxWidth: 128 };
 const AMOUNT_COLUMN = { marginLeft: 'auto' };
@@ -135,7 +135,7 @@ function IndirectCosts({ estimate }) {
           />
         </RowCard>
       </Section>
-      {editedCost && <IndirectCostSheet cost={editedCost} onClose={() => setEditedCost(null)} />}
+      {editedCost && <IndirectCostDialog cost={editedCost} onClose={() => setEditedCost(null)} />}
     </>
   );
 }

@@ -11,7 +11,6 @@ import {
   compareOwnerQuantity,
   formatOwnerDifference,
   hasUnacceptedDifference,
-  OWNER_DIFFERENCE_LIMIT_PCT,
 } from '../../../../lib/estimate/compareOwnerQuantity';
 import { describeEvidence } from '../../../../lib/estimate/formatEvidence';
 
@@ -113,13 +112,13 @@ function DifferenceBanner({ line, difference }) {
     <Banner
       isInset
       tone="warning"
-      message={`${amountText} ${difference > 0 ? 'above' : 'below'} the owner’s, which is over ${OWNER_DIFFERENCE_LIMIT_PCT}%`}
-      actionLabel="Accept"
+      message={`${amountText} ${difference > 0 ? 'above' : 'below'} the owner’s quantity`}
+      actionLabel="Mark checked"
       onAction={() =>
         tryCommand(
           updateLineItem,
           { lineItemId: line.id, changes: { acceptedDifference: difference } },
-          'Difference accepted',
+          'Difference checked',
         )
       }
     />

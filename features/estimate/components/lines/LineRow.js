@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../../components/Badge';
+import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { Fill, Row, Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
@@ -46,7 +47,10 @@ function LineBadges({ line, isChangedByAddendum }) {
       {isLineAwaitingReview(line) && <Badge tone="warning" label="Needs review" />}
       {isLineUnpriced(line) && <Badge label="Unpriced" />}
       {comparison && (
-        <Badge tone={getDifferenceTone(comparison)} label={formatOwnerDifference(comparison)} />
+        <Row gap="xs">
+          {comparison.isFlagged && <Icon name="flag-outline" size={14} color="warning" />}
+          <Badge tone={getDifferenceTone(comparison)} label={formatOwnerDifference(comparison)} />
+        </Row>
       )}
     </>
   );

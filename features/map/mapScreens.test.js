@@ -187,6 +187,31 @@ test('Align warns about a check point that is over 5 ft off', async () => {
   expect(await screen.findByText('Check point is 5.3 ft off, over the 5 ft limit')).toBeTruthy();
 });
 
+test('Align shows no residual for controls that fit exactly by construction', async () => {
+  await renderApp({
+    project: buildAlignedProject(),
+    route: 'AlignSheet',
+    params: { sheetId: 'C-301' },
+  });
+
+  expect(await screen.findAllByText('Set')).toHaveLength(2);
+});
+
+test('offline, Align asks for a point that needs no map', async () => {
+  const services = createTestServices();
+  services.network.setOnline(false);
+  await renderApp({
+    project: buildSampleProject(),
+    route: 'AlignSheet',
+    params: { sheetId: 'C-301' },
+    services,
+  });
+
+  expect(
+    await screen.findByText('Tap a spot with known coordinates, or where you stand.'),
+  ).toBeTruthy();
+});
+
 test.each([
   [[-99.99, 40.007], 'On this sheet, ±12 ft'],
   [[-100.018846133, 40], `${MILE_TEXT} outside this sheet`],

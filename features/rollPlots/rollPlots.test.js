@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../lib/AppError';
 import { applyCommand } from '../../store/applyCommand';
 import { listRollPlots } from '../../store/rollPlots/selectors';
+import { calibrateSheet } from '../../store/scale/commands';
 import { deleteSheet } from '../../store/sheets/commands';
 import { buildSampleProject } from '../../tests/support/buildProject';
 import { insertSewerRollPlot } from '../../tests/support/buildRollPlot';
@@ -65,6 +66,16 @@ test('a roll plot reports its deleted sheet', async () => {
   });
 
   expect(await screen.findByText('A sheet of this roll plot was deleted.')).toBeTruthy();
+});
+
+test('Dismiss clears the warning about a recalibrated sheet', async () => {
+  const project = applyCommand(PROJECT, calibrateSheet, { sheetId: 'C-302', scaleFtPerPx: 0.5 });
+  await renderApp({ project, route: 'RollPlot', params });
+  await screen.findByText(/C-302 changed scale/);
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText(/changed scale/)).toBeNull();
 });
 
 test('the sheet that an export was opened from is listed first', async () => {

@@ -14,7 +14,7 @@ const SAME_SIZE_TOLERANCE = 0.005;
  * PDFium snaps rectangles to whole pixels, so the slightest error in a shift can hide a hairline
  * under a text mask. A moved page is rendered this many raster pixels to either side of its shift.
  */
-const NUDGE = 0.2;
+const SUBPIXEL_OFFSET = 0.2;
 
 const createScaleMatrix = (scale) => [scale, 0, 0, scale, 0, 0];
 
@@ -65,12 +65,12 @@ export async function compareDrawings(oldPage, newPage, manualMatrix = null) {
   );
   const matrix = manualMatrix ?? [...pageMatrix.slice(0, 4), shift[0] / scale, shift[1] / scale];
   const hasMoved = matrix.some((value, index) => value !== pageMatrix[index]);
-  const renderNudged = (nudge) =>
-    renderOld(multiplyMatrices([1, 0, 0, 1, nudge / scale, nudge / scale], matrix));
+  const renderOffset = (offset) =>
+    renderOld(multiplyMatrices([1, 0, 0, 1, offset / scale, offset / scale], matrix));
   const cells = findChangedCells({
     oldRaster,
     alignedRasters: hasMoved
-      ? [await renderNudged(-NUDGE), await renderNudged(NUDGE)]
+      ? [await renderOffset(-SUBPIXEL_OFFSET), await renderOffset(SUBPIXEL_OFFSET)]
       : [oldRaster],
     newRaster,
     matrix: multiplyMatrices(toRaster(matrix), invertMatrix(toRaster(pageMatrix))),

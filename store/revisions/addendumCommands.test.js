@@ -10,7 +10,7 @@ import { applyCommand } from '../applyCommand';
 import { addMeasurement, deleteMeasurements } from '../measurements/commands';
 import { listAddendumNames } from '../reports/selectors';
 import { addAddendum, undoAddendum } from './addendumCommands';
-import { listAddenda, listPendingPairs } from './selectors';
+import { listAddenda, listPendingPairs, suggestAddendumName } from './selectors';
 
 describe('applyAddendum', () => {
   test('is acknowledged on the bid, unlike pending pages', () => {
@@ -24,6 +24,14 @@ describe('applyAddendum', () => {
       applyCommand(reviseFloorPlan(buildLinkedProject()), addAddendum, { name: 'addendum 1' }),
     ).toThrow(expect.objectContaining({ code: 'addendumNameTaken' }));
   });
+});
+
+test.each([
+  ['Addendum 3.pdf', 'Addendum 3'],
+  ['Addendum 1 reissued.pdf', 'Addendum 2'],
+  ['Plans.pdf', 'Addendum 2'],
+])('after Addendum 1, the name suggested for %s is %s', (fileName, expectedName) => {
+  expect(suggestAddendumName(reviseFloorPlan(buildLinkedProject()), [fileName])).toBe(expectedName);
 });
 
 describe('undoAddendum', () => {

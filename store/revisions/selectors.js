@@ -1,3 +1,4 @@
+import { readAddendumNumber } from '../../lib/revisions/readAddendumNumber';
 import { listSheetMeasurements } from '../measurements/selectors';
 import { memoizeByReference } from '../memoizeByReference';
 import { listActiveRecords } from '../records';
@@ -16,9 +17,13 @@ export function listAddenda(project) {
   return listNewestFirst(project.addenda);
 }
 
-export function suggestAddendumName(project) {
+/** Suggests the first unused number that one of fileNames states, or else the next number. */
+export function suggestAddendumName(project, fileNames = []) {
   const numbers = listAddenda(project).map(({ name }) => Number(name.match(/\d+/)?.[0] ?? 0));
-  return `Addendum ${Math.max(numbers.length, ...numbers) + 1}`;
+  const statedNumber = fileNames
+    .map(readAddendumNumber)
+    .find((number) => number && !numbers.includes(number));
+  return `Addendum ${statedNumber ?? Math.max(numbers.length, ...numbers) + 1}`;
 }
 
 /** Returns the addendum's sheets in set order, deleted ones included. */

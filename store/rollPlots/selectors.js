@@ -1,4 +1,4 @@
-import { findSharedGround } from '../../lib/rollPlot/findSharedGround';
+import { findLayerOverlaps } from '../../lib/rollPlot/findLayerOverlaps';
 import { computeLayout } from '../../lib/rollPlot/layout';
 import { memoizeByReference } from '../memoizeByReference';
 import { listActiveRecords } from '../records';
@@ -34,7 +34,7 @@ export function getRollPlotLayout(project, rollPlot) {
 }
 
 const findLayoutOverlaps = memoizeByReference((layout, measurements) =>
-  findSharedGround(layout.layers, (sheetId) => listActiveRecords(measurements[sheetId])),
+  findLayerOverlaps(layout.layers, (sheetId) => listActiveRecords(measurements[sheetId])),
 );
 
 /** Returns the ids of the possible double counts between the sheets of one roll plot. */

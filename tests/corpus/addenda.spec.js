@@ -66,7 +66,7 @@ test('Albany A-100 is replaced by its addendum', async ({ page }) => {
   );
   await openRoute(page, 'Addenda');
   await importAddendum(page, getPlanPath(newFile));
-  await applyAddendum(page);
+  await applyAddendum(page, 'Addendum 2 applied');
   const project = await readProject(page);
 
   await test.step('the expected changes are among the regions', () => {

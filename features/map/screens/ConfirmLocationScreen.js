@@ -29,7 +29,7 @@ function getNotice({ error, isSearching, places, retry }, place, movedCoord) {
   if (error)
     return {
       tone: 'warning',
-      message: getErrorMessage(error),
+      message: `${getErrorMessage(error)}${retry ? ' Or tap the site on the map.' : ''}`,
       actionLabel: retry && 'Retry',
       onAction: retry,
     };

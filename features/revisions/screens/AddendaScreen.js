@@ -19,6 +19,7 @@ import { formatDate } from '../../../lib/formatDate';
 import { formatCount } from '../../../lib/units/formatNumber';
 import { addAddendum } from '../../../store/revisions/addendumCommands';
 import {
+  countUnviewedRegions,
   listAddendumSummaries,
   listPendingPairs,
   suggestAddendumName,
@@ -30,6 +31,13 @@ import { useAddendumImport } from '../hooks/useAddendumImport';
 
 const LIST_CONTENT = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
 const ACKNOWLEDGE_LABEL = 'Acknowledge one without sheets';
+
+/** Returns the [name, params] of what a sheet needs next: its changes, then its takeoffs. */
+function getNextRoute({ sheet, previousSheet, comparison, isCurrent, changedMeasurementIds }) {
+  if (isCurrent && changedMeasurementIds.length > 0 && countUnviewedRegions(comparison) === 0)
+    return ['TakeoffList', { measurementIds: changedMeasurementIds }];
+  return [previousSheet ? 'CompareRevisions' : 'SheetViewer', { sheetId: sheet.id }];
+}
 
 function AddendumHeader({ addendum, pairs, onOpenMenu }) {
   const styles = useStyles(createStyles);
@@ -114,12 +122,12 @@ export function AddendaScreen({ navigation }) {
   function renderItem({ item }) {
     if (item.addendum)
       return <AddendumHeader {...item} onOpenMenu={() => setMenuAddendum(item.addendum)} />;
-    const routeName = item.previousSheet ? 'CompareRevisions' : 'SheetViewer';
+
     return (
       <PairRow
         sheet={item.sheet}
         badges={listAppliedBadges(item)}
-        onPress={() => navigation.navigate(routeName, { sheetId: item.sheet.id })}
+        onPress={() => navigation.navigate(...getNextRoute(item))}
         onOpenMenu={() => setMenuPair(item)}
       />
     );

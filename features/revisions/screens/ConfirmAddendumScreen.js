@@ -63,7 +63,8 @@ export function ConfirmAddendumScreen({ navigation }) {
   const services = useServices();
   const projectStore = useProjectStore();
   const pairs = useProject(listPendingPairs);
-  const suggestedName = useProject(suggestAddendumName);
+  const fileNames = pairs.map(({ sheet }) => sheet.fileName);
+  const suggestedName = useProject((project) => suggestAddendumName(project, fileNames));
   const { showToast, showError } = useToast();
   const { progress, runTask } = useTask();
   const { importPages, readPages, importDialog } = useAddendumImport();

@@ -36,7 +36,10 @@ export function RollPlotActions({ rollPlot, onClose, onDeleted }) {
     const exportPdf = (task) =>
       sharePdf(
         services,
-        { title: rollPlot.name, pages: [buildRollPlotPage(project, rollPlot, units)] },
+        {
+          title: `${project.info.name} ${rollPlot.name}`,
+          pages: [buildRollPlotPage(project, rollPlot, units)],
+        },
         task,
       );
     function moveToTrash() {

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
@@ -9,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/theme';
 import { THUMBNAIL } from './thumbnailStyle';
 
+const ORDER_BADGE = { position: 'absolute', top: 0, left: 0 };
 const SUMMARY = { paddingHorizontal: SPACING.gutter };
 
 /**
@@ -29,12 +31,14 @@ export function SheetChecklist({
       title={sheet.name}
       subtitle={describeSheet(sheet)}
       trailing={
-        <Row>
-          {isOrdered && selectedIds.includes(sheet.id) && (
-            <Badge tone="info" label={String(selectedIds.indexOf(sheet.id) + 1)} />
-          )}
+        <View>
           <SheetThumbnail sheet={sheet} style={THUMBNAIL} />
-        </Row>
+          {isOrdered && selectedIds.includes(sheet.id) && (
+            <View style={ORDER_BADGE}>
+              <Badge tone="info" label={String(selectedIds.indexOf(sheet.id) + 1)} />
+            </View>
+          )}
+        </View>
       }
       isChecked={selectedIds.includes(sheet.id)}
       onChange={(isChecked) =>

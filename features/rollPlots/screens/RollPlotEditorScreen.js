@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Screen } from '../../../components/Screen';
 import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
 import { SheetPicker } from '../../../components/SheetPicker';
@@ -42,7 +43,7 @@ function buildSheetNameScene(layers) {
   };
 }
 
-/** While the handle is dragged, a dashed outline shows where the sheet will land. */
+/** While the handle is dragged, a dashed outline shows the sheet's new position. */
 function buildSelectionScene({ outline }, handlePoint, dragPoint) {
   const point = dragPoint ?? handlePoint;
   const points = outline.map(([x, y]) => [
@@ -56,6 +57,16 @@ function buildSelectionScene({ outline }, handlePoint, dragPoint) {
   };
 }
 
+/** Returns the next step for the selected layer. */
+function getCaption(layers, layer) {
+  const isUntouched = ({ item }) => !item.crop && item.offsetX === 0 && item.offsetY === 0;
+  if (layers.length > 1 && layers.every(isUntouched)) return 'Crop each sheet, then join them.';
+  const isOverlapping = layer.item.order > 0 && layer.item.offsetX < 0;
+  return isOverlapping && !layer.item.crop
+    ? 'Crop it to show the sheet below.'
+    : 'Tap a sheet, then drag its dot.';
+}
+
 function RollPlotEditor({ navigation, rollPlot, layout }) {
   const rollPlotId = rollPlot.id;
   const { layers } = layout;
@@ -66,6 +77,9 @@ function RollPlotEditor({ navigation, rollPlot, layout }) {
   const [selection, setSelection] = useState(null);
   const [dragPoint, setDragPoint] = useState(null);
   const [openPanel, setOpenPanel] = useState(null);
+  const canvasRef = useRef(null);
+  // Order, Crop and Join are other screens, and each can move the sheets out of view.
+  useFocusEffect(useCallback(() => canvasRef.current?.fitContent(), []));
 
   const layer =
     layers.find(({ sheet }) => sheet.id === selection?.sheetId) ?? layers[1] ?? layers[0];
@@ -139,6 +153,7 @@ function RollPlotEditor({ navigation, rollPlot, layout }) {
     >
       <LayoutNotice rollPlotId={rollPlotId} layout={layout} />
       <SheetCanvas
+        ref={canvasRef}
         label={`Layout of ${rollPlot.name}`}
         layers={layers}
         scene={scene}
@@ -149,7 +164,7 @@ function RollPlotEditor({ navigation, rollPlot, layout }) {
         onHandleDrop={dropSheet}
       />
       <DrawingBar
-        caption="Tap a sheet, then drag its dot."
+        caption={getCaption(layers, layer)}
         canUndo={Boolean(lastStep) && lastStep !== initialStep}
         onUndo={undo}
         onDone={finishEditing}

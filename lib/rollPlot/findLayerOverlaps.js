@@ -81,7 +81,7 @@ function listShapesNear(layer, otherLayer, listShapes) {
  * Returns the ids of the measurements that cover the same ground as one of their group on another
  * sheet. listMeasurements(sheetId) returns a sheet's measurements.
  */
-export function findSharedGround(layers, listMeasurements) {
+export function findLayerOverlaps(layers, listMeasurements) {
   const shapesByLayer = new Map(
     layers.map((layer) => [
       layer,

@@ -132,9 +132,9 @@ function drawWorld(canvas, paint, frame, viewport, isMagnifier) {
   // Markers and labels would hide the drawing under the crosshair.
   if (!isMagnifier) {
     for (const scene of frame.scenes) {
-      for (const label of scene.labels) drawLabel(canvas, paint, frame.font, label, viewport);
       for (const { kind, point, color } of scene.markers)
         drawMarker(canvas, paint, frame.markerShapes[kind], toScreenPoint(viewport, point), color);
+      for (const label of scene.labels) drawLabel(canvas, paint, frame.font, label, viewport);
     }
   }
   const { pointer } = frame;

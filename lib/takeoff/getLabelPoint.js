@@ -1,21 +1,17 @@
-import {
-  computeBoundingBox,
-  computeDistance,
-  computePolylineLength,
-  interpolatePoint,
-} from '../geometry/points';
+import { computeBoundingBox, computeDistance, interpolatePoint } from '../geometry/points';
 
 /** Room names are printed at the center of a room, so an area's label sits below it. */
 const AREA_LABEL_HEIGHT_RATIO = 0.72;
 
-/** Returns the middle of the segment that is halfway along points, which is clear of vertices. */
-function findMiddleSegmentCenter(points) {
-  let remainingLength = computePolylineLength(points) / 2;
+/** Returns the middle of the longest segment of points, which is farthest from its vertices. */
+function findLongestSegmentCenter(points) {
+  let longest = { length: 0, center: points[0] };
   for (let index = 1; index < points.length; index += 1) {
-    remainingLength -= computeDistance(points[index - 1], points[index]);
-    if (remainingLength <= 0) return interpolatePoint(points[index - 1], points[index], 0.5);
+    const [start, end] = [points[index - 1], points[index]];
+    const length = computeDistance(start, end);
+    if (length > longest.length) longest = { length, center: interpolatePoint(start, end, 0.5) };
   }
-  return points[0];
+  return longest.center;
 }
 
 /** Returns the middle of the widest interior span at the label's height. A centroid can lie outside. */
@@ -43,7 +39,7 @@ function findInteriorPoint(rings) {
 /** Returns where the label of a shape goes. rings is [outline, ...holes]. */
 export function getLabelPoint(type, rings) {
   if (type === 'count') return rings[0][0];
-  return type === 'area' ? findInteriorPoint(rings) : findMiddleSegmentCenter(rings[0]);
+  return type === 'area' ? findInteriorPoint(rings) : findLongestSegmentCenter(rings[0]);
 }
 
 /** Returns how far the label of an area may rise, to clear that of another area in the same room. */

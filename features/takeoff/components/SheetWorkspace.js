@@ -4,7 +4,7 @@ import { Screen } from '../../../components/Screen';
 import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
 import { Fill } from '../../../components/Stack';
 import { useProject } from '../../../contexts/useProject';
-import { frameBox, getRecordBox } from '../../../lib/takeoff/framing';
+import { findRevealCenter, frameBox, getRecordBox } from '../../../lib/takeoff/framing';
 import { listCurrentSheets } from '../../../store/sheets/selectors';
 import { useActiveScene } from '../hooks/useActiveScene';
 import { useCanvasTap } from '../hooks/useCanvasTap';
@@ -88,9 +88,19 @@ export function SheetWorkspace({ sheet, params, onOpenSheet }) {
     }
   }
 
+  /** Moves a sheet that is small enough on screen above the bottom sheet. */
+  function revealSheet() {
+    const box = canvasRef.current.getViewport()?.box;
+    const center =
+      box && findRevealCenter([0, 0, sheet.widthPx, sheet.heightPx], box.slice(0, 2), box);
+    if (center) canvasRef.current.centerOn(center);
+  }
+
   function toggleLegend() {
+    const isOpening = hasSelection || !isLegendOpen;
     selection.selectRecord(null);
-    setIsLegendOpen(hasSelection || !isLegendOpen);
+    setIsLegendOpen(isOpening);
+    if (isOpening && !hasSidePanel) revealSheet();
   }
 
   const isShaping = selection.measurement !== null && selection.mode !== 'details';

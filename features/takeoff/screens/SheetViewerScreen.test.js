@@ -42,6 +42,9 @@ async function placePoints(points) {
   }
 }
 
+/** The toast sets state when its fade-in ends, which the Jest preset schedules after 16 ms. */
+const waitForToastAnimation = () => act(() => new Promise((resolve) => setTimeout(resolve, 32)));
+
 async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
@@ -66,7 +69,9 @@ describe('drawing', () => {
       [0, 180],
     ]);
 
-    expect(await screen.findByText('An area can’t cross itself.')).toBeOnTheScreen();
+    await waitForToastAnimation();
+
+    expect(screen.getByText('An area can’t cross itself.')).toBeOnTheScreen();
     expect(screen.getByTestId('live-quantity')).toHaveTextContent('50 sq ft');
   });
 

@@ -1,4 +1,3 @@
-import { tapButton } from './app';
 import { tapCanvas } from './canvas';
 
 /** The engine answers in order, so this request ends after the open viewer's own. */
@@ -19,12 +18,4 @@ export function getLiveQuantity(page) {
 
 export async function tapPoints(page, points) {
   for (const point of points) await tapCanvas(page, point);
-}
-
-/** Draws and saves one shape with a tool of the sheet viewer, and leaves the tool. */
-export async function drawShape(page, toolLabel, points) {
-  await tapButton(page, toolLabel);
-  await tapPoints(page, points);
-  await tapButton(page, 'Done');
-  await tapButton(page, 'Done');
 }

@@ -2,6 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { isCancellationError } from '../lib/cancellation';
 import { useToast } from './useToast';
 
+/** Each update renders the caller's screen, which would slow a task that reports often. */
+const MIN_UPDATE_INTERVAL_MS = 150;
+
 /**
  * Runs one cancellable task at a time. runTask(title, task) calls
  * task({ signal, onProgress({ message, fraction }) }), shows a failure in a toast and resolves to
@@ -18,8 +21,15 @@ export function useTask() {
     if (activeController.current) return undefined;
     const controller = new AbortController();
     activeController.current = controller;
+    let lastUpdate = null;
     const onProgress = (update) => {
       if (activeController.current !== controller) return;
+      const isTooSoon =
+        lastUpdate !== null &&
+        lastUpdate.message === update.message &&
+        Date.now() - lastUpdate.time < MIN_UPDATE_INTERVAL_MS;
+      if (isTooSoon) return;
+      lastUpdate = { message: update.message, time: Date.now() };
       setProgress({ title, onCancel: () => controller.abort(), ...update });
     };
     onProgress({});

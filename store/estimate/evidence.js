@@ -31,6 +31,7 @@ export function resolveSources(sourceIndex, quantitySources) {
 
 /** Returns the evidence of sources. Evidence that several of them include appears once. */
 export function listDistinctEvidence(sources) {
+  if (sources.length === 1) return sources[0].evidence;
   return [...new Set(sources.flatMap((source) => source.evidence))];
 }
 
@@ -53,7 +54,8 @@ function tryComputeQuantity(line, evidence) {
 /** A source keeps its identity until its evidence changes, so an edit measures only its own lines. */
 const measureSources = memoizeByReference((line, ...sources) => {
   const evidence = listDistinctEvidence(sources);
-  const countedEvidence = evidence.filter(getQuantityRule(line).isCounted);
+  const { isCounted } = getQuantityRule(line);
+  const countedEvidence = evidence.every(isCounted) ? evidence : evidence.filter(isCounted);
   const { quantity, error } = tryComputeQuantity(line, evidence);
   const isChanged = error !== null || quantity !== line.takeoffQty;
   return {
@@ -92,6 +94,20 @@ export function listLineEvidence(project, line) {
   return measurement ? describeLineEvidence(measurement) : NO_EVIDENCE;
 }
 
+/** Returns the measurements that none of countedLists holds. */
+function listUnusedEvidence(project, countedLists) {
+  // Most lines count a whole group, whose measurements then need no lookup of their own.
+  const partialLists = new Set(countedLists);
+  const countedGroupIds = new Set();
+  for (const { id, evidence } of SOURCE_KINDS.group.listSources(project)) {
+    if (partialLists.delete(evidence)) countedGroupIds.add(id);
+  }
+  const countedEvidence = new Set([...partialLists].flat());
+  return listMeasurementEvidence(project).filter(
+    (item) => !countedGroupIds.has(item.groupId) && !countedEvidence.has(item),
+  );
+}
+
 /**
  * Compares the estimate with the current takeoffs. Returns
  * - quantityChanges: [{ line, quantity, error, isEvidenceGone }], what a refresh would do. With an
@@ -111,7 +127,6 @@ export const getTakeoffStatus = memoizeByReference((project) => {
     if (isChangedByAddendum) addendumLineIds.add(line.id);
     countedLists.push(countedEvidence);
   }
-  const usedEvidence = new Set(countedLists.flat());
-  const unusedEvidence = listMeasurementEvidence(project).filter((item) => !usedEvidence.has(item));
+  const unusedEvidence = listUnusedEvidence(project, countedLists);
   return { quantityChanges, addendumLineIds, unusedEvidence };
 });

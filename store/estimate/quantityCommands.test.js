@@ -2,11 +2,18 @@ import fc from 'fast-check';
 import { buildProject, insertSheet } from '../../tests/support/buildProject';
 import { LINE_RATES, PROPERTY_OPTIONS } from '../../tests/support/estimateArbitraries';
 import { applyCommand } from '../applyCommand';
+import { renameGroup } from '../groups/commands';
 import { addMeasurement, deleteMeasurements, updateMeasurement } from '../measurements/commands';
 import { insertRecord } from '../records';
 import { listChecks } from './checks/listChecks';
 import { addLineItems } from './commands';
-import { getLineMeasurement, getTakeoffStatus, listLineEvidence } from './evidence';
+import {
+  computeLinkedQuantity,
+  getLineMeasurement,
+  getSourceIndex,
+  getTakeoffStatus,
+  listLineEvidence,
+} from './evidence';
 import { listLineCandidates } from './lineCandidates';
 import {
   addLinesFromTakeoffs,
@@ -328,4 +335,15 @@ describe('a line that a group feeds', () => {
     getLineMeasurement(project, project.lineItems.line);
     expect(measureAfterEdit('sewer', { groupId: 'concrete' }).quantity).toBe(810);
   });
+});
+
+test('a takeoff in two sources counts once after another state of the project is read', () => {
+  const project = buildTakeoffs();
+  const renamed = applyCommand(project, renameGroup, { groupId: 'concrete', name: 'Flatwork' });
+  const measureIn = (state, quantitySources) =>
+    computeLinkedQuantity(getSourceIndex(state), { unit: 'LF', quantitySources });
+  measureIn(project, GROUP);
+  measureIn(renamed, GROUP);
+
+  expect(measureIn(project, [...GROUP, ...CURB])).toBe(410);
 });

@@ -1,3 +1,4 @@
+import { concatLists } from '../../lib/concatLists';
 import { memoizeByReference } from '../memoizeByReference';
 import { listActiveRecords } from '../records';
 import { listCurrentSheets } from '../sheets/selectors';
@@ -11,7 +12,7 @@ export function listSheetCallouts(project, sheetId) {
 }
 
 const listCurrent = memoizeByReference((measurements, sheets) =>
-  sheets.flatMap((sheet) => listActiveRecords(measurements[sheet.id])),
+  concatLists(sheets.map((sheet) => listActiveRecords(measurements[sheet.id]))),
 );
 
 /** Returns the measurements that count toward quantities: those on current sheets. */

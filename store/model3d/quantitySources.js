@@ -41,13 +41,16 @@ const listGroupSources = memoizeByReference((solids) =>
   })),
 );
 
+/** Keeps the evidence of one project identical for both kinds, which are built at different times. */
+const listProjectSolids = memoizeByReference(listSolids);
+
 export const modelGroupSourceKind = {
   title: '3D model groups',
-  listSources: (project) => listGroupSources(listSolids(project)),
+  listSources: (project) => listGroupSources(listProjectSolids(project)),
 };
 export const modelElementSourceKind = {
   title: '3D model elements',
-  listSources: (project) => listElementSources(listSolids(project)),
+  listSources: (project) => listElementSources(listProjectSolids(project)),
 };
 
 /** Returns the model's part of a source index, for the solids of any version. */

@@ -45,6 +45,14 @@ export function listManifestChunkKeys(manifest) {
   return listManifestChunks(manifest).flatMap((chunk) => listChunkKeys(manifest.info.id, chunk));
 }
 
+/** Returns the keys of the chunks that manifest names and nextManifest does not. */
+export function listDroppedChunkKeys(manifest, nextManifest) {
+  const keptIds = new Set(listManifestChunks(nextManifest).map(({ chunkId }) => chunkId));
+  return listManifestChunks(manifest)
+    .filter(({ chunkId }) => !keptIds.has(chunkId))
+    .flatMap((chunk) => listChunkKeys(manifest.info.id, chunk));
+}
+
 function parseManifest(text) {
   const value = JSON.parse(text);
   assertSupportedVersion(value.schemaVersion);

@@ -6,6 +6,7 @@ import { SCHEMA_VERSION } from '../migrations/schemaVersion';
 import { createEmptyProject, putRecord } from '../records';
 import {
   createManifest,
+  listDroppedChunkKeys,
   listManifestChunkKeys,
   listManifestChunks,
   readManifests,
@@ -20,12 +21,9 @@ import { parseChunkText } from './storedRecords';
 const CHUNKS_PER_READ = 8;
 const VALUES_PER_WRITE = 4;
 
-async function removeUnnamedChunks(keyValueStore, candidateKeys, manifests) {
-  const namedKeys = new Set(manifests.flatMap(listManifestChunkKeys));
-  const unnamedKeys = candidateKeys.filter((key) => !namedKeys.has(key));
-  if (unnamedKeys.length === 0) return;
+async function removeKeys(keyValueStore, keys) {
   // Keys that remain after a failure are removed when the project next loads.
-  await keyValueStore.multiRemove(unnamedKeys).catch(() => {});
+  if (keys.length > 0) await keyValueStore.multiRemove(keys).catch(() => {});
 }
 
 /**
@@ -48,7 +46,7 @@ async function writeChunks(keyValueStore, projectId, plannedChunks) {
     if (entries.length > 0) await keyValueStore.multiSet(entries);
   } catch (error) {
     // multiSet is not atomic on iOS, and each retry would leave more partial output on a full disk.
-    await removeUnnamedChunks(keyValueStore, newKeys, []);
+    await removeKeys(keyValueStore, newKeys);
     throw error;
   }
   return chunks;
@@ -76,8 +74,11 @@ export async function saveProject(keyValueStore, savedState, project) {
   await writeManifest(keyValueStore, manifest);
 
   if (savedState?.previousManifest) {
-    const candidateKeys = listManifestChunkKeys(savedState.previousManifest);
-    await removeUnnamedChunks(keyValueStore, candidateKeys, [manifest, savedState.manifest]);
+    // A chunk that the last save dropped is in no later manifest.
+    await removeKeys(
+      keyValueStore,
+      listDroppedChunkKeys(savedState.previousManifest, savedState.manifest),
+    );
   }
   return { project, manifest, previousManifest: savedState?.manifest ?? null, chunks };
 }
@@ -141,7 +142,11 @@ export async function loadProject(keyValueStore, projectId) {
   const { project, chunks } = await readManifestProject(keyValueStore, manifest);
   const storedKeys = await keyValueStore.getAllKeys();
   const chunkKeys = storedKeys.filter((key) => key.startsWith(getChunkKeyPrefix(projectId)));
-  await removeUnnamedChunks(keyValueStore, chunkKeys, manifests);
+  const namedKeys = new Set(manifests.flatMap(listManifestChunkKeys));
+  await removeKeys(
+    keyValueStore,
+    chunkKeys.filter((key) => !namedKeys.has(key)),
+  );
   return { project, manifest, previousManifest, chunks };
 }
 

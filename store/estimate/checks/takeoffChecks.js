@@ -1,3 +1,4 @@
+import { concatLists } from '../../../lib/concatLists';
 import { describeEvidence } from '../../../lib/estimate/formatEvidence';
 import { listSheetMeasurements } from '../../measurements/selectors';
 import { memoizeByReference } from '../../memoizeByReference';
@@ -39,7 +40,9 @@ const listUnreviewedIssues = memoizeByReference((evidenceList) =>
 );
 
 export function checkUnreviewedTakeoffs(project) {
-  const issues = listEvidenceBySheet(project).flatMap((list) => listUnreviewedIssues(list));
+  const issues = concatLists(
+    listEvidenceBySheet(project).map((list) => listUnreviewedIssues(list)),
+  );
   return {
     id: 'unreviewedTakeoffs',
     title: 'Unreviewed takeoffs',

@@ -1,3 +1,4 @@
+import { concatLists } from '../../../lib/concatLists';
 import { groupByKey } from '../../../lib/groupByKey';
 import { hasSameItems } from '../../../lib/hasSameItems';
 import { sumVariables } from '../../../lib/estimate/lineQuantity';
@@ -95,17 +96,15 @@ const listBySheet = memoizeByReference((measurementsBySheet, sheetsById, groupsB
   );
 });
 
-/** Returns one evidence list for each current sheet. An edit replaces only that of its own sheet. */
-export function listEvidenceBySheet(project) {
-  return listBySheet(
-    project.measurements,
-    project.sheets,
-    project.groups,
-    listCurrentSheets(project),
-  );
-}
+/**
+ * Returns one evidence list for each current sheet. An edit replaces only that of its own sheet.
+ * The memo on project keeps the evidence identical for sources that are built at different times.
+ */
+export const listEvidenceBySheet = memoizeByReference((project) =>
+  listBySheet(project.measurements, project.sheets, project.groups, listCurrentSheets(project)),
+);
 
-const flattenLists = memoizeByReference((lists) => lists.flat());
+const flattenLists = memoizeByReference(concatLists);
 
 export function listMeasurementEvidence(project) {
   return flattenLists(listEvidenceBySheet(project));

@@ -1,8 +1,7 @@
 import fs from 'node:fs';
-import vm from 'node:vm';
 import { expect, test } from '@playwright/test';
-import esbuild from 'esbuild';
 import { getSchedulePath, readExpectedValues } from '../support/corpus';
+import { loadWithPhoneGlobals } from '../support/loadWithPhoneGlobals';
 
 const ENTRY_SOURCE = `
   export { toSynchronous } from './lib/steps';
@@ -17,41 +16,9 @@ const ENTRY_SOURCE = `
   export const toBytes = (values) => Uint8Array.from(values);
 `;
 
-class Utf8OnlyTextDecoder extends TextDecoder {
-  constructor(label = 'utf-8', options) {
-    if (!/^utf-?8$/i.test(label)) throw new RangeError(`encoding "${label}" is not supported`);
-    super(label, options);
-  }
-}
-
-/** Loads the readers in a context with only the phone's globals: no Buffer, process or DOM. */
-function loadWithPhoneGlobals() {
-  const { outputFiles } = esbuild.buildSync({
-    stdin: { contents: ENTRY_SOURCE, resolveDir: process.cwd() },
-    bundle: true,
-    write: false,
-    globalName: 'app',
-    // Without the packages' browser builds, which Metro's react-native entries override.
-    platform: 'neutral',
-    format: 'iife',
-    mainFields: ['main'],
-    conditions: ['react-native'],
-    external: ['fs', 'stream'],
-    define: { 'process.env.NODE_ENV': '"production"' },
-  });
-  const context = {
-    TextDecoder: Utf8OnlyTextDecoder,
-    TextEncoder,
-    setTimeout,
-    crypto: { getRandomValues: (array) => crypto.getRandomValues(array) },
-  };
-  vm.runInNewContext(outputFiles[0].text, context);
-  return context.app;
-}
-
 let app;
 test.beforeAll(() => {
-  app = loadWithPhoneGlobals();
+  app = loadWithPhoneGlobals(ENTRY_SOURCE);
 });
 
 function readBytes(fileName) {

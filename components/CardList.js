@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
-import { FORM_MAX_WIDTH, RADIUS, SPACING } from '../constants/theme';
+import { RADIUS, SPACING } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { CENTERED_COLUMN } from './Screen';
 
 const CONTENT = {
-  width: '100%',
-  maxWidth: FORM_MAX_WIDTH,
-  alignSelf: 'center',
+  ...CENTERED_COLUMN,
   padding: SPACING.gutter,
   paddingBottom: FLOATING_BUTTON_CLEARANCE,
 };

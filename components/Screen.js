@@ -62,7 +62,7 @@ export function ScrollBody({ maxWidth = FORM_MAX_WIDTH, children }) {
   );
 }
 
-const CENTERED_COLUMN = { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center' };
+export const CENTERED_COLUMN = { width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center' };
 
 const createStyles = (colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },

@@ -97,5 +97,6 @@ export const RADIUS = { badge: 4, control: 6, card: 8, sheet: 12 };
 export const TOUCH_TARGET = 44;
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const SHORT_LAYOUT_MAX_HEIGHT = 500;
+export const TALL_LAYOUT_MIN_HEIGHT = 700;
 export const FORM_MAX_WIDTH = 720;
 export const FLOATING_SHADOW = { boxShadow: '0 4px 16px rgba(15, 27, 45, 0.22)' };

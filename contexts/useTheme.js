@@ -1,6 +1,11 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { lightTheme, SHORT_LAYOUT_MAX_HEIGHT, WIDE_LAYOUT_MIN_WIDTH } from '../constants/theme';
+import {
+  lightTheme,
+  SHORT_LAYOUT_MAX_HEIGHT,
+  TALL_LAYOUT_MIN_HEIGHT,
+  WIDE_LAYOUT_MIN_WIDTH,
+} from '../constants/theme';
 
 const stylesByFactory = new WeakMap();
 
@@ -29,4 +34,9 @@ export function useIsWideLayout() {
 /** True on a phone in landscape. */
 export function useIsShortLayout() {
   return useWindowDimensions().height <= SHORT_LAYOUT_MAX_HEIGHT;
+}
+
+/** False on a small phone, and on any phone in landscape. */
+export function useIsTallLayout() {
+  return useWindowDimensions().height >= TALL_LAYOUT_MIN_HEIGHT;
 }

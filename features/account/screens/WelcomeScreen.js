@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMark } from '../../../components/AppMark';
@@ -10,14 +10,12 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useUpdateSettings } from '../../../contexts/useSettings';
-import { useIsShortLayout, useStyles } from '../../../contexts/useTheme';
+import { useIsShortLayout, useIsTallLayout, useStyles } from '../../../contexts/useTheme';
 import { SignInCard } from '../components/SignInCard';
 
 /** Keeps the submit button below the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
 
-/** Below this height the full-size brand would push "Continue without an account" off the screen. */
-const MIN_TALL_HEIGHT = 700;
 const COLUMN_WIDTH = 440;
 
 function Brand({ isCompact }) {
@@ -40,7 +38,7 @@ function Brand({ isCompact }) {
 export function WelcomeScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const isTallLayout = useIsTallLayout();
   const isShortLayout = useIsShortLayout();
   const { auth } = useServices();
   const updateSettings = useUpdateSettings();
@@ -82,7 +80,7 @@ export function WelcomeScreen({ navigation }) {
       >
         <View style={isShortLayout ? styles.twoColumns : styles.oneColumn}>
           <View style={isShortLayout && styles.column}>
-            <Brand isCompact={!isShortLayout && height < MIN_TALL_HEIGHT} />
+            <Brand isCompact={!isShortLayout && !isTallLayout} />
             {isShortLayout && continueButton}
           </View>
           {auth.isConfigured && (

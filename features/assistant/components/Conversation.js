@@ -4,13 +4,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
-import { FORM_MAX_WIDTH, SPACING } from '../../../constants/theme';
+import { CENTERED_COLUMN } from '../../../components/Screen';
+import { SPACING } from '../../../constants/theme';
 import { ConversationTurn } from './ConversationTurn';
 
 const CONTENT = {
-  width: '100%',
-  maxWidth: FORM_MAX_WIDTH,
-  alignSelf: 'center',
+  ...CENTERED_COLUMN,
   padding: SPACING.gutter,
   gap: 20,
 };

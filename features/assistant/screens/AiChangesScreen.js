@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
@@ -12,6 +12,7 @@ import { SPACING } from '../../../constants/theme';
 import { useAppState } from '../../../contexts/useAppStore';
 import { useFocusedProject } from '../../../contexts/useFocusedProject';
 import { useProject } from '../../../contexts/useProject';
+import { useIsTallLayout } from '../../../contexts/useTheme';
 import { createConnectionStore } from '../../../store/assistant/createConnectionStore';
 import { listDecidedChanges, listPendingChanges } from '../../../store/assistant/selectors';
 import { ControlSettings } from '../components/ControlSettings';
@@ -22,8 +23,6 @@ import { useChangeDecisions } from '../useChangeDecisions';
 const NO_CHANGES = [];
 const LIST = { paddingBottom: SPACING.xs };
 const ITEM = { paddingBottom: SPACING.md };
-/** Below this height the switches would push the first edit off the screen. */
-const MIN_TALL_HEIGHT = 700;
 
 function NoChanges({ navigation, hasProject, tab }) {
   const isPaired = useAppState(createConnectionStore, ({ client }) => client !== null);
@@ -75,7 +74,8 @@ export function AiChangesScreen({ navigation, route }) {
   const batchLabel = selectedIds.length > 0 ? selectedIds.length : 'all';
 
   const changes = tab === 'pending' ? pendingChanges : decidedChanges;
-  const areControlsFirst = useWindowDimensions().height >= MIN_TALL_HEIGHT || changes.length === 0;
+  // On a smaller screen the switches would push the first edit out of view.
+  const areControlsFirst = useIsTallLayout() || changes.length === 0;
   const controls = (
     <View style={ITEM}>
       <ControlSettings />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { RowCard } from '../../../components/Card';
 import { DateField } from '../../../components/DateField';
 import { IconButton } from '../../../components/IconButton';
@@ -26,9 +27,6 @@ const STATUS_OPTIONS = Object.entries(STATUS_BADGES).map(([value, { label }]) =>
   value,
   label,
 }));
-
-const FOOTER = { flexWrap: 'wrap' };
-const FOOTER_BUTTON = { flexGrow: 1 };
 
 function TrackingFields({ request }) {
   const { tryCommand } = useQuoteCommands();
@@ -105,15 +103,14 @@ function RequestDetail({ request }) {
 
   const mainAction = getMainAction();
   const footer = (
-    <Row style={FOOTER}>
+    <ButtonRow>
       <Button
         variant={mainAction ? 'secondary' : 'primary'}
         label={replies.length > 0 ? 'Add a revised quote' : 'Record a reply'}
-        style={FOOTER_BUTTON}
         onPress={() => navigation.navigate('QuoteReply', { requestId })}
       />
-      {mainAction && <Button {...mainAction} style={FOOTER_BUTTON} />}
-    </Row>
+      {mainAction && <Button {...mainAction} />}
+    </ButtonRow>
   );
 
   return (

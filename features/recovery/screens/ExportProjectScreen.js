@@ -1,13 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressDialog } from '../../../components/Progress';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { Row } from '../../../components/Stack';
 import { useTask } from '../../../components/useTask';
 import { useToast } from '../../../components/useToast';
 import { RECOVERY_ERROR_MESSAGES } from '../../../constants/errorMessages/recovery';
@@ -33,8 +33,6 @@ import { describeContents } from '../describeContents';
 import { useAsyncValue } from '../hooks/useAsyncValue';
 
 const TITLE = 'Export portable folder';
-const FOOTER = { flexWrap: 'wrap' };
-const FOOTER_BUTTON = { flexGrow: 1 };
 
 function ExportForm({ project }) {
   const services = useServices();
@@ -61,20 +59,15 @@ function ExportForm({ project }) {
     });
 
   const footer = (
-    <Row style={FOOTER}>
+    <ButtonRow>
       <Button
         variant="secondary"
         label="Share as zip"
-        style={FOOTER_BUTTON}
         isDisabled={isTooLargeForZip}
         onPress={() => runExport(exportToZip)}
       />
-      <Button
-        label="Save to a folder"
-        style={FOOTER_BUTTON}
-        onPress={() => runExport(exportToDirectory)}
-      />
-    </Row>
+      <Button label="Save to a folder" onPress={() => runExport(exportToDirectory)} />
+    </ButtonRow>
   );
 
   return (

@@ -1,10 +1,10 @@
 import { Children, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { NumberField } from '../../../components/AutosaveFields';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Calculator } from '../../../components/calculator/Calculator';
 import { IconButton } from '../../../components/IconButton';
-import { Fill, Row, Stack } from '../../../components/Stack';
+import { Row } from '../../../components/Stack';
 import { commitPendingFields } from '../../../components/useAutosaveText';
 import { useToast } from '../../../components/useToast';
 import { useIsWideLayout } from '../../../contexts/useTheme';
@@ -12,15 +12,19 @@ import { roundQuantity } from '../../../lib/estimate/lineQuantity';
 import { useMoney } from '../hooks/useMoney';
 
 const MIN_WIDTH_FOR_FIELD_COLUMNS = 350;
+const STACKED = { flexDirection: 'column', alignItems: 'stretch' };
+const COLUMN = { flex: 1, minWidth: 0 };
 
 export const UNIT_KEYBOARD = { autoCapitalize: 'characters', autoCorrect: false };
 
-/** Lays its children out as columns of equal width. */
-export function Columns({ gap, children }) {
+/** Lays its children out as columns of equal width. Switching isStacked keeps them mounted. */
+export function Columns({ gap, isStacked = false, children }) {
   return (
-    <Row gap={gap} align="flex-start">
+    <Row gap={gap} align="flex-start" style={isStacked && STACKED}>
       {Children.toArray(children).map((child) => (
-        <Fill key={child.key}>{child}</Fill>
+        <View key={child.key} style={!isStacked && COLUMN}>
+          {child}
+        </View>
       ))}
     </Row>
   );
@@ -32,7 +36,7 @@ export function FieldColumns({ children }) {
   // In the wide layout, a form has half of the window.
   const formWidth = useIsWideLayout() ? width / 2 : width;
   const isNarrow = formWidth / fontScale < MIN_WIDTH_FOR_FIELD_COLUMNS;
-  return isNarrow ? <Stack gap="sm">{children}</Stack> : <Columns>{children}</Columns>;
+  return <Columns isStacked={isNarrow}>{children}</Columns>;
 }
 
 /** A field's trailing button. onUseResult(quantity) may throw an AppError to reject the result. */

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
 import { useCommands } from '../../../components/useCommands';
 import { ValueRow } from '../../../components/ValueRow';
+import { useFocusedProject } from '../../../contexts/useFocusedProject';
 import { compareEstimates } from '../../../lib/estimate/compareEstimates';
 import { formatDateTime } from '../../../lib/formatDate';
 import { formatNumber } from '../../../lib/units/formatNumber';
@@ -16,7 +17,6 @@ import { Columns } from '../components/fields';
 import { getSnapshotTitle } from '../components/getSnapshotTitle';
 import { LineChangeRow } from '../components/LineChangeRow';
 import { createBand, ListBlock, ListNote, RowList } from '../components/RowList';
-import { useFocusedProject } from '../hooks/useFocusedProject';
 import { useMoney } from '../hooks/useMoney';
 
 const STEP_LABELS = {
@@ -53,7 +53,7 @@ function listItems({ steps, lineChanges }) {
 }
 
 export function CompareEstimatesScreen({ navigation, route }) {
-  const project = useFocusedProject((openProject) => openProject);
+  const project = useFocusedProject();
   const { tryCommand } = useCommands();
   const { formatAmount, formatChange } = useMoney();
   const [beforeId, setBeforeId] = useState(route.params.snapshotId);

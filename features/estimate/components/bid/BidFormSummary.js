@@ -46,9 +46,9 @@ export function BidFormSummary({ estimate, bidForm, isSideBySide }) {
   const lumpSumOptions = bidForm.rows
     .filter(({ line, quantity }) => line.quantityMode === 'lumpSum' && quantity === 1)
     .map(({ line }) => ({ value: line.id, label: getLineTitle(line) }));
-  const [SummaryLayout, FieldLayout] = isSideBySide ? [Columns, Stack] : [Stack, FieldColumns];
+  const FieldLayout = isSideBySide ? Stack : FieldColumns;
   return (
-    <SummaryLayout gap="gutter">
+    <Columns gap="gutter" isStacked={!isSideBySide}>
       <Card>
         <DifferenceRows section={bidForm} totalLabel="Bid form total" />
         <Text variant="caption" color={difference === 0 ? 'success' : 'warning'}>
@@ -75,6 +75,6 @@ export function BidFormSummary({ estimate, bidForm, isSideBySide }) {
           onChange={(lineItemId) => tryCommand(setBalancingLine, { lineItemId })}
         />
       </FieldLayout>
-    </SummaryLayout>
+    </Columns>
   );
 }

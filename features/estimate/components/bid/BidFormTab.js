@@ -8,11 +8,11 @@ import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { SPACING, TOUCH_TARGET } from '../../../../constants/theme';
 
+import { useFocusedProject } from '../../../../contexts/useFocusedProject';
 import { useStyles } from '../../../../contexts/useTheme';
 import { formatLineQuantity, getScopeTitle } from '../../../../lib/estimate/lineLabels';
 import { groupBidRows } from '../../../../lib/reports/groupBidRows';
 import { getBidForm, listLineSections } from '../../../../store/estimate/selectors';
-import { useFocusedProject } from '../../hooks/useFocusedProject';
 import { useMoney } from '../../hooks/useMoney';
 import { LineTitle } from '../LineTitle';
 import { createBand, ListBlock, RowList } from '../RowList';
@@ -112,8 +112,9 @@ function BidFormRow({ row, isTable, onPress }) {
 export function BidFormTab({ estimate, totals }) {
   const navigation = useNavigation();
   const isTable = useIsTableLayout();
-  const bidForm = useFocusedProject(getBidForm);
-  const lineSections = useFocusedProject(listLineSections);
+  const project = useFocusedProject();
+  const bidForm = getBidForm(project);
+  const lineSections = listLineSections(project);
   const { formatAmount } = useMoney();
   const [editedLineId, setEditedLineId] = useState(null);
   const items = useMemo(

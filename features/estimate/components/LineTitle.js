@@ -3,7 +3,7 @@ import { getLineNumber } from '../../../lib/estimate/lineLabels';
 
 export function LineTitle({ line }) {
   return (
-    <Text numberOfLines={2}>
+    <Text numberOfLines={4}>
       <Text variant="caption" color="muted" isNumeric>{`${getLineNumber(line)}  `}</Text>
       {line.description}
     </Text>

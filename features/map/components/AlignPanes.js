@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { SheetCanvas } from '../../../components/sheetCanvas/SheetCanvas';
 import { Fill } from '../../../components/Stack';
 import { useDrawingSnap } from '../../../components/useDrawingSnap';
 import { SPACING } from '../../../constants/theme';
-import { useStyles } from '../../../contexts/useTheme';
+import { useIsTallLayout, useStyles } from '../../../contexts/useTheme';
 import { MAP_COLORS } from '../../../lib/geodesy/mapScene';
 import { isComplete } from '../../../lib/placement/alignment';
 import { toMapCoordinate } from '../../../lib/placement/placementGeometry';
@@ -18,8 +18,6 @@ import { MapPane } from './MapPane';
 import { MAP_NOTICES } from './MapUnavailable';
 
 const LABEL_OFFSET_Y = -26;
-/** In a shorter window, half of the space is too little to place a point in. */
-const MIN_EVEN_SPLIT_HEIGHT = 700;
 
 function getPairColor(pair, activeId) {
   if (pair.id === activeId) return MAP_COLORS.active;
@@ -119,7 +117,7 @@ function getNextSide({ pairs, activeId }) {
 export function AlignPanes({ isSideBySide, placement, opacity, focus, ...pairProps }) {
   const styles = useStyles(createStyles);
   const mapStatus = useMapStatus();
-  const isSmall = useWindowDimensions().height < MIN_EVEN_SPLIT_HEIGHT && !isSideBySide;
+  const isSmall = !useIsTallLayout() && !isSideBySide;
   const defaultSide = isSmall ? getNextSide(pairProps) : null;
   const [choice, setChoice] = useState(null);
   const enlargedSide = choice?.defaultSide === defaultSide ? choice.side : defaultSide;

@@ -10,6 +10,8 @@ import {
 } from './viewport';
 
 const ANIMATION = { duration: 220 };
+/** After a rotation, the bars around the canvas lay out again within this time. */
+const RELAYOUT_WINDOW_MS = 500;
 
 function isSameViewport(first, second) {
   return ['scale', 'x', 'y'].every((field) => Math.abs(first[field] - second[field]) < 1e-6);
@@ -20,6 +22,7 @@ export function createCamera(values) {
   let bounds = { contentBox: [0, 0, 1, 1], maxScale: 1, size: null };
   let fittedBox = null;
   let fittedViewport = null;
+  let relayoutEndTime = 0;
   // On the phone a write reaches the UI thread later, so the target stands in until it is seen.
   let viewport = readViewport(values.viewport);
 
@@ -75,7 +78,9 @@ export function createCamera(values) {
     setSize(size) {
       const previousSize = bounds.size;
       updateBounds({ size });
-      if (previousSize?.width === size.width) return;
+      if (previousSize?.width === size.width && Date.now() >= relayoutEndTime) return;
+      if (previousSize && previousSize.width !== size.width)
+        relayoutEndTime = Date.now() + RELAYOUT_WINDOW_MS;
       if (!previousSize || isSameViewport(viewport, fittedViewport)) {
         zoomToBox(fittedBox ?? bounds.contentBox);
       } else {

@@ -129,7 +129,7 @@ export function CompareQuotesScreen({ navigation, route }) {
           </ComparisonTable>
         ) : (
           <EmptyState
-            icon="git-compare-outline"
+            icon="pricetags-outline"
             title="No replies to compare"
             message="Record a vendor’s reply on its request, and it appears here beside the others."
             actionLabel="Request quotes"

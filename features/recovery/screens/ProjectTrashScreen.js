@@ -50,7 +50,7 @@ function describeTrashItem({ collection, records }, project, units) {
 }
 
 function describeLoss(items) {
-  const undoNote = 'Undo is cleared for your earlier edits.';
+  const undoNote = 'The project’s undo history is cleared too.';
   return items.some(({ collection }) => collection.name === 'sheets')
     ? `A sheet takes its takeoffs, notes and map placements with it. ${undoNote}`
     : undoNote;

@@ -1,4 +1,4 @@
-import { computeBoundingBox } from '../geometry/points';
+import { computeBoundingBox, interpolatePoint } from '../geometry/points';
 import { getOutlinePoints } from './quantities';
 import { LINE_HEIGHT, wrapText } from './wrapText';
 
@@ -10,11 +10,11 @@ const UNCOVERED_RATIO = 0.9;
 const LABEL_CHARACTER_WIDTH = 7;
 const MIN_HIT_SIZE = 44;
 
-/** Returns the bounding box of a measurement or a callout. */
+/** Returns the bounding box of a measurement, or a box centered on a callout's text. */
 export function getRecordBox(record) {
-  return computeBoundingBox(
-    record.points ? getOutlinePoints(record) : [record.point, record.leaderPoint ?? record.point],
-  );
+  if (record.points) return computeBoundingBox(getOutlinePoints(record));
+  const leaderPoint = record.leaderPoint ?? record.point;
+  return computeBoundingBox([leaderPoint, interpolatePoint(leaderPoint, record.point, 2)]);
 }
 
 /** Returns the box to zoom to so that box shows with a margin, in the upper half when asked. */

@@ -1,4 +1,10 @@
-import { findRevealCenter, findSideRevealCenter, frameBox, listTappedCallouts } from './framing';
+import {
+  findRevealCenter,
+  findSideRevealCenter,
+  frameBox,
+  getRecordBox,
+  listTappedCallouts,
+} from './framing';
 
 test('a horizontal line is framed in the upper half of a portrait box', () => {
   expect(frameBox([0, 500, 1000, 500], true)).toEqual([-150, -150, 1150, 2450]);
@@ -28,4 +34,8 @@ test('a tap on the second line of a note hits it', () => {
   };
 
   expect(listTappedCallouts([note], [100, 112], 2)).toEqual([note]);
+});
+
+test('the box of a callout is centered on its text', () => {
+  expect(getRecordBox({ point: [100, 100], leaderPoint: [40, 80] })).toEqual([40, 80, 160, 120]);
 });

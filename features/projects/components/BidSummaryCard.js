@@ -7,17 +7,17 @@ import { Fill, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACING } from '../../../constants/theme';
+import { useChecks } from '../../../contexts/useChecks';
 import { useSetting } from '../../../contexts/useSettings';
 import { useStyles } from '../../../contexts/useTheme';
 import { formatDateTime } from '../../../lib/formatDate';
 import { formatMoney } from '../../../lib/units/formatMoney';
 import { formatCount } from '../../../lib/units/formatNumber';
-import { listChecks } from '../../../store/estimate/checks/listChecks';
 import { summarizeEstimate } from '../../../store/estimate/summary';
 
 function BidProgress({ project, estimate }) {
   const currency = useSetting('currency');
-  const checks = listChecks(project);
+  const checks = useChecks(project);
   const doneCount = checks.filter((check) => check.issues.length === 0).length;
   const { needsReviewCount } = estimate;
   const reviewText =

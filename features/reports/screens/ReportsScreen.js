@@ -13,11 +13,12 @@ import { Text } from '../../../components/Text';
 import { TwoColumnBody } from '../../../components/TwoColumnBody';
 import { useCommands } from '../../../components/useCommands';
 import { MAX_TEXT_LENGTH } from '../../../constants/limits';
+import { useChecks } from '../../../contexts/useChecks';
+import { useFocusedProject } from '../../../contexts/useFocusedProject';
 import { useProject } from '../../../contexts/useProject';
 import { useSetting } from '../../../contexts/useSettings';
 import { formatMoney } from '../../../lib/units/formatMoney';
 import { formatCount } from '../../../lib/units/formatNumber';
-import { listChecks } from '../../../store/estimate/checks/listChecks';
 import { updateEstimate } from '../../../store/estimate/commands';
 import { getBidForm, getEstimate, listLineItems } from '../../../store/estimate/selectors';
 import { listAddendumNames } from '../../../store/reports/selectors';
@@ -91,8 +92,8 @@ function BidTerms({ onOpenCompany }) {
   );
 }
 
-function describeOpenChecks(project) {
-  return listChecks(project)
+function describeOpenChecks(checks) {
+  return checks
     .filter(({ issues }) => issues.length > 0)
     .map(({ title }) => title.toLowerCase())
     .join(', ');
@@ -128,7 +129,7 @@ function OtherReports({ exportReport }) {
 
 function ReportList({ navigation }) {
   const { exportReport, progress } = useReportExport();
-  const openCheckText = useProject(describeOpenChecks);
+  const openCheckText = describeOpenChecks(useChecks(useFocusedProject()));
   return (
     <>
       <TwoColumnBody secondColumn={<OtherReports exportReport={exportReport} />}>

@@ -5,9 +5,9 @@ import { ListRow } from '../../../../components/ListRow';
 import { ProgressBar } from '../../../../components/Progress';
 import { Stack } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
+import { useChecks } from '../../../../contexts/useChecks';
 import { useFocusedProject } from '../../../../contexts/useFocusedProject';
 import { formatNumber } from '../../../../lib/units/formatNumber';
-import { listChecks } from '../../../../store/estimate/checks/listChecks';
 import { createBand, ListBlock, ListNote, RowList } from '../RowList';
 import { DueDateFields } from './DueDateFields';
 
@@ -36,7 +36,7 @@ function listItems(checks, expandedIds) {
 
 export function ChecksTab() {
   const navigation = useNavigation();
-  const checks = listChecks(useFocusedProject());
+  const checks = useChecks(useFocusedProject());
   const [expandedIds, setExpandedIds] = useState([]);
   const items = useMemo(() => listItems(checks, expandedIds), [checks, expandedIds]);
   const passedCount = checks.filter(({ issues }) => issues.length === 0).length;

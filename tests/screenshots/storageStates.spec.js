@@ -1,0 +1,41 @@
+import { launchApp, openRoute, seedProject, tapButton, test } from '../e2e/support/app';
+import { buildWallProject } from '../support/storageHarness';
+import { captureScreen } from './captureScreen';
+import { stubService } from './stubService';
+
+const READ_METHODS = [
+  ['keyValueStore', 'getAllKeys'],
+  ['keyValueStore', 'getItem'],
+  ['keyValueStore', 'multiGet'],
+  ['fileStore', 'list'],
+];
+const ROUTES_BY_NAME = {
+  storage: 'Storage',
+  'source-files': 'ReattachFiles',
+  codebook: 'Codebook',
+};
+
+test.beforeEach(async ({ page }) => {
+  await launchApp(page);
+  await seedProject(page, buildWallProject());
+});
+
+for (const [stateName, stub] of [
+  ['loading', { outcome: 'pending' }],
+  ['error', { outcome: 'reject', code: 'storageUnreadable' }],
+]) {
+  test(`screens that read storage: ${stateName}`, async ({ page }) => {
+    for (const method of READ_METHODS) await stubService(page, ...method, stub);
+    for (const [name, routeName] of Object.entries(ROUTES_BY_NAME)) {
+      await openRoute(page, routeName);
+      await captureScreen(page, `${name}-${stateName}`);
+    }
+  });
+}
+
+test('a checkpoint in progress', async ({ page }) => {
+  await openRoute(page, 'Checkpoints');
+  await stubService(page, 'fileStore', 'put', { outcome: 'pending' });
+  await tapButton(page, 'Make checkpoint');
+  await captureScreen(page, 'checkpoints-progress');
+});

@@ -14,14 +14,17 @@ export function useGroupOptions() {
   ];
 }
 
-/** Picks one of the open project's groups, or names a new one. value is a group id or null. */
+/**
+ * Picks one of the open project's groups, or names a new one. value is a group id, null for no
+ * group, or undefined for a selection in several groups.
+ */
 export function GroupField({ value, onChange }) {
   const options = useGroupOptions();
   const { runCommand } = useCommands();
   return (
     <CreatableSelectField
       label="Group"
-      placeholder="No group"
+      placeholder={value === undefined ? 'Choose a group' : 'No group'}
       value={value}
       options={options}
       onChange={onChange}

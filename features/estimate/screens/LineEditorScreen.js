@@ -25,25 +25,22 @@ function findNextLineId(sections, line) {
   return (lines[lines.indexOf(line) + 1] ?? sections[sectionIndex + 1]?.lines[0])?.id ?? null;
 }
 
-/** Pricing follows the quantities on a phone, and has a column of its own in the wide layout. */
+/** Only the summary changes columns, so a rotation keeps every field mounted. */
 function LineSections({ line }) {
   const isWide = useIsWideLayout();
-  const pricing = (
-    <>
-      <RatesSection line={line} />
-      <CostBreakdown line={line} />
-    </>
-  );
+  const summary = <QuantitySummary line={line} />;
   const details = (
     <>
+      {isWide && summary}
       <QuantitySection line={line} />
       <BidItemSection line={line} />
     </>
   );
   return (
-    <TwoColumnBody secondColumn={isWide ? pricing : details}>
-      <QuantitySummary line={line} />
-      {isWide ? details : pricing}
+    <TwoColumnBody secondColumn={details}>
+      {!isWide && summary}
+      <RatesSection line={line} />
+      <CostBreakdown line={line} />
     </TwoColumnBody>
   );
 }

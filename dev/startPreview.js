@@ -2,12 +2,14 @@ import { registerRootComponent } from 'expo';
 
 /**
  * The navigator gives a covered screen display: none in a browser. Its rows would measure 0 px, and
- * a virtualized list would render all of them, so the last rule keeps its layout, as a phone does.
+ * a virtualized list would render all of them, so the #root rule keeps its layout, as a phone does.
  */
 const PAGE_STYLE = `
   html, body { overscroll-behavior: none; }
   body { user-select: none; }
   #root div[style*='display: none'] { display: flex !important; content-visibility: hidden; }
+  /* The toast's container sets box-none in an inline style, which only a phone understands. */
+  div[style*='position: fixed']:has([role='status']) { pointer-events: none; }
 `;
 
 async function loadCanvasKit() {

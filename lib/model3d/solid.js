@@ -89,6 +89,11 @@ export function getSolidQuantities({ kind, takeoffQty, height, thickness, diamet
   };
 }
 
+/** Returns the main dimension of solid: 'length', 'area' or 'volume'. */
+export function getSolidDimension(solid) {
+  return Object.keys(getSolidQuantities(solid))[0];
+}
+
 /** Returns the lowest invert of solids. The view draws it at elevation zero. */
 export function getInvertDatum(solids) {
   const lowestInvert = solids.reduce(

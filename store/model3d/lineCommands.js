@@ -1,4 +1,4 @@
-import { getSolidQuantities } from '../../lib/model3d/solid';
+import { getSolidDimension } from '../../lib/model3d/solid';
 import { addLineItems } from '../estimate/commands';
 import { computeLinkedQuantity, getSourceIndex } from '../estimate/evidence';
 import { DEFAULT_LINE_UNITS } from '../estimate/quantityCommands';
@@ -15,11 +15,11 @@ export function listElementSources(project, elementId) {
 export function addLineFromElement(draft, { elementId, units }) {
   const project = readSnapshot(draft);
   const solid = listSolids(project).find(({ id }) => id === elementId);
-  const [mainDimension] = Object.keys(getSolidQuantities(solid));
+
   const line = {
     description: solid.name,
     scopeCode: getRecord(project, 'measurements', solid.measurementId).scopeCode,
-    unit: DEFAULT_LINE_UNITS[units][mainDimension],
+    unit: DEFAULT_LINE_UNITS[units][getSolidDimension(solid)],
     quantitySources: listElementSources(project, elementId),
   };
   const takeoffQty = computeLinkedQuantity(getSourceIndex(project), line);

@@ -7,6 +7,7 @@ import { useCommands } from '../../../components/useCommands';
 import { useProject } from '../../../contexts/useProject';
 import { useSetting } from '../../../contexts/useSettings';
 import { getLineNumber } from '../../../lib/estimate/lineLabels';
+import { getSolidDimension } from '../../../lib/model3d/solid';
 import { listLineItems } from '../../../store/estimate/selectors';
 import { addLineFromElement, listElementSources } from '../../../store/model3d/lineCommands';
 import { listLinesUsingSolid } from '../../../store/model3d/selectors';
@@ -42,6 +43,7 @@ export function ElementLines({ solid }) {
   const chooseLine = () =>
     navigateTo('ChooseLine', {
       takeoffName: solid.name,
+      dimension: getSolidDimension(solid),
       quantitySources: listElementSources(project, solid.id),
     });
 

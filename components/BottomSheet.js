@@ -15,10 +15,12 @@ import { useToast } from './useToast';
 const MAX_HEIGHT_RATIO = 0.85;
 const NON_MODAL_MAX_HEIGHT_RATIO = 0.5;
 
-function Backdrop(props) {
+function Backdrop({ style, ...props }) {
   return (
     <BottomSheetBackdrop
       {...props}
+      opacity={1}
+      style={[style, useStyles(createStyles).backdrop]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel="Dismiss"
@@ -93,6 +95,7 @@ export function BottomSheet({
 }
 
 const createStyles = (colors) => ({
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,

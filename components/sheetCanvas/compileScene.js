@@ -1,12 +1,12 @@
 import { computeBoundingBox, doBoxesIntersect } from '../../lib/geometry/points';
 import { computeSignedArea, isSimplePolygon, subtractCutouts } from '../../lib/geometry/polygon';
+import { listLabelOffsets } from '../../lib/takeoff/listLabelOffsets';
 import { toSvgPath } from './skiaResources';
 
 export const LABEL_HEIGHT = 24;
 export const LABEL_PADDING = 8;
 const DEFAULT_STROKE_WIDTH = 2.5;
 const LABEL_ROW_HEIGHT = LABEL_HEIGHT + 6;
-const MAX_STACKED_LABEL_COUNT = 4;
 const MAX_LABEL_COUNT = 60;
 const MAX_LABEL_CANDIDATE_COUNT = 600;
 const MAX_LABEL_LENGTH = 80;
@@ -64,15 +64,6 @@ function truncateText(text) {
   return line.length > MAX_LABEL_LENGTH ? `${line.slice(0, MAX_LABEL_LENGTH)}…` : line;
 }
 
-/** Returns the offsetY values to try: the label's own, then each row above it within maxRisePx. */
-function listLabelOffsets({ offsetY = 0, maxRisePx = 0 }, scale) {
-  const rowCount = Math.min(
-    MAX_STACKED_LABEL_COUNT,
-    1 + Math.floor((maxRisePx * scale) / LABEL_ROW_HEIGHT),
-  );
-  return Array.from({ length: rowCount }, (_, index) => offsetY - index * LABEL_ROW_HEIGHT);
-}
-
 /** Keeps, in order, the labels that have a position clear of the earlier ones at scale. */
 function layOutLabels(labels, scale, measureText) {
   const keptLabels = [];
@@ -85,7 +76,9 @@ function layOutLabels(labels, scale, measureText) {
       return [x - width / 2, y - LABEL_HEIGHT / 2, x + width / 2, y + LABEL_HEIGHT / 2];
     };
     const isClear = (box) => !keptBoxes.some((keptBox) => doBoxesIntersect(keptBox, box));
-    const offsetY = listLabelOffsets(label, scale).find((offset) => isClear(getBox(offset)));
+    const offsetY = listLabelOffsets(label, scale, LABEL_ROW_HEIGHT).find((offset) =>
+      isClear(getBox(offset)),
+    );
     if (offsetY === undefined) continue;
     keptBoxes.push(getBox(offsetY));
     keptLabels.push({ point: [...label.point], color: label.color, offsetY, text, width });

@@ -15,6 +15,8 @@ import {
   setStrokingColor,
   stroke,
 } from 'pdf-lib';
+import { computeDistance, doBoxesIntersect } from '../../lib/geometry/points';
+import { listLabelOffsets } from '../../lib/takeoff/listLabelOffsets';
 import { LINE_HEIGHT } from '../../lib/takeoff/wrapText';
 import { parseHexColor, tracePath } from './paths';
 
@@ -25,6 +27,7 @@ const FILL_OPACITY = 0.22;
 const MARKER_RADIUS = 7;
 const LABEL_FONT_SIZE = 13;
 const LABEL_PADDING = 6;
+const LABEL_ROW_HEIGHT = LINE_HEIGHT + 2;
 /** The distance from the middle of a label down to its baseline, in font sizes. */
 const BASELINE_DROP = 0.35;
 const WHITE = rgb(1, 1, 1);
@@ -106,16 +109,31 @@ function fitSpan(center, length, minimum, maximum) {
   return Math.max(minimum, Math.min(center - length / 2, maximum - length));
 }
 
+/** Returns the page box of label: the first that is clear of drawnBoxes, or else its own. */
+function findLabelBox({ page, toPage, sizeFactor, bottom, drawnBoxes }, label, width, height) {
+  const [centerX, centerY] = toPage(label.point);
+  const scale = computeDistance(toPage([0, 0]), toPage([1, 0])) / sizeFactor;
+  const x = fitSpan(centerX, width, 0, page.getWidth());
+  const boxes = listLabelOffsets(label, scale, LABEL_ROW_HEIGHT).map((offsetY) => {
+    const y = fitSpan(centerY - offsetY * sizeFactor, height, bottom, page.getHeight());
+    return [x, y, x + width, y + height];
+  });
+  return (
+    boxes.find((box) => !drawnBoxes.some((drawnBox) => doBoxesIntersect(drawnBox, box))) ?? boxes[0]
+  );
+}
+
 /** A label is one line. The scene has already wrapped a note into one label for each line. */
-function drawLabel({ page, toPage, sizeFactor, typesetter, bottom }, label) {
+function drawLabel(context, label) {
+  const { page, sizeFactor, typesetter, drawnBoxes } = context;
   const text = label.text.replace(/\s+/g, ' ');
   const [size, padding, height] = [LABEL_FONT_SIZE, LABEL_PADDING, LINE_HEIGHT].map(
     (value) => value * sizeFactor,
   );
   const width = typesetter.measureText(text, size) + 2 * padding;
-  const [centerX, centerY] = toPage(label.point);
-  const x = fitSpan(centerX, width, 0, page.getWidth());
-  const y = fitSpan(centerY - (label.offsetY ?? 0) * sizeFactor, height, bottom, page.getHeight());
+  const box = findLabelBox(context, label, width, height);
+  drawnBoxes.push(box);
+  const [x, y] = box;
   page.drawRectangle({ x, y, width, height, color: parseHexColor(label.color) });
   return typesetter.drawText(page, text, {
     x: x + padding,
@@ -138,5 +156,6 @@ export async function drawScene(context, { shapes, markers, labels }) {
   page.pushOperators(setLineCap(LineCapStyle.Round), setLineJoin(LineJoinStyle.Round));
   for (const shape of shapes) drawShape({ ...context, translucentState }, shape);
   for (const marker of markers) drawMarker(context, marker);
-  for (const label of labels) await drawLabel(context, label);
+  const labelContext = { ...context, drawnBoxes: [] };
+  for (const label of labels) await drawLabel(labelContext, label);
 }

@@ -22,10 +22,6 @@ export function getThumbnailTile(sheet) {
   return createTile(sheet, getFitScale(sheet, THUMBNAIL_SIZE), 0, 0);
 }
 
-export function getOverviewTile(sheet) {
-  return createTile(sheet, getFitScale(sheet, TILE_SIZE), 0, 0);
-}
-
 /** Returns the lowest level with at least devicePixelsPerPx output pixels for each sheet pixel. */
 export function selectLevel(sheet, devicePixelsPerPx) {
   const scale = Math.min(devicePixelsPerPx, MAX_TILE_SCALE[sheet.kind]);

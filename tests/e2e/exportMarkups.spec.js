@@ -69,6 +69,10 @@ async function exportSheets(page, sheets, noteText = 'Verify in field') {
       });
     });
   });
+  return exportProject(page, project);
+}
+
+async function exportProject(page, project) {
   await seedProject(page, project);
   await openRoute(page, 'ExportMarkups');
   const { bytes } = await captureSharedFile(page, () =>
@@ -163,4 +167,27 @@ test('an image sheet exports with a note outside Latin-1', async ({ page }) => {
   expect(await readPixel(page, exportedPage, [700, 500])).toEqual([128, 128, 128]);
   // This pixel is in the note's box, above its text.
   expect(await readPixel(page, exportedPage, [300, 193])).toEqual(NOTE_RGB);
+});
+
+test('two areas of one room keep both quantities readable', async ({ page }) => {
+  const [sheet] = await storePlan(page, 'plan.pdf', await createRotatedPlans());
+  const project = buildProject((draft) => {
+    const sheetId = insertSheet(draft, { ...sheet, name: 'A-1', scaleFtPerPx: 0.1 });
+    const points = getBoxCorners([40, 40, 240, 240]);
+    for (const name of ['Floor', 'Ceiling'])
+      addMeasurement(draft, {
+        sheetId,
+        groupId: ensureGroup(draft, { name }),
+        label: name,
+        type: 'area',
+        points,
+      });
+  });
+
+  const [exportedPage] = await exportProject(page, project);
+
+  const [first, second] = (await readTextItems(page, exportedPage)).filter(({ text }) =>
+    text.includes('· 400 sq ft'),
+  );
+  expect(Math.abs(first.y - second.y)).toBeGreaterThan(first.height);
 });

@@ -8,6 +8,7 @@ const READ_METHODS = [
   ['keyValueStore', 'getItem'],
   ['keyValueStore', 'multiGet'],
   ['fileStore', 'list'],
+  ['fileStore', 'getUri'],
 ];
 const ROUTES_BY_NAME = {
   storage: 'Storage',
@@ -22,7 +23,7 @@ test.beforeEach(async ({ page }) => {
 
 for (const [stateName, stub] of [
   ['loading', { outcome: 'pending' }],
-  ['error', { outcome: 'reject', code: 'storageUnreadable' }],
+  ['error', { outcome: 'reject' }],
 ]) {
   test(`screens that read storage: ${stateName}`, async ({ page }) => {
     for (const method of READ_METHODS) await stubService(page, ...method, stub);
@@ -32,6 +33,21 @@ for (const [stateName, stub] of [
     }
   });
 }
+
+test('a sheet that is still being drawn', async ({ page }) => {
+  await stubService(page, 'sheetDocuments', 'getTileUri', { outcome: 'pending' });
+  await openRoute(page, 'SheetViewer', { sheetId: 'A-101' });
+  await captureScreen(page, 'viewer-loading');
+});
+
+test('a sheet whose file is missing', async ({ page }) => {
+  await stubService(page, 'sheetDocuments', 'getTileUri', {
+    outcome: 'reject',
+    code: 'fileNotFound',
+  });
+  await openRoute(page, 'SheetViewer', { sheetId: 'A-101' });
+  await captureScreen(page, 'viewer-error');
+});
 
 test('a checkpoint in progress', async ({ page }) => {
   await openRoute(page, 'Checkpoints');

@@ -1,6 +1,6 @@
 /**
  * Replaces a method of one of the running app's services. outcome is 'resolve', 'pending', or
- * 'reject' with an AppError of the given code.
+ * 'reject' with an AppError that has the optional code.
  */
 export async function stubService(page, serviceName, methodName, { outcome, code }) {
   await page.evaluate(

@@ -1,6 +1,11 @@
 import { createId } from '../../../lib/createId';
-import { getOverviewTile } from '../../../lib/sheets/tilePyramid';
+import { listTiles } from '../../../lib/sheets/tilePyramid';
 import { putFile } from './app';
+
+/** Returns the one tile of level 0, which shows the whole sheet. */
+export function getOverviewTile(sheet) {
+  return listTiles(sheet, 0, [0, 0, sheet.widthPx, sheet.heightPx])[0];
+}
 
 /** Stores a plan and resolves to the source fields of each of its sheets, for insertSheet. */
 export async function storePlan(page, fileName, bytes) {

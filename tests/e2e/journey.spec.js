@@ -235,7 +235,7 @@ test('a site utility job goes from plans and an owner schedule to a bid form', a
     await tapRow(page, /^Manholes/);
     await tapCheckbox(page, 'Reviewed');
     await tapButton(page, 'Back');
-    await expect(getVisibleText(page, '7 of 7 checks done')).toBeVisible();
+    await expect(getVisibleText(page, '8 of 8 checks done')).toBeVisible();
   });
 
   await restartApp(page);

@@ -2,8 +2,8 @@ import GorhomBottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, FORM_MAX_WIDTH, RADIUS, SPACING } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
@@ -52,7 +52,10 @@ export function BottomSheet({
 }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height: windowHeight } = useWindowDimensions();
+  // On rotation the window changes before the layout. The library loses its position if its
+  // maximum size changes before its container does, so the size follows the layout.
+  const [height, setHeight] = useState(windowHeight);
   const { hideToast } = useToast();
 
   // An earlier toast would cover the sheet's rows.
@@ -62,6 +65,11 @@ export function BottomSheet({
 
   return (
     <Overlay isModal={isModal} onClose={onClose}>
+      <View
+        pointerEvents="none"
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      />
       <GorhomBottomSheet
         accessible={false}
         accessibilityRole="none"

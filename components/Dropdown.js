@@ -63,7 +63,7 @@ const createStyles = (colors) => ({
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
     ...FLOATING_SHADOW,
   },

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme';
+import { RADIUS, TOUCH_TARGET } from '../constants/theme';
 import { useStyles } from '../contexts/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,7 +19,12 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="captionMedium" color={isSelected ? 'text' : 'secondary'} align="center">
+            <Text
+              variant="captionMedium"
+              color={isSelected ? 'text' : 'secondary'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -40,7 +45,7 @@ const createStyles = (colors) => ({
     flex: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -6,7 +6,6 @@ const sharedColors = {
   accentOnNavigation: '#60A5FA',
   accentFill: '#2563EB',
   onAccent: '#FFFFFF',
-  scrim: 'rgba(15, 27, 45, 0.55)',
   paper: '#FFFFFF',
 };
 
@@ -20,6 +19,7 @@ export const lightTheme = {
     surface: '#FFFFFF',
     section: '#F1F5F9',
     canvas: '#E2E8F0',
+    scrim: 'rgba(15, 27, 45, 0.55)',
     border: '#E2E8F0',
     inputBorder: '#CBD5E1',
     text: '#0F172A',
@@ -48,6 +48,7 @@ export const darkTheme = {
     surface: '#142236',
     section: '#1B2B42',
     canvas: '#060B14',
+    scrim: 'rgba(0, 0, 0, 0.66)',
     border: '#263850',
     inputBorder: '#3E526D',
     text: '#F1F5F9',

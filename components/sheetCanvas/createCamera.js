@@ -38,9 +38,13 @@ export function createCamera(values) {
     fittedViewport = viewport;
   }
 
+  /** A view that the user has not moved stays so, and a rotation fits it again. */
   function centerOn(point) {
     const { size } = bounds;
-    if (size) moveTo(anchorViewport(point, [size.width / 2, size.height / 2], viewport.scale));
+    if (!size) return;
+    const wasUnmoved = isSameViewport(viewport, fittedViewport);
+    moveTo(anchorViewport(point, [size.width / 2, size.height / 2], viewport.scale));
+    if (wasUnmoved) fittedViewport = viewport;
   }
 
   function updateBounds(changes) {

@@ -1,4 +1,4 @@
-export const FLOOR_PLAN_PX_PER_FT = 18;
+const FLOOR_PLAN_PX_PER_FT = 18;
 
 /** Converts feet from the building's outer northwest corner to sheet pixels. */
 export function toFloorPlanPoint(xFt, yFt) {

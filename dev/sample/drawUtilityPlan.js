@@ -1,4 +1,4 @@
-export const UTILITY_PLAN_PX_PER_FT = 3.6;
+const UTILITY_PLAN_PX_PER_FT = 3.6;
 /** Each sheet shows this length of the street, between x = 200 and x = 2000. */
 export const UTILITY_SHEET_LENGTH_FT = 500;
 

@@ -45,16 +45,16 @@ function continuesLine(previous, next) {
 }
 
 function toTextItem({ text, characters }) {
-  const round = (value) => Math.round(value * 100) / 100;
+  const roundCoordinate = (value) => Math.round(value * 100) / 100;
   const [minX, minY, maxX, maxY] = computeBoundingBox(characters.flatMap(({ corners }) => corners));
   return {
     text,
-    x: round(minX),
-    y: round(minY),
-    width: round(maxX - minX),
-    height: round(maxY - minY),
-    angle: round((characters[0].angle * 180) / Math.PI),
-    fontSize: round(characters[0].fontSize),
+    x: roundCoordinate(minX),
+    y: roundCoordinate(minY),
+    width: roundCoordinate(maxX - minX),
+    height: roundCoordinate(maxY - minY),
+    angle: roundCoordinate((characters[0].angle * 180) / Math.PI),
+    fontSize: roundCoordinate(characters[0].fontSize),
   };
 }
 

@@ -4,13 +4,13 @@ import { intersectPolygons, subtractPolygons } from './clipPolygons';
 import { getBoxCorners } from './points';
 import { computeMultiPolygonArea } from './polygon';
 
-const fraction = (max) => fc.integer({ min: 1, max: max * 997 }).map((value) => value / 997);
+const getFraction = (max) => fc.integer({ min: 1, max: max * 997 }).map((value) => value / 997);
 
 test('skewed rectangles that share edges are clipped to the expected area', () => {
   const property = fc.property(
-    fraction(6),
-    fraction(2000),
-    fraction(100),
+    getFraction(6),
+    getFraction(2000),
+    getFraction(100),
     (angle, offset, left) => {
       const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
       const toPolygon = (box) => [

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { setFontScale } from './setFontScale';
 
+const RENDER_MS = 300;
 const SETTLE_MS = 800;
 const LARGE_FONT_SCALE = 1.5;
 const LAYOUTS = {
@@ -42,6 +43,8 @@ async function checkAccessibility(page, name) {
  * With isMainScreen it also captures 150% text, a small phone, landscape and a tablet.
  */
 export async function captureScreen(page, name, { isMainScreen = false } = {}) {
+  // react-native-web misses a color scheme change that arrives during a render.
+  await page.waitForTimeout(RENDER_MS);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);

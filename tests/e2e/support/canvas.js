@@ -28,7 +28,7 @@ export async function zoomCanvasTo(page, box) {
   await callCamera(page, 'zoomToBox', box);
 }
 
-export async function toPagePoint(page, [x, y]) {
+async function toPagePoint(page, [x, y]) {
   const { box, scale } = await readCanvasView(page);
   if (x < box[0] || y < box[1] || x > box[2] || y > box[3])
     throw new Error(`point ${x}, ${y} is outside the visible box ${box}`);
@@ -39,16 +39,16 @@ export async function toPagePoint(page, [x, y]) {
 /** frames lists the page position of every finger at each step, from touch down to release. */
 export async function sendTouches(page, frames, { holdMs = 0, beforeRelease } = {}) {
   const session = await page.context().newCDPSession(page);
-  const dispatch = (type, points) =>
+  const dispatchTouch = (type, points) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map(([x, y], id) => ({ x, y, id })),
     });
-  await dispatch('touchStart', frames[0]);
+  await dispatchTouch('touchStart', frames[0]);
   if (holdMs > 0) await page.waitForTimeout(holdMs);
-  for (const frame of frames.slice(1)) await dispatch('touchMove', frame);
+  for (const frame of frames.slice(1)) await dispatchTouch('touchMove', frame);
   await beforeRelease?.();
-  await dispatch('touchEnd', []);
+  await dispatchTouch('touchEnd', []);
   await session.detach();
 }
 

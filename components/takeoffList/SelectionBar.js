@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { SPACING } from '../../constants/theme';
 import { useStyles } from '../../contexts/useTheme';
 import { formatCount } from '../../lib/units/formatNumber';
-import { deleteMeasurements, setMeasurementsReviewed } from '../../store/measurements/commands';
+import {
+  deleteMeasurements,
+  setMeasurementsReviewedInSteps,
+} from '../../store/measurements/commands';
 import { assignMeasurements } from '../../store/takeoffList/commands';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -12,6 +15,7 @@ import { Row, Stack } from '../Stack';
 import { GroupField } from '../takeoff/GroupField';
 import { Text } from '../Text';
 import { useCommands } from '../useCommands';
+import { useTask } from '../useTask';
 
 /** Returns the value of field that all takeoffs share, or undefined. */
 function getCommonValue(takeoffs, field) {
@@ -22,7 +26,8 @@ function getCommonValue(takeoffs, field) {
 /** The bulk actions on the selected takeoffs. */
 export function SelectionBar({ takeoffs, onSelectAll, onDone }) {
   const styles = useStyles(createStyles);
-  const { tryCommand } = useCommands();
+  const { tryCommand, runCommandInSlices } = useCommands();
+  const { progress, runTask } = useTask();
   const [isAssigning, setIsAssigning] = useState(false);
   const measurementIds = takeoffs.map(({ id }) => id);
   const countText = formatCount(takeoffs.length, 'takeoff');
@@ -30,8 +35,21 @@ export function SelectionBar({ takeoffs, onSelectAll, onDone }) {
   const isReviewed = isEmpty || !takeoffs.every((takeoff) => takeoff.isReviewed);
   const assignFields = (changes) => tryCommand(assignMeasurements, { measurementIds, changes });
 
-  function finishWith(command, input, message) {
-    if (tryCommand(command, { measurementIds, ...input }, message).isApplied) onDone();
+  function toggleReviews() {
+    const undoMessage = `${countText} marked ${isReviewed ? 'reviewed' : 'not reviewed'}`;
+    runTask('Saving the review', async ({ signal }) => {
+      await runCommandInSlices(
+        setMeasurementsReviewedInSteps,
+        { measurementIds, isReviewed },
+        { signal, undoMessage },
+      );
+      onDone();
+    });
+  }
+
+  function deleteSelection() {
+    if (tryCommand(deleteMeasurements, { measurementIds }, `${countText} deleted`).isApplied)
+      onDone();
   }
 
   return (
@@ -48,13 +66,8 @@ export function SelectionBar({ takeoffs, onSelectAll, onDone }) {
           label={isReviewed ? 'Mark reviewed' : 'Clear review'}
           isDisabled={isEmpty}
           style={styles.fill}
-          onPress={() =>
-            finishWith(
-              setMeasurementsReviewed,
-              { isReviewed },
-              `${countText} marked ${isReviewed ? 'reviewed' : 'not reviewed'}`,
-            )
-          }
+          isLoading={progress !== null}
+          onPress={toggleReviews}
         />
         <Button
           variant="secondary"
@@ -68,7 +81,7 @@ export function SelectionBar({ takeoffs, onSelectAll, onDone }) {
           color="danger"
           label="Delete selected takeoffs"
           isDisabled={isEmpty}
-          onPress={() => finishWith(deleteMeasurements, {}, `${countText} deleted`)}
+          onPress={deleteSelection}
         />
       </Row>
       {isAssigning && (

@@ -1,4 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { Dimensions } from 'react-native';
 import { App } from '../../App';
 import { createProjectStore } from '../../store/createProjectStore';
 import { getStore } from '../../store/getStore';
@@ -23,6 +24,7 @@ export function createPreviewApp() {
   };
   const navigationRef = createNavigationContainerRef();
   globalThis.tallyrod = {
+    Dimensions,
     services,
     navigationRef,
     projectStore: getStore(services, createProjectStore),

@@ -2,6 +2,7 @@ import { AppError } from '../../lib/AppError';
 import { computePolylineLength } from '../../lib/geometry/points';
 import { isSimplePolygon } from '../../lib/geometry/polygon';
 import { getScaleForShape } from '../../lib/scale/getScaleForShape';
+import { toSynchronous } from '../../lib/steps';
 import { getPipe } from '../../lib/takeoff/pipe';
 import {
   computeQuantity,
@@ -106,14 +107,17 @@ export function updateMeasurement(draft, { measurementId, changes }) {
 }
 
 /** A review also settles the flag that an addendum set. */
-export function setMeasurementsReviewed(draft, { measurementIds, isReviewed }) {
+export function* setMeasurementsReviewedInSteps(draft, { measurementIds, isReviewed }) {
   const changes = isReviewed
     ? { reviewedAt: new Date().toISOString(), changedByAddendumId: null }
     : { reviewedAt: null };
   for (const part of listAffectedParts(draft, measurementIds)) {
     if (isReviewed || part.reviewedAt !== null) updateRecord(draft, 'measurements', part, changes);
+    yield;
   }
 }
+
+export const setMeasurementsReviewed = toSynchronous(setMeasurementsReviewedInSteps);
 
 export function deleteMeasurements(draft, { measurementIds }) {
   const deletedAt = new Date().toISOString();

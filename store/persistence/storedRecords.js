@@ -31,7 +31,9 @@ function computeChecksum(text) {
   const bytes = new TextEncoder().encode(text);
   const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
   new Uint8Array(words.buffer).set(bytes);
-  return (words.reduce((sum, word) => sum + word, bytes.length) >>> 0).toString(36);
+  let sum = bytes.length;
+  for (let index = 0; index < words.length; index += 1) sum = (sum + words[index]) | 0;
+  return (sum >>> 0).toString(36);
 }
 
 /** Identifies the schema that validated a chunk's records when they were written, and their text. */

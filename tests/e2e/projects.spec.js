@@ -106,6 +106,7 @@ test('selected takeoffs are marked reviewed together', async ({ page }) => {
   await tapButton(page, 'Select');
   await tapButton(page, 'Select all');
   await tapButton(page, 'Mark reviewed');
+  await page.getByText('2 takeoffs marked reviewed').waitFor();
 
   const measurements = Object.values((await readProject(page)).measurements).flatMap(Object.values);
   expect(measurements.map(({ reviewedAt }) => reviewedAt !== null)).toEqual([true, true]);

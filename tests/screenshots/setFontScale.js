@@ -3,7 +3,12 @@
  * mounted now. It respects allowFontScaling and maxFontSizeMultiplier.
  */
 export async function setFontScale(page, fontScale) {
-  await page.evaluate((scale) => {
+  await page.evaluate(async (scale) => {
+    // A resize makes useWindowDimensions take a new object, which React reads in its next render.
+    visualViewport.dispatchEvent(new Event('resize'));
+    globalThis.tallyrod.Dimensions.get('window').fontScale = scale;
+    await new Promise((resolve) => setTimeout(resolve, 300));
+
     function getTextProps(element) {
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
       while (fiber && !['Text', 'TextInput'].includes(fiber.type?.displayName))

@@ -51,7 +51,7 @@ const GLOBALS_MISSING_ON_PHONE = [
   'localStorage',
   'window',
 ];
-const METHODS_MISSING_ON_PHONE = ['toSorted', 'formatToParts', 'throwIfAborted'];
+const METHODS_MISSING_ON_PHONE = ['toSorted', 'groupBy', 'formatToParts', 'throwIfAborted'];
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'dev/public', 'test-results'] },

@@ -53,8 +53,8 @@ export function BottomSheet({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { width, height: windowHeight } = useWindowDimensions();
-  // On rotation the window changes before the layout. The library loses its position if its
-  // maximum size changes before its container does, so the size follows the layout.
+  // On rotation the window changes before the layout. A maximum size from the window would first
+  // move the sheet to a position in its old container, which can be off screen.
   const [height, setHeight] = useState(windowHeight);
   const { hideToast } = useToast();
 

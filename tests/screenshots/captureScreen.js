@@ -26,6 +26,11 @@ async function saveScreenshot(page, fileName) {
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
+async function resizeViewport(page, size) {
+  await page.setViewportSize(size);
+  await page.waitForTimeout(SETTLE_MS);
+}
+
 async function checkAccessibility(page, name) {
   const hasDialog = (await page.locator('[aria-modal="true"]').count()) > 0;
   const builder = new AxeBuilder({ page }).setLegacyMode().withRules(AXE_RULES).exclude('iframe');
@@ -56,8 +61,8 @@ export async function captureScreen(page, name, { isMainScreen = false } = {}) {
   await setFontScale(page, 1);
   const phoneSize = page.viewportSize();
   for (const [layoutName, size] of Object.entries(LAYOUTS)) {
-    await page.setViewportSize(size);
+    await resizeViewport(page, size);
     await saveScreenshot(page, `${name}-${layoutName}`);
   }
-  await page.setViewportSize(phoneSize);
+  await resizeViewport(page, phoneSize);
 }

@@ -49,4 +49,5 @@ test('overview', async ({ page, browser }) => {
   );
   fs.mkdirSync('screenshots', { recursive: true });
   await montagePage.locator('main').screenshot({ path: 'screenshots/overview.png' });
+  await montagePage.close();
 });

@@ -51,6 +51,7 @@ const createStyles = (colors) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
   label: { flexShrink: 1 },

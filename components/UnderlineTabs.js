@@ -9,7 +9,8 @@ const NARROW_LAYOUT_MAX_WIDTH = 360;
 /** options is [{ value, label }]. */
 export function UnderlineTabs({ options, value, onChange }) {
   const styles = useStyles(createStyles);
-  const gap = useWindowDimensions().width <= NARROW_LAYOUT_MAX_WIDTH ? SPACING.gutter : SPACING.lg;
+  const { width, fontScale } = useWindowDimensions();
+  const gap = width / fontScale <= NARROW_LAYOUT_MAX_WIDTH ? SPACING.gutter : SPACING.lg;
   return (
     <ScrollView
       horizontal
@@ -28,7 +29,11 @@ export function UnderlineTabs({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <Text variant="bodyMedium" color={isSelected ? 'text' : 'muted'}>
+            <Text
+              variant="bodyMedium"
+              color={isSelected ? 'text' : 'muted'}
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </Text>
           </Touchable>

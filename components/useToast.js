@@ -44,7 +44,7 @@ function Toast({ message, actionLabel, onAction }) {
       </Fill>
       {actionLabel && (
         <Touchable style={styles.action} onPress={onAction}>
-          <Text variant="bodyMedium" color="accentOnNavigation">
+          <Text variant="bodyMedium" color="toastAction">
             {actionLabel}
           </Text>
         </Touchable>
@@ -91,7 +91,7 @@ const createStyles = (colors) => ({
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.navigationRaised,
-    backgroundColor: colors.navigation,
+    backgroundColor: colors.toast,
     ...FLOATING_SHADOW,
   },
   message: { paddingVertical: SPACING.md },

@@ -30,7 +30,7 @@ import { PairRow } from '../components/PairRow';
 import { useAddendumImport } from '../hooks/useAddendumImport';
 
 const LIST_CONTENT = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
-const ACKNOWLEDGE_LABEL = 'Acknowledge one without sheets';
+const ACKNOWLEDGE_LABEL = 'Add an addendum with no sheets';
 
 /** Returns the [name, params] of what a sheet needs next: its changes, then its takeoffs. */
 function getNextRoute({ sheet, previousSheet, comparison, isCurrent, changedMeasurementIds }) {

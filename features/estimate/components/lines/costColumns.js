@@ -30,4 +30,4 @@ export const COST_COLUMNS = [
   defineRateColumn('Subs', 'subcontractRate'),
 ];
 
-export const TOTAL_COLUMN = { title: 'Total', width: 104 };
+export const TOTAL_COLUMN = { title: 'Total', width: 132 };

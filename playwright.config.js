@@ -34,7 +34,7 @@ module.exports = defineConfig({
     { name: 'e2e', testDir: 'tests/e2e' },
     { name: 'firebase', testDir: 'tests/firebase' },
     { name: 'corpus', testDir: 'tests/corpus' },
-    { name: 'screenshots', testDir: 'tests/screenshots' },
+    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 480_000 },
     { name: 'benchmark', testDir: 'benchmarks/browser', testMatch: '*.bench.js' },
   ],
 });

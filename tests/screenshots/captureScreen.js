@@ -4,6 +4,8 @@ import { setFontScale } from './setFontScale';
 
 const RENDER_MS = 300;
 const SETTLE_MS = 800;
+/** A screen with a spinner never has two equal frames. */
+const MAX_SETTLE_ATTEMPT_COUNT = 6;
 const LARGE_FONT_SCALE = 1.5;
 const LAYOUTS = {
   small: { width: 320, height: 568 },
@@ -26,9 +28,16 @@ async function saveScreenshot(page, fileName) {
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
+/** Software rendering takes seconds to redraw a resized canvas, so this waits for two equal frames. */
 async function resizeViewport(page, size) {
   await page.setViewportSize(size);
-  await page.waitForTimeout(SETTLE_MS);
+  let previousFrame = null;
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPT_COUNT; attempt += 1) {
+    await page.waitForTimeout(SETTLE_MS);
+    const frame = await page.screenshot();
+    if (previousFrame?.equals(frame)) return;
+    previousFrame = frame;
+  }
 }
 
 async function checkAccessibility(page, name) {

@@ -1,5 +1,6 @@
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -20,8 +21,10 @@ function prepareAssets() {
   }
 }
 
-function runExpo(args, cwd) {
-  execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
+/** Runs `expo export`. On two cores, Metro's default would be a single worker. */
+function runExpoExport(args, cwd) {
+  const workerArgs = ['--max-workers', String(os.availableParallelism())];
+  execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', ...workerArgs, ...args], {
     cwd,
     env: EXPO_ENVIRONMENT,
     stdio: 'inherit',
@@ -34,5 +37,5 @@ module.exports = {
   EXPO_CLI_PATH,
   EXPO_ENVIRONMENT,
   prepareAssets,
-  runExpo,
+  runExpoExport,
 };

@@ -1,6 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { ROOT_DIRECTORY, prepareAssets, runExpo } = require('./expoCli');
+const { ROOT_DIRECTORY, prepareAssets, runExpoExport } = require('./expoCli');
 
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests|benchmarks)\//;
@@ -17,13 +17,8 @@ prepareAssets();
 // Hermes's compiler has no Linux build for Arm.
 const bytecodeArgs =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-runExpo(
-  [
-    'export',
-    '--source-maps',
-    ...bytecodeArgs,
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-  ],
+runExpoExport(
+  ['--source-maps', ...bytecodeArgs, ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
   ROOT_DIRECTORY,
 );
 

@@ -1,4 +1,4 @@
-const { DEV_DIRECTORY, prepareAssets, runExpo } = require('./expoCli');
+const { DEV_DIRECTORY, prepareAssets, runExpoExport } = require('./expoCli');
 
 prepareAssets();
-runExpo(['export', '--platform', 'web', '--no-minify'], DEV_DIRECTORY);
+runExpoExport(['--platform', 'web', '--no-minify'], DEV_DIRECTORY);

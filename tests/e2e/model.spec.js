@@ -9,6 +9,7 @@ import {
   seedProject,
   tapButton,
   test,
+  waitForBottomSheet,
 } from './support/app';
 
 async function openModel(page, populate) {
@@ -33,6 +34,8 @@ test('a wall is built, edited, and compared between two versions', async ({ page
   await openModel(page);
   await tapButton(page, 'Add from takeoffs');
   await page.getByRole('button', { name: /^Partitions/ }).tap();
+  await page.getByRole('button', { name: 'Add 2 walls' }).waitFor();
+  await waitForBottomSheet(page);
   await tapButton(page, 'Add 2 walls');
   await saveVersion(page);
 

@@ -99,3 +99,12 @@ export async function captureSharedFile(page, startSharing) {
   ]);
   return { fileName: download.suggestedFilename(), bytes: fs.readFileSync(await download.path()) };
 }
+
+/** A bottom sheet slides to a new height shortly after its content changes, which moves its buttons. */
+export async function waitForBottomSheet(page) {
+  const getBottom = async () => {
+    const { y, height } = await page.getByRole('dialog').boundingBox();
+    return y + height;
+  };
+  await expect.poll(getBottom).toBeCloseTo(page.viewportSize().height, -0.5);
+}

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { Dropdown } from '../Dropdown';
 import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
+import { OptionList } from '../OptionList';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -23,10 +23,7 @@ export function OptionPicker({ label, options, value, onChange, createLabel, onC
   const [isOpen, setIsOpen] = useState(false);
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_CHEVRON;
   const selectedOption = options.find((option) => option.value === value);
-  const closeThen = (action) => () => {
-    setIsOpen(false);
-    action();
-  };
+  const close = () => setIsOpen(false);
   return (
     <View ref={anchorRef} collapsable={false} style={SHRINK}>
       <Touchable
@@ -47,21 +44,15 @@ export function OptionPicker({ label, options, value, onChange, createLabel, onC
         {!isNarrow && <Icon name="chevron-down" size={14} color="muted" />}
       </Touchable>
       {isOpen && (
-        <Dropdown anchorRef={anchorRef} onClose={() => setIsOpen(false)}>
-          {options.map((option) => (
-            <ListRow
-              key={String(option.value)}
-              role="radio"
-              aria-checked={option === selectedOption}
-              leading={option.leading}
-              title={option.label}
-              trailing={option === selectedOption && <Icon name="checkmark" color="accent" />}
-              onPress={closeThen(() => onChange(option.value))}
-            />
-          ))}
-          {createLabel && (
-            <ListRow icon="add" color="accent" title={createLabel} onPress={closeThen(onCreate)} />
-          )}
+        <Dropdown anchorRef={anchorRef} onClose={close}>
+          <OptionList
+            options={options}
+            value={value}
+            onChange={onChange}
+            createLabel={createLabel}
+            onCreate={onCreate}
+            onClose={close}
+          />
         </Dropdown>
       )}
     </View>
